@@ -1,0 +1,14 @@
+export const GUTTER = 20;
+export const SHEET_PADDING = 22;
+
+export const TABLET_MIN_WIDTH = 600;
+export const TWO_PANE_MIN_WIDTH = 900;
+export const SHORT_WINDOW_MAX_HEIGHT = 480;
+
+/** Space under a list, so the floating "New entry" button never covers the last row. */
+export const LIST_BOTTOM_PADDING = 96;
+
+export const MOTION_DURATION_MS = 240;
+
+/** The font scale limit for text in a cell that cannot grow, such as a tab or a calendar day. */
+export const FIXED_CELL_FONT_SCALE = 1.3;

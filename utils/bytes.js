@@ -1,0 +1,18 @@
+export function concatBytes(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+export function encodeText(text) {
+  return new TextEncoder().encode(text);
+}
+
+/** Decodes UTF-8 and drops a byte-order mark. Throws on any other encoding. */
+export function decodeText(bytes) {
+  return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+}

@@ -1,0 +1,29 @@
+export function splitIntoChunks(items, chunkSize) {
+  const chunks = [];
+  for (let start = 0; start < items.length; start += chunkSize) {
+    chunks.push(items.slice(start, start + chunkSize));
+  }
+  return chunks;
+}
+
+/** Binary search: the first index at which `isBefore` is false, or `items.length`. */
+export function findLowerBound(items, isBefore) {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isBefore(items[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Orders by UTF-16 code unit, so the result is the same in every locale. */
+export function compareStrings(left, right) {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+export function createRange(length) {
+  return Array.from({ length }, (_value, index) => index);
+}
