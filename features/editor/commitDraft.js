@@ -1,0 +1,60 @@
+import { collapseWhitespace } from "../../utils/text";
+import { hasSameText, putConflictCopy } from "../diary/revisions";
+import { hasContent } from "../store/records";
+import { isFieldChanged } from "./draft";
+
+const ENTRY_FIELD_NAMES = ["entryDate", "title", "body", "mood", "wantsReply", "coverPhotoId"];
+const TEXT_FIELD_NAMES = ["title", "body"];
+
+/** Three-way merge: a field that the draft left alone keeps its stored value. */
+function mergeEntryFields(draft, storedEntry) {
+  const fields = {};
+  for (const name of ENTRY_FIELD_NAMES) {
+    const keepsStoredValue = hasContent(storedEntry) && !isFieldChanged(draft, name);
+    fields[name] = keepsStoredValue ? storedEntry[name] : draft.fields[name];
+  }
+  return { ...fields, title: collapseWhitespace(fields.title) };
+}
+
+/** True when sync or a restore changed text that `fields` are about to overwrite. */
+function overwritesUnseenText(draft, storedEntry, fields) {
+  return TEXT_FIELD_NAMES.some(
+    (name) => storedEntry[name] !== draft.initialFields[name] && storedEntry[name] !== fields[name]
+  );
+}
+
+function putPhotos(transaction, { entryId, fields, initialFields }) {
+  const keptIds = new Set(fields.photos.map((photo) => photo.id));
+  for (const { id } of initialFields.photos) {
+    const isAttached = transaction.getRecord("photos", id)?.entryId === entryId;
+    if (isAttached && !keptIds.has(id)) transaction.putTombstone("photos", id);
+  }
+  fields.photos.forEach((photo, order) => {
+    const record = { ...photo, entryId, order };
+    const stored = transaction.getRecord("photos", photo.id);
+    const isChanged = Object.keys(record).some((name) => record[name] !== stored?.[name]);
+    if (isChanged) transaction.putRecord("photos", record);
+  });
+}
+
+/** Writes the entry and photo records of a valid `draft`, and returns the entry. */
+export function commitDraft(transaction, draft, { createUuid }) {
+  const storedEntry = transaction.getRecord("entries", draft.entryId);
+  const fields = mergeEntryFields(draft, storedEntry);
+  if (hasContent(storedEntry) && overwritesUnseenText(draft, storedEntry, fields)) {
+    putConflictCopy(transaction, storedEntry);
+  }
+
+  const revisionIds = storedEntry?.revisionIds ?? draft.baseRevisionIds;
+  const isTextUnchanged = hasContent(storedEntry) && hasSameText(storedEntry, fields);
+  putPhotos(transaction, draft);
+  return transaction.putRecord("entries", {
+    ...fields,
+    id: draft.entryId,
+    createdAt: storedEntry?.createdAt ?? transaction.timestamp,
+    deleted: false,
+    deletedAt: null,
+    trashReason: null,
+    revisionIds: isTextUnchanged ? revisionIds : [...revisionIds, createUuid()]
+  });
+}

@@ -1,0 +1,37 @@
+import { SYNCED_SETTING_NAMES } from "../../constants/settings";
+import { TABLE_NAMES } from "./schema";
+
+/** False for a missing record and for a tombstone. */
+export function hasContent(record) {
+  return record !== undefined && !record.purged;
+}
+
+/** False for a missing record, a tombstone and an entry in the trash. */
+export function isLiveRecord(record) {
+  return record !== undefined && !record.deleted;
+}
+
+export function isSyncedRecord(tableName, record) {
+  return tableName !== "settings" || SYNCED_SETTING_NAMES.includes(record.id);
+}
+
+/** Both records must come from parseRecord, which fixes the field order. */
+export function areRecordsEqual(left, right) {
+  return left?.updatedAt === right?.updatedAt && JSON.stringify(left) === JSON.stringify(right);
+}
+
+export function incrementTimestamp(timestamp) {
+  return new Date(Date.parse(timestamp) + 1).toISOString();
+}
+
+/** Builds `{ [tableName]: record[] }`, the shape of backups and sync batches. */
+export function buildRecordSet(listTableRecords) {
+  return Object.fromEntries(TABLE_NAMES.map((name) => [name, listTableRecords(name)]));
+}
+
+/** The records of `recordSet` as `{ tableName, record }`, entries first. */
+export function flattenRecordSet(recordSet) {
+  return TABLE_NAMES.flatMap((tableName) =>
+    (recordSet[tableName] ?? []).map((record) => ({ tableName, record }))
+  );
+}

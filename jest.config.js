@@ -1,0 +1,45 @@
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+// Published as untranspiled modules, in addition to those that the preset lists.
+const UNTRANSPILED_PACKAGES = ["@shopify/flash-list", "nativewind"];
+
+function defineScreenProject(platform) {
+  const nativePreset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = nativePreset.transform[SOURCE_PATTERN];
+  const plugins = [require.resolve("./test/support/requireContextPlugin.cjs")];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/test/screens"],
+    testMatch: ["**/*.test.js"],
+    transform: { [SOURCE_PATTERN]: [transformer, { ...babelOptions, plugins }] },
+    globalSetup: "<rootDir>/test/support/compileNativeStyles.cjs",
+    setupFilesAfterEnv: ["<rootDir>/test/support/nativeSetup.js"],
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/test/support/emptyModule.js",
+      // Metro bundles this package's source, whereas Jest would load its CommonJS build.
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx"
+    },
+    transformIgnorePatterns: nativePreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES.join("|")}|`)
+    )
+  };
+}
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: "unit",
+      roots: ["<rootDir>/test/unit"],
+      testEnvironment: "<rootDir>/test/support/unitEnvironment.cjs",
+      transform: {
+        "\\.js$": [
+          "babel-jest",
+          { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }
+        ]
+      }
+    },
+    defineScreenProject("ios"),
+    defineScreenProject("android")
+  ]
+};

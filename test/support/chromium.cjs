@@ -1,0 +1,29 @@
+const fs = require("node:fs");
+const path = require("node:path");
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
+
+function findChromium() {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidate) => fs.existsSync(candidate));
+  if (!executablePath) throw new Error("Chromium is not on PATH and CHROMIUM_PATH is not set");
+  return executablePath;
+}
+
+function getLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      "--disable-background-networking",
+      "--disable-component-update",
+      "--disable-quic",
+      "--disable-sync",
+      // Phones do not hint glyphs, so text takes the same width as it does there.
+      "--font-render-hinting=none"
+    ]
+  };
+}
+
+module.exports = { getLaunchOptions };

@@ -1,0 +1,71 @@
+import { createHash } from "node:crypto";
+import { createFakeClock } from "../standins/fakeClock";
+import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
+import { createFakePhotoPermissions } from "../standins/fakePhotoPermissions";
+import { createFakeStorage } from "../standins/fakeStorage";
+import { createFakeSystemSettings } from "../standins/fakeSystemSettings";
+
+let deviceCount = 0;
+
+function computeSha256(text) {
+  return createHash("sha256").update(text).digest("hex");
+}
+
+/** Deterministic for a given `seed`, so a failing property test can be replayed. */
+function createSeededCrypto(seed) {
+  let callCount = 0;
+  function createHex() {
+    callCount += 1;
+    return computeSha256(`${seed}/${callCount}`);
+  }
+  return {
+    createUuid: () => createHex().replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5"),
+    getRandomBytes: async (count) =>
+      Uint8Array.from(Buffer.from(createHex(), "hex")).slice(0, count),
+    computeSha256: async (text) => computeSha256(text)
+  };
+}
+
+/** Copies the source's bytes instead of resizing. A missing source counts as undecodable. */
+function createFakeImageProcessor(disk, crypto) {
+  return {
+    async resizeImage(sourceUri) {
+      const bytes = await disk.readUri(sourceUri);
+      if (!bytes) throw new Error(`Cannot decode sourceUri=${sourceUri}`);
+      const path = `cache/${crypto.createUuid()}`;
+      await disk.writeFile(path, bytes);
+      return { uri: await disk.resolveUri(path), width: 400, height: 300 };
+    }
+  };
+}
+
+async function doNothing() {}
+
+/** The services of one simulated device. `disk` and `flags` are for the test to inspect and set. */
+export function createFakeServices({ seed, ...overrides } = {}) {
+  deviceCount += 1;
+  const flags = {};
+  const disk = createMemoryDisk();
+  const crypto = createSeededCrypto(seed ?? `device-${deviceCount}`);
+  return {
+    flags,
+    disk,
+    appWindow: {
+      holdSplashScreen: doNothing,
+      hideSplashScreen: doNothing,
+      setBackgroundColor: doNothing
+    },
+    clock: createFakeClock(),
+    crypto,
+    documentPicker: { pickDocument: async () => null },
+    files: createFakeFiles(disk),
+    fontLoader: { loadBundledFonts: doNothing, loadFontFile: doNothing },
+    haptics: { playSelection: doNothing, playImpact: doNothing },
+    imageProcessor: createFakeImageProcessor(disk, crypto),
+    photoPermissions: createFakePhotoPermissions(flags),
+    photoPicker: { takePendingResult: async () => [] },
+    storage: createFakeStorage(),
+    systemSettings: createFakeSystemSettings(),
+    ...overrides
+  };
+}

@@ -1,0 +1,174 @@
+import fc from "fast-check";
+import { deleteEntry } from "../../features/diary/trash";
+import { createRuntime } from "../../features/runtime";
+import { createStore } from "../../features/store/store";
+import { buildTimeline } from "../../features/store/timeline";
+import { createRange } from "../../utils/collections";
+import { shiftDateKey } from "../../utils/dates";
+import { seedEntries } from "../support/seedEntries";
+import { launchRuntime, listBodies, writeEntry } from "../support/testRuntime";
+
+async function launchWithEntries(entryCount) {
+  const runtime = await launchRuntime();
+  const fieldsList = createRange(entryCount).map((index) => ({
+    entryDate: shiftDateKey("2027-01-07", -index),
+    body: `day ${index}`
+  }));
+  await seedEntries(runtime, fieldsList);
+  return runtime;
+}
+
+describe("writing", () => {
+  test("a saved entry is present after a relaunch", async () => {
+    const runtime = await launchRuntime();
+    const entry = await writeEntry(runtime, { body: "Café 🌙\n\n<b>text</b>" });
+
+    expect((await launchRuntime(runtime)).store.getTimeline()).toEqual([entry]);
+  });
+
+  test("updatedAt increases when the clock moves backwards", async () => {
+    const runtime = await launchRuntime();
+    const entry = await writeEntry(runtime, { body: "first" });
+    runtime.clock.advanceTime(-60000);
+
+    const edited = await writeEntry(runtime, { entryId: entry.id, body: "second" });
+
+    expect(Date.parse(edited.updatedAt)).toBe(Date.parse(entry.updatedAt) + 1);
+  });
+
+  test("a failed write leaves the cached records unchanged", async () => {
+    const runtime = await launchRuntime();
+    const entry = await writeEntry(runtime, { body: "kept" });
+    jest.spyOn(runtime.storage, "setMany").mockRejectedValue(new Error("ENOSPC"));
+
+    await expect(deleteEntry(runtime.store, entry.id)).rejects.toThrow("ENOSPC");
+
+    expect(listBodies(runtime)).toEqual(["kept"]);
+  });
+
+  test("an invalid record is rejected with its field name and without its value", async () => {
+    const runtime = await launchRuntime();
+
+    await expect(seedEntries(runtime, [{ entryDate: "2027-02-30", body: "x" }])).rejects.toThrow(
+      /^Invalid record: tableName=entries, field=entryDate$/
+    );
+  });
+
+  test("the incrementally updated timeline equals a full sort", async () => {
+    const change = fc.record({ index: fc.nat(9), dayOffset: fc.nat(4), isDelete: fc.boolean() });
+    const property = fc.asyncProperty(fc.array(change, { maxLength: 9 }), async (changes) => {
+      const runtime = await launchWithEntries(10);
+      const { store } = runtime;
+      for (const { index, dayOffset, isDelete } of changes) {
+        const entryId = store.getTimeline()[index % store.getTimeline().length].id;
+        const entryDate = shiftDateKey("2027-01-01", dayOffset);
+        await (isDelete
+          ? deleteEntry(store, entryId)
+          : writeEntry(runtime, { entryId, entryDate }));
+      }
+      expect(store.getTimeline()).toEqual(buildTimeline(store.listRecords("entries")));
+    });
+    await fc.assert(property, { seed: 1, numRuns: 50 });
+  });
+});
+
+describe("loading", () => {
+  test("the launch records are the newest entries only", async () => {
+    const store = createStore(await launchWithEntries(200));
+
+    await store.loadLaunchRecords();
+
+    expect(listBodies({ store })).toEqual(createRange(24).map((index) => `day ${index}`));
+  });
+
+  test("a full load reads at most 500 keys at a time", async () => {
+    const runtime = await launchWithEntries(1200);
+    const getMany = jest.spyOn(runtime.storage, "getMany");
+
+    await launchRuntime(runtime);
+
+    expect(Math.max(...getMany.mock.calls.map(([keys]) => keys.length))).toBe(500);
+  });
+
+  test("a corrupt launch index falls back to a full load", async () => {
+    const runtime = await launchWithEntries(30);
+    runtime.storage.values.set("meta/launchKeys", "{");
+
+    expect(listBodies(await launchRuntime(runtime))).toHaveLength(30);
+  });
+
+  test("a newer store format is refused", async () => {
+    const runtime = await launchWithEntries(1);
+    runtime.storage.values.set("meta/formatVersion", "2");
+    const store = createStore(runtime);
+
+    await expect(store.updateSettings({ theme: "sage" })).rejects.toThrow("formatVersion=2");
+    expect(store.getLoadStatus()).toBe("unsupported");
+  });
+});
+
+describe("a failed read", () => {
+  async function launchWithFailedRead() {
+    const firstRuntime = await launchRuntime();
+    await writeEntry(firstRuntime, { body: "kept", photoContents: ["a"] });
+    jest.spyOn(firstRuntime.storage, "getAllKeys").mockRejectedValueOnce(new Error("EIO"));
+    const runtime = createRuntime(firstRuntime);
+    await expect(runtime.completeLaunch()).rejects.toThrow("EIO");
+    return runtime;
+  }
+
+  test("is reported as a failure", async () => {
+    expect((await launchWithFailedRead()).store.getLoadStatus()).toBe("failed");
+  });
+
+  test("deletes no photo file", async () => {
+    const runtime = await launchWithFailedRead();
+
+    expect(await runtime.photoStorage.listFileNames()).toHaveLength(1);
+  });
+
+  test("can be retried", async () => {
+    const runtime = await launchWithFailedRead();
+
+    await runtime.completeLaunch();
+
+    expect(runtime.store.getLoadStatus()).toBe("complete");
+  });
+});
+
+describe("a corrupt row", () => {
+  const CORRUPT_TEXT = '{"value":{"body":"half a sen';
+
+  async function launchWithCorruptRow(getKey) {
+    const runtime = await launchRuntime();
+    await writeEntry(runtime, { body: "intact" });
+    const key = getKey(await writeEntry(runtime, { body: "target", photoContents: ["a"] }));
+    runtime.storage.values.set(key, CORRUPT_TEXT);
+    return { key, runtime: await launchRuntime(runtime) };
+  }
+
+  test("does not stop the other rows from loading", async () => {
+    const { runtime } = await launchWithCorruptRow((entry) => `entries/${entry.id}`);
+
+    expect(listBodies(runtime)).toEqual(["intact"]);
+  });
+
+  test("is counted and copied to the quarantine", async () => {
+    const { runtime, key } = await launchWithCorruptRow((entry) => `entries/${entry.id}`);
+
+    expect(runtime.store.getCorruptRowCount()).toBe(1);
+    expect(runtime.storage.values.get(`quarantine/${key}`)).toBe(CORRUPT_TEXT);
+  });
+
+  test("of a photo keeps its file", async () => {
+    const { runtime } = await launchWithCorruptRow((entry) => `photos/${entry.coverPhotoId}`);
+
+    expect(await runtime.photoStorage.listFileNames()).toHaveLength(1);
+  });
+
+  test("of the lock setting leaves the lock enabled", async () => {
+    const { runtime } = await launchWithCorruptRow(() => "settings/lockEnabled");
+
+    expect(runtime.store.getSettings().lockEnabled).toBe(true);
+  });
+});
