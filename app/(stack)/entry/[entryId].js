@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+import { goBack } from "../../../components/common/navigation";
+import Screen from "../../../components/common/Screen";
+import EntryDetail from "../../../components/Entry/EntryDetail";
+
+export default function EntryScreen() {
+  const { entryId } = useLocalSearchParams();
+  return (
+    <Screen>
+      <EntryDetail key={entryId} entryId={entryId} onClose={goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import Constants from "expo-constants";
+import { View } from "react-native";
+import AppText from "../../../components/common/AppText";
+import ScrollScreen from "../../../components/common/ScrollScreen";
+import Stamp from "../../../components/common/Stamp";
+import Wordmark from "../../../components/common/Wordmark";
+import InfoRow from "../../../components/Settings/InfoRow";
+import SettingsSection from "../../../components/Settings/SettingsSection";
+
+const PRIVACY_STATEMENTS = [
+  {
+    icon: "cellphone-lock",
+    title: "Your diary stays with you",
+    text: "Pages and photos live on this device. They leave it only in a backup, or for your own cloud if you set up sync."
+  },
+  {
+    icon: "eye-off-outline",
+    title: "Nobody reads it",
+    text: "There is no account and no server of ours, so we couldn't read a word if we tried."
+  },
+  {
+    icon: "hand-heart-outline",
+    title: "No ads, no tracking",
+    text: "Dear Morrow counts nothing and reports nothing, to us or to anyone."
+  }
+];
+
+const OPEN_FONT_LICENSE = "SIL Open Font License 1.1.";
+const APACHE_LICENSE = "Apache License 2.0.";
+
+const FONT_CREDITS = [
+  { title: "Literata", text: `© 2017 The Literata Project Authors. ${OPEN_FONT_LICENSE}` },
+  { title: "Nunito", text: `© 2014 The Nunito Project Authors. ${OPEN_FONT_LICENSE}` },
+  { title: "Caveat", text: `© 2014 The Caveat Project Authors. ${OPEN_FONT_LICENSE}` },
+  { title: "Homemade Apple", text: `© 2010 Font Diner, Inc. ${APACHE_LICENSE}` },
+  { title: "Material Design Icons", text: `By Pictogrammers. ${APACHE_LICENSE}` }
+];
+
+export default function AboutScreen() {
+  return (
+    <ScrollScreen title="About">
+      <View className="items-center py-4">
+        <Stamp icon="weather-sunset" mood="grateful" width={56} rotation={-5} />
+        <Wordmark fontSize={28} />
+        <AppText variant="secondary">Version {Constants.expoConfig?.version}</AppText>
+      </View>
+      <SettingsSection title="Our promise">
+        {PRIVACY_STATEMENTS.map((statement) => (
+          <InfoRow key={statement.title} {...statement} />
+        ))}
+      </SettingsSection>
+      <SettingsSection
+        title="The lettering"
+        footnote="The full licences are at openfontlicense.org and apache.org/licenses."
+      >
+        {FONT_CREDITS.map((credit) => (
+          <InfoRow key={credit.title} icon="format-font" {...credit} />
+        ))}
+      </SettingsSection>
+    </ScrollScreen>
+  );
+}

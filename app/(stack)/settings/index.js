@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import ScrollScreen from "../../../components/common/ScrollScreen";
+import LookSection from "../../../components/Settings/LookSection";
+import SettingsRow from "../../../components/Settings/SettingsRow";
+import SettingsSection from "../../../components/Settings/SettingsSection";
+import { useTrashedEntries } from "../../../contexts/useTrashedEntries";
+import { formatNumber } from "../../../utils/text";
+
+export default function SettingsScreen() {
+  const trashedCount = useTrashedEntries().length;
+  return (
+    <ScrollScreen title="Settings">
+      <LookSection />
+      <SettingsSection title="Keeping it safe">
+        <SettingsRow
+          icon="trash-can-outline"
+          label="Recently deleted"
+          detail={trashedCount > 0 && formatNumber(trashedCount)}
+          onPress={() => router.navigate("/settings/trash")}
+        />
+      </SettingsSection>
+      <SettingsSection>
+        <SettingsRow
+          icon="information-outline"
+          label="About Dear Morrow"
+          onPress={() => router.navigate("/settings/about")}
+        />
+      </SettingsSection>
+    </ScrollScreen>
+  );
+}

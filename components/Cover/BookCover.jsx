@@ -1,0 +1,82 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
+import { MOOD_LABELS } from "../../constants/moods";
+import { SHADOWS } from "../../constants/themes";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { useDates } from "../../contexts/DateContext";
+import { useCoverPhoto } from "../../contexts/useCoverPhoto";
+import { getDisplayTitle } from "../../features/diary/entrySummary";
+import AppText from "../common/AppText";
+import OpeningWords from "../Entry/OpeningWords";
+import MoodSeal from "../Mood/MoodSeal";
+import PaperTexture from "../Paper/PaperTexture";
+import PhotoImage from "../Photo/PhotoImage";
+import BookSpine from "./BookSpine";
+
+const BOARD_SHAPE = "rounded-l-lg rounded-r-sheet";
+const TEXT_PROPS = { className: "text-center", maxFontSizeMultiplier: FIXED_CELL_FONT_SCALE };
+
+/** A longer title, or a narrower cover, takes a smaller size so that the title fits whole. */
+function selectTitleVariant(title, coverWidth) {
+  const charactersPerPoint = title.length / coverWidth;
+  if (charactersPerPoint <= 0.1) return "coverTitle";
+  if (charactersPerPoint <= 0.18) return "title";
+  return charactersPerPoint <= 0.3 ? "heading" : "strong";
+}
+
+function BookCover({ entry, width, height }) {
+  const { colors, moodColors } = useAppearance();
+  const dates = useDates();
+  const coverPhoto = useCoverPhoto(entry);
+  const title = getDisplayTitle(entry, dates);
+
+  return (
+    <View style={{ width, height }}>
+      <View
+        className={`absolute bottom-0 left-1 right-0 top-2 border border-line bg-well ${BOARD_SHAPE}`}
+        style={{ boxShadow: SHADOWS.raised }}
+      />
+      <View
+        className={`absolute bottom-0.5 left-0.5 right-[3px] top-1 border border-line bg-sheet ${BOARD_SHAPE}`}
+      />
+      <View
+        className={`mb-1 mr-1.5 flex-1 overflow-hidden border-b border-r border-line bg-sheet ${BOARD_SHAPE}`}
+      >
+        {coverPhoto ? (
+          <PhotoImage photo={coverPhoto} className="flex-1" />
+        ) : (
+          <View
+            className="flex-1 pb-9 pl-10 pr-7 pt-6"
+            style={{ backgroundColor: moodColors[entry.mood] ?? colors.accentSoft }}
+          >
+            <PaperTexture texture="linen" />
+            <OpeningWords text={entry.body} fontSize={19} isCentered />
+          </View>
+        )}
+        <View className="min-h-[37%] items-center justify-center gap-1.5 pb-5 pl-7 pr-3 pt-9">
+          <PaperTexture texture="linen" />
+          {entry.mood && (
+            <View className="absolute -top-7 left-7 right-3 items-center">
+              <MoodSeal mood={entry.mood} size={56} />
+            </View>
+          )}
+          <AppText variant={selectTitleVariant(title, width)} numberOfLines={7} {...TEXT_PROPS}>
+            {title}
+          </AppText>
+          <AppText variant="handwriting" {...TEXT_PROPS}>
+            {dates.formatFullDate(entry.entryDate)}
+          </AppText>
+          {entry.mood && (
+            <AppText variant="secondary" {...TEXT_PROPS}>
+              {MOOD_LABELS[entry.mood]}
+            </AppText>
+          )}
+        </View>
+        <BookSpine />
+      </View>
+    </View>
+  );
+}
+
+export default memo(BookCover);

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
+import { useDates } from "../../contexts/DateContext";
+import { useDraftField, useEditorSession, useEditorState } from "../../contexts/EditorContext";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import ErrorText from "../common/ErrorText";
+import Icon from "../common/Icon";
+import IconAction from "../common/IconAction";
+import { goBack } from "../common/navigation";
+import Touchable from "../common/Touchable";
+import DatePicker from "./DatePicker";
+
+export default function EditorHeader({ onSave }) {
+  const dates = useDates();
+  const session = useEditorSession();
+  const entryDate = useDraftField("entryDate");
+  const errorMessage = useEditorState((state) => state.errorMessage);
+  const isSaving = useEditorState((state) => state.phase === "saving");
+  const isImporting = useEditorState((state) => state.photoProgress !== null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dateLabel = dates.isInCurrentYear(entryDate)
+    ? dates.formatDateWithWeekday(entryDate)
+    : dates.formatDateWithYear(entryDate);
+
+  return (
+    <View>
+      <View className="min-h-[60px] flex-row items-center py-1 pl-3 pr-5">
+        <View className="w-[76px] min-w-11 shrink">
+          <IconAction icon="close" label="Close" onPress={goBack} />
+        </View>
+        <Touchable
+          aria-label={`Date: ${dates.formatFullDate(entryDate)}`}
+          className="min-h-11 shrink grow flex-row items-center justify-center"
+          onPress={() => setIsPickerOpen(true)}
+        >
+          <AppText
+            variant="handwriting"
+            color="ink"
+            className="shrink text-center"
+            maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
+          >
+            {dateLabel}
+          </AppText>
+          <Icon name="chevron-down" size={18} color="ink" />
+        </Touchable>
+        <Button
+          label="Save"
+          isBusy={isSaving}
+          disabled={isImporting}
+          maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
+          onPress={onSave}
+        />
+      </View>
+      <ErrorText message={errorMessage} className="justify-center px-6 pb-2" />
+      {isPickerOpen && (
+        <DatePicker
+          dateKey={entryDate}
+          onChange={(dateKey) => session.updateFields({ entryDate: dateKey })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

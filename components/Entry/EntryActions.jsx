@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { TRASH_RETENTION_DAYS } from "../../constants/limits";
+import { useRuntime } from "../../contexts/RuntimeContext";
+import { deleteEntry, restoreEntry } from "../../features/diary/trash";
+import ActionMenu from "../common/ActionMenu";
+import Dialog from "../common/Dialog";
+import IconAction from "../common/IconAction";
+import { openEditor } from "../common/navigation";
+import { showToast, showWriteError } from "../common/toast";
+
+export default function EntryActions({ entry, onDeleted }) {
+  const { store } = useRuntime();
+  const [openPopup, setOpenPopup] = useState(null);
+  const closePopup = () => setOpenPopup(null);
+
+  function handleDeleted() {
+    onDeleted?.();
+    const undoDelete = () => restoreEntry(store, entry.id).catch(showWriteError);
+    showToast({ title: "Page deleted", action: { label: "Undo", onPress: undoDelete } });
+  }
+
+  const deleteAction = {
+    icon: "trash-can-outline",
+    label: "Delete",
+    isDestructive: true,
+    onPress: () => setOpenPopup("delete")
+  };
+
+  return (
+    <>
+      <IconAction
+        icon="pencil-outline"
+        label="Edit"
+        onPress={() => openEditor({ entryId: entry.id })}
+      />
+      <IconAction icon="dots-horizontal" label="More" onPress={() => setOpenPopup("menu")} />
+      {openPopup === "menu" && (
+        <ActionMenu label="Page actions" actions={[deleteAction]} onClose={closePopup} />
+      )}
+      {openPopup === "delete" && (
+        <Dialog
+          title="Delete this page?"
+          message={`It stays in Recently deleted for ${TRASH_RETENTION_DAYS} days.`}
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => deleteEntry(store, entry.id).then(handleDeleted, showWriteError)}
+          onClose={closePopup}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
+import { formatCount } from "../../utils/text";
+import NoticeCard from "../common/NoticeCard";
+import { showWriteError } from "../common/toast";
+
+const DISMISSED_COUNT_NAME = "dismissedCorruptRowCount";
+
+export default function CorruptRowNotice() {
+  const { store } = useRuntime();
+  const count = useStoreValue(() => store.getCorruptRowCount());
+  const dismissedCount = useStoreValue(() => store.getLocalValue(DISMISSED_COUNT_NAME));
+  if (count === 0 || count === dismissedCount) return null;
+  return (
+    <NoticeCard
+      stamp={{ icon: "file-alert-outline", mood: "angry" }}
+      title={`${formatCount(count, "item")} couldn't be read`}
+      message="Set aside, not erased. The rest of your diary is here, and a backup can fill the gap."
+      onPress={() => router.navigate("/settings")}
+      onDismiss={() => store.writeLocalValue(DISMISSED_COUNT_NAME, count).catch(showWriteError)}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import { ScrollView, View } from "react-native";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
+import NewEntryButton from "./NewEntryButton";
+import TabItem from "./TabItem";
+
+const TABS = {
+  index: { label: "Index", icon: "format-list-text" },
+  cover: { label: "Cover", icon: "book-outline" }
+};
+
+export const TAB_ROUTE_NAMES = Object.keys(TABS);
+
+/** A bottom bar on phones and a side rail on tablets. */
+export default function TabBar({ state, navigation }) {
+  const { isTablet } = useWindowLayout();
+  const tabs = state.routes.map((route, index) => (
+    <TabItem
+      key={route.key}
+      {...TABS[route.name]}
+      role="tab"
+      aria-selected={index === state.index}
+      isSelected={index === state.index}
+      onPress={() => navigation.navigate(route.name, route.params)}
+    />
+  ));
+
+  if (!isTablet) {
+    return (
+      <View role="tablist" className="flex-row px-2 py-1">
+        {tabs}
+      </View>
+    );
+  }
+  return (
+    <View className="w-[92px] border-r border-line">
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 py-5">
+        <NewEntryButton className="self-center" />
+        <View role="tablist" className="gap-2.5">
+          {tabs}
+        </View>
+        <View className="mt-auto">
+          <TabItem
+            icon="cog-outline"
+            label="Settings"
+            onPress={() => router.navigate("/settings")}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
+import IconAction from "../common/IconAction";
+import Wordmark from "../common/Wordmark";
+import NewEntryButton from "./NewEntryButton";
+
+/** The frame of a tab. On tablets the side rail holds Settings and "New entry". */
+export default function TabScreen({ children }) {
+  const { isTablet } = useWindowLayout();
+  return (
+    <View className="flex-1">
+      <View
+        className={`flex-row items-center justify-between pl-4 pr-3 ${isTablet ? "h-[76px]" : "h-14"}`}
+      >
+        <Wordmark />
+        {!isTablet && (
+          <IconAction
+            icon="cog-outline"
+            label="Settings"
+            onPress={() => router.navigate("/settings")}
+          />
+        )}
+      </View>
+      {children}
+      {!isTablet && <NewEntryButton className="absolute bottom-3.5 right-5" />}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { View } from "react-native";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+
+/** A row of a SettingsSection that only explains. */
+export default function InfoRow({ icon, title, text }) {
+  return (
+    <View className="flex-row gap-3 border-t border-line py-3.5">
+      <Icon name={icon} size={22} />
+      <View className="flex-1">
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="secondary">{text}</AppText>
+      </View>
+    </View>
+  );
+}

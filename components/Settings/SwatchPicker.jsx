@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import AppText from "../common/AppText";
+import SelectionRing from "../common/SelectionRing";
+import { showWriteError } from "../common/toast";
+import Touchable from "../common/Touchable";
+
+/** Sets `settingName` to one key of `options`, whose values each have a `label`. */
+export default function SwatchPicker({ label, settingName, options, ringRadius, renderSwatch }) {
+  const { store } = useRuntime();
+  const selectedName = useSetting(settingName);
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="-mx-2 flex-row flex-wrap justify-evenly gap-y-2"
+    >
+      {Object.entries(options).map(([name, option]) => (
+        <Touchable
+          key={name}
+          role="radio"
+          aria-checked={name === selectedName}
+          className="items-center"
+          onPress={() => store.updateSettings({ [settingName]: name }).catch(showWriteError)}
+        >
+          <SelectionRing isSelected={name === selectedName} borderRadius={ringRadius}>
+            {renderSwatch(option)}
+          </SelectionRing>
+          <AppText variant="label" className="px-0.5">
+            {option.label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { Text } from "react-native";
+import { SIGNATURE_FACE } from "../../constants/typefaces";
+import { useAppearance } from "../../contexts/AppearanceContext";
+
+const VARIANTS = {
+  coverTitle: { face: "semibold", color: "ink", size: { fontSize: 27, lineHeight: 35 } },
+  title: { face: "semibold", color: "ink", size: { fontSize: 23, lineHeight: 31 } },
+  lead: { face: "italic", color: "ink", size: { fontSize: 21, lineHeight: 32 } },
+  heading: { face: "semibold", color: "ink", size: { fontSize: 18, lineHeight: 26 } },
+  strong: { face: "semibold", color: "ink", size: { fontSize: 16, lineHeight: 24 } },
+  body: { face: "regular", color: "ink", size: { fontSize: 16, lineHeight: 24 } },
+  secondary: { face: "regular", color: "inkSoft", size: { fontSize: 14, lineHeight: 21 } },
+  label: { face: "regular", color: "inkSoft", size: { fontSize: 12, lineHeight: 18 } },
+  // The padding keeps the overhang of a slanted first or last letter from being clipped.
+  handwriting: {
+    face: "handwriting",
+    color: "inkSoft",
+    size: { fontSize: 21, lineHeight: 27, paddingRight: 4 }
+  },
+  smallHandwriting: {
+    face: "handwriting",
+    color: "inkSoft",
+    size: { fontSize: 19, lineHeight: 23, paddingHorizontal: 2 }
+  },
+  signature: {
+    face: "signature",
+    color: "accent",
+    size: { fontSize: 20, lineHeight: 44, paddingHorizontal: 4 }
+  }
+};
+
+const COLOR_CLASSES = {
+  ink: "text-ink",
+  inkSoft: "text-inkSoft",
+  accent: "text-accent",
+  onAccent: "text-onAccent",
+  danger: "text-danger"
+};
+
+/** Text in the chosen typeface. `face` and `color` override the variant's own. */
+export default function AppText({
+  variant = "body",
+  face,
+  color,
+  className = "",
+  style,
+  ...props
+}) {
+  const { typeface } = useAppearance();
+  const defaults = VARIANTS[variant];
+  const faceName = face ?? defaults.face;
+  return (
+    <Text
+      className={`${COLOR_CLASSES[color ?? defaults.color]} ${className}`}
+      style={[defaults.size, faceName === "signature" ? SIGNATURE_FACE : typeface[faceName], style]}
+      {...props}
+    />
+  );
+}

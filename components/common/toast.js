@@ -1,0 +1,24 @@
+import { AccessibilityInfo } from "react-native";
+import Toast from "react-native-toast-message";
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+
+/** `action` is `{ label, onPress }`. */
+export function showToast({ title, message, action, isError = false }) {
+  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+  Toast.show({
+    type: "notice",
+    visibilityTime: action || message ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    props: { title, message, action, isError }
+  });
+}
+
+export function showErrorToast(title, message) {
+  showToast({ title, message, isError: true });
+}
+
+/** The rejection handler for a store write that the user started. */
+export function showWriteError() {
+  showErrorToast("That couldn't be saved", "Nothing changed. Free some space, then try again.");
+}

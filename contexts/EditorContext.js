@@ -1,0 +1,40 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { DRAFT_AUTOSAVE_INTERVAL_MS } from "../constants/limits";
+import { createEditorSession } from "../features/editor/editorSession";
+import { useObservable, useRuntime } from "./RuntimeContext";
+import { useAppStateChange } from "./useAppStateChange";
+
+const EditorContext = createContext(null);
+
+/** Owns one editor session and stores its draft on an interval and whenever the app leaves. */
+export function EditorProvider({ entryId, entryDate, children }) {
+  const runtime = useRuntime();
+  const [session] = useState(() => createEditorSession(runtime, { entryId, entryDate }));
+
+  useEffect(() => {
+    const intervalId = setInterval(session.storeDraft, DRAFT_AUTOSAVE_INTERVAL_MS);
+    return () => {
+      clearInterval(intervalId);
+      // Covers an unmount that no dialog preceded, such as a render error.
+      session.storeDraft();
+    };
+  }, [session]);
+
+  useAppStateChange((appState) => {
+    if (appState !== "active") session.storeDraft();
+  });
+
+  return <EditorContext value={session}>{children}</EditorContext>;
+}
+
+export function useEditorSession() {
+  return useContext(EditorContext);
+}
+
+export function useEditorState(selectValue) {
+  return useObservable(useEditorSession(), selectValue);
+}
+
+export function useDraftField(fieldName) {
+  return useEditorState((state) => state.draft.fields[fieldName]);
+}

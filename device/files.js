@@ -1,0 +1,82 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { TEMP_DIRECTORY } from "../constants/paths";
+
+// Every `path` is relative to the document directory, whose location changes between iOS updates.
+
+function getFile(path) {
+  return new File(Paths.document, path);
+}
+
+function createParentDirectory(file) {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+async function moveToPath(file, path) {
+  const destination = getFile(path);
+  createParentDirectory(destination);
+  await file.move(destination, { overwrite: true });
+}
+
+function deleteIfPresent(fileOrDirectory) {
+  if (fileOrDirectory.exists) fileOrDirectory.delete();
+}
+
+async function openWriter(path) {
+  const file = getFile(path);
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    appendBytes: async (bytes) => handle.writeBytes(bytes),
+    closeFile: async () => handle.close()
+  };
+}
+
+async function openReader(path) {
+  const handle = getFile(path).open(FileMode.ReadOnly);
+  return {
+    byteCount: handle.size,
+    async readRange(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    closeFile: async () => handle.close()
+  };
+}
+
+/** Writes to a temporary file first, so `path` never holds a partial file. */
+async function writeBytes(path, bytes) {
+  const temporaryPath = `${TEMP_DIRECTORY}/${randomUUID()}`;
+  const writer = await openWriter(temporaryPath);
+  try {
+    await writer.appendBytes(bytes);
+  } finally {
+    await writer.closeFile();
+  }
+  await moveToPath(getFile(temporaryPath), path);
+}
+
+export const files = {
+  hasFile: async (path) => getFile(path).exists,
+  async resolveUri(path) {
+    const file = getFile(path);
+    return file.exists ? file.uri : null;
+  },
+  async listFileNames(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((child) => child.name) : [];
+  },
+  readBytes: async (path) => getFile(path).bytes(),
+  writeBytes,
+  openReader,
+  openWriter,
+  /** Moves a file that another module left in the cache directory to `path`. */
+  importFile: async (sourceUri, path) => moveToPath(new File(sourceUri), path),
+  moveFile: async (sourcePath, path) => moveToPath(getFile(sourcePath), path),
+  deleteFile: async (path) => deleteIfPresent(getFile(path)),
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+  /** Deletes only the app's own cached copies: any other URI may be the user's original. */
+  async deleteUri(uri) {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  }
+};

@@ -1,0 +1,206 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { createEditorSession } from "../../features/editor/editorSession";
+import { createFakeServices } from "../support/fakeServices";
+import {
+  advanceTimers,
+  enterText,
+  layOutView,
+  pressAndroidBack,
+  pressControl,
+  renderApp,
+  setAppState
+} from "../support/renderApp";
+import {
+  createCachedFile,
+  launchRuntime,
+  listPhotoContents,
+  writeEntry
+} from "../support/testRuntime";
+
+async function openNewEntry(services) {
+  const runtime = await renderApp(services);
+  await pressControl("New entry");
+  return runtime;
+}
+
+/** The body that the Editor would show if the app were relaunched now. */
+async function readStoredDraftBody(services) {
+  return createEditorSession(await launchRuntime(services)).getFields().body;
+}
+
+function stubPickedPhotos(runtime, contents) {
+  runtime.photoPicker.pickFromLibrary = () =>
+    Promise.all(contents.map((content) => createCachedFile(runtime, content)));
+}
+
+test("saving an entry opens Cover on it", async () => {
+  await openNewEntry();
+  enterText("Title", "The long way home");
+  enterText("Entry text", "I walked along the ridge.");
+  await pressControl("Calm", "radio");
+
+  await pressControl("Save");
+  await layOutView("cover-viewport");
+
+  expect(screen.getByRole("tab", { name: "Cover" })).toBeSelected();
+  expect(screen.getByRole("button", { name: /^The long way home, .*Calm$/ })).toBeOnTheScreen();
+});
+
+test("a failed save keeps the Editor open and says so", async () => {
+  const runtime = await openNewEntry();
+  enterText("Entry text", "text");
+  jest.spyOn(runtime.storage, "setMany").mockRejectedValue(new Error("ENOSPC"));
+
+  await pressControl("Save");
+
+  expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Entry text")).toBeOnTheScreen();
+});
+
+test("the mood can be chosen above the keyboard", async () => {
+  const selectVisibleKeyboard = (selector) => selector({ isVisible: true, height: 300 });
+  await useKeyboardState.withImplementation(selectVisibleKeyboard, async () => {
+    await openNewEntry();
+
+    await pressControl("Mood: None");
+    await pressControl("Happy", "radio");
+
+    expect(screen.getByRole("button", { name: "Mood: Happy" })).toBeOnTheScreen();
+  });
+});
+
+describe("the draft", () => {
+  test("is stored after 5 s", async () => {
+    const runtime = await openNewEntry();
+    enterText("Entry text", "five seconds");
+
+    await advanceTimers(5000);
+
+    expect(await readStoredDraftBody(runtime)).toBe("five seconds");
+  });
+
+  test("is stored when the app goes inactive 1 s after typing", async () => {
+    const runtime = await openNewEntry();
+    enterText("Entry text", "last line");
+    await advanceTimers(1000);
+
+    await setAppState("inactive");
+
+    expect(await readStoredDraftBody(runtime)).toBe("last line");
+  });
+
+  test("is stored before a picker opens", async () => {
+    const runtime = await openNewEntry();
+    runtime.photoPicker.pickFromLibrary = () => new Promise(() => {});
+    enterText("Entry text", "before the picker");
+
+    await pressControl("Add photos");
+
+    expect(await readStoredDraftBody(runtime)).toBe("before the picker");
+  });
+
+  test("is intact when the app is backgrounded during 10 s storage reads", async () => {
+    const services = createFakeServices();
+    const session = createEditorSession(await launchRuntime(services));
+    session.updateText("body", "keep me");
+    await session.storeDraft();
+    const slowStorage = {
+      ...services.storage,
+      setMany: jest.fn(),
+      getMany: (keys) =>
+        new Promise((resolve) => setTimeout(() => resolve(services.storage.getMany(keys)), 10000))
+    };
+    await renderApp({ ...services, storage: slowStorage });
+    await advanceTimers(20000);
+
+    await pressControl("New entry");
+    await setAppState("background");
+    await advanceTimers(20000);
+
+    expect(slowStorage.setMany).not.toHaveBeenCalled();
+    expect(screen.getByLabelText("Entry text")).toHaveDisplayValue("keep me");
+  });
+});
+
+describe("leaving the Editor", () => {
+  const exits = [
+    ["the close button", () => pressControl("Close")],
+    ...(Platform.OS === "android" ? [["Android Back", pressAndroidBack]] : [])
+  ];
+
+  test.each(exits)("by %s without changes asks nothing", async (_name, leaveEditor) => {
+    await openNewEntry();
+
+    await leaveEditor();
+
+    expect(screen.getByRole("button", { name: "Write the first page" })).toBeOnTheScreen();
+  });
+
+  test.each(exits)("by %s with changes asks to discard", async (_name, leaveEditor) => {
+    await openNewEntry();
+    enterText("Entry text", "unsaved");
+
+    await leaveEditor();
+
+    expect(screen.getByText("Discard?")).toBeOnTheScreen();
+  });
+});
+
+describe("photos", () => {
+  test("a denied permission links to the system settings", async () => {
+    const runtime = await openNewEntry();
+    runtime.flags.deniesPhotos = true;
+
+    await pressControl("Add photos");
+    await pressControl("Open Settings");
+
+    expect(runtime.systemSettings.getOpenCount()).toBe(1);
+  });
+
+  test("without a camera only the library is offered", async () => {
+    const services = createFakeServices();
+    services.flags.lacksCamera = true;
+
+    await openNewEntry(services);
+
+    expect(screen.getByRole("button", { name: "Add photos" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Take a photo" })).toBeNull();
+  });
+
+  test("an accessibility action reorders them", async () => {
+    const runtime = await openNewEntry();
+    stubPickedPhotos(runtime, ["a", "b"]);
+    await pressControl("Add photos");
+
+    fireEvent(screen.getByRole("button", { name: "Photo 1" }), "accessibilityAction", {
+      nativeEvent: { actionName: "moveLater" }
+    });
+    await pressControl("Save");
+
+    expect(listPhotoContents(runtime, runtime.store.getTimeline()[0].id)).toEqual(["b", "a"]);
+  });
+
+  test("pressing one in Detail opens the viewer", async () => {
+    const runtime = await launchRuntime();
+    await writeEntry(runtime, { title: "Ridge", photoContents: ["a", "b"] });
+    await renderApp(runtime);
+    await pressControl(/^Ridge/);
+
+    await pressControl("Open photo 2 of 2");
+
+    expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+  });
+});
+
+test("a failed read shows an error screen whose retry opens the diary", async () => {
+  const runtime = await launchRuntime();
+  await writeEntry(runtime, { title: "Kept", body: "text" });
+  jest.spyOn(runtime.storage, "getMany").mockRejectedValueOnce(new Error("EIO"));
+  await renderApp(runtime);
+
+  await pressControl("Try again");
+
+  expect(screen.getByRole("button", { name: /^Kept/ })).toBeOnTheScreen();
+});
