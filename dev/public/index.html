@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Dear Morrow</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f9f3e8;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone's multiline input grows with its text and sets the direction per paragraph. */
+      #root textarea {
+        field-sizing: content;
+        unicode-bidi: plaintext;
+        overflow: hidden;
+      }
+      #root :is(input, textarea) {
+        outline: none;
+        caret-color: var(--color-accent);
+      }
+      #root ::selection {
+        background: color-mix(in srgb, var(--color-accent) 30%, transparent);
+      }
+      /* A phone's scroll indicators take no room. */
+      #root * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,21 @@
+import { createStore } from "../../features/store/store";
+import { seedEntries } from "../../test/support/seedEntries";
+import { shiftDateKey, toDateKey } from "../../utils/dates";
+import sampleEntries from "./entries.json";
+import { storeScenePhotos } from "./scenePhotos";
+
+/** Writes three months of entries, ending yesterday, before the app is launched. */
+export async function seedSampleDiary(services) {
+  const store = createStore(services);
+  const todayKey = toDateKey(services.clock.getNow());
+  const fieldsList = await Promise.all(
+    sampleEntries.map(async ({ daysAgo, title, mood, body, scenes }) => ({
+      entryDate: shiftDateKey(todayKey, -daysAgo),
+      title,
+      mood,
+      body,
+      photos: await storeScenePhotos(services, scenes)
+    }))
+  );
+  await seedEntries({ ...services, store }, fieldsList);
+}

@@ -1,0 +1,40 @@
+import { appWindow } from "../device/appWindow";
+import { crypto } from "../device/crypto";
+import { documentPicker } from "../device/documentPicker";
+import { fontLoader } from "../device/fontLoader";
+import { haptics } from "../device/haptics";
+import { imageProcessor } from "../device/imageProcessor";
+import { photoPicker } from "../device/photoPicker";
+import { storage } from "../device/storage";
+import { createBrowserDisk } from "../test/standins/browserDisk";
+import { createFakeFiles } from "../test/standins/fakeFiles";
+import { createFakePhotoPermissions } from "../test/standins/fakePhotoPermissions";
+import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
+import { createFaultyStorage } from "../test/standins/faultyStorage";
+import { clearFlags, flags } from "./tools/flags";
+
+const disk = createBrowserDisk("dear-morrow-files");
+const files = createFakeFiles(disk);
+
+/** The real service wherever it runs in a browser, and a stand-in for the rest. */
+export const services = {
+  appWindow,
+  clock: { getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) },
+  crypto,
+  documentPicker,
+  files,
+  fontLoader,
+  haptics,
+  imageProcessor,
+  photoPermissions: createFakePhotoPermissions(flags),
+  photoPicker,
+  storage: createFaultyStorage(storage, flags),
+  systemSettings: createFakeSystemSettings()
+};
+
+/** Returns the browser to the state of a fresh install. */
+export async function eraseDevice() {
+  localStorage.clear();
+  clearFlags();
+  await Promise.all([storage.clear(), disk.eraseDisk()]);
+}
