@@ -1,12 +1,10 @@
-export const GUTTER = 20;
-export const SHEET_PADDING = 22;
-
 export const TABLET_MIN_WIDTH = 600;
 export const TWO_PANE_MIN_WIDTH = 900;
 export const SHORT_WINDOW_MAX_HEIGHT = 480;
 
 /** Space under a list, so the floating "New entry" button never covers the last row. */
 export const LIST_BOTTOM_PADDING = 96;
+export const ROW_LIST_PADDING = { paddingHorizontal: 10, paddingBottom: LIST_BOTTOM_PADDING };
 
 export const MOTION_DURATION_MS = 240;
 

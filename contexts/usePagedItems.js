@@ -15,5 +15,12 @@ export function usePagedItems(items) {
     if (itemLimit < items.length) setItemLimit(itemLimit * PAGE_GROWTH_FACTOR);
   }
 
-  return { data, onEndReached: extendPage, onEndReachedThreshold: 1 };
+  return {
+    data,
+    keyExtractor: (item) => item.id,
+    onEndReached: extendPage,
+    onEndReachedThreshold: 1,
+    // The default would keep a new first item out of sight above the viewport.
+    maintainVisibleContentPosition: { disabled: true }
+  };
 }

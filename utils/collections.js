@@ -6,16 +6,21 @@ export function splitIntoChunks(items, chunkSize) {
   return chunks;
 }
 
-/** Binary search: the first index at which `isBefore` is false, or `items.length`. */
-export function findLowerBound(items, isBefore) {
+/** Binary search: the first index at which `isBefore(index)` is false, or `length`. */
+export function findLowerBoundIndex(length, isBefore) {
   let low = 0;
-  let high = items.length;
+  let high = length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (isBefore(items[middle])) low = middle + 1;
+    if (isBefore(middle)) low = middle + 1;
     else high = middle;
   }
   return low;
+}
+
+/** The index of the first of the sorted `items` for which `isBefore(item)` is false. */
+export function findLowerBound(items, isBefore) {
+  return findLowerBoundIndex(items.length, (index) => isBefore(items[index]));
 }
 
 /** Orders by UTF-16 code unit, so the result is the same in every locale. */

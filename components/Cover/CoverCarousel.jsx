@@ -31,6 +31,7 @@ export default function CoverCarousel({ entries, index, viewport, onIndexChange 
   const carouselRef = useRef(null);
   const pressStartXRef = useRef(null);
   const { width, height } = getCoverSize(viewport);
+  const leftMargin = (viewport.width - width) / 2;
 
   useEffect(() => {
     const distance = Math.abs(carouselRef.current.getCurrentIndex() - index);
@@ -47,6 +48,7 @@ export default function CoverCarousel({ entries, index, viewport, onIndexChange 
         zIndex: Math.round(100 - progress * 10),
         opacity: interpolate(progress, [-0.92, -0.6, 1, 1.8], [0, 1, 1, 0], "clamp"),
         transform: [
+          { translateX: leftMargin },
           { perspective: 1600 },
           { translateX: waiting * (width * 0.94 + 20) - width / 2 },
           { rotateY: `${angle}deg` },
@@ -55,7 +57,7 @@ export default function CoverCarousel({ entries, index, viewport, onIndexChange 
         ]
       };
     },
-    [width, isMotionReduced]
+    [width, leftMargin, isMotionReduced]
   );
 
   function handlePress(event, entry, itemIndex) {
@@ -88,13 +90,15 @@ export default function CoverCarousel({ entries, index, viewport, onIndexChange 
 
   return (
     <Carousel
+      // The carousel keeps its position in points, which a new width or length invalidates.
+      key={`${width}:${entries.length}`}
       ref={carouselRef}
       data={entries}
       renderItem={renderItem}
       defaultIndex={index}
       loop={false}
       renderWindowSize={2}
-      itemSize={viewport.width}
+      itemSize={width}
       itemAnimation={animateCover}
       animation={ANIMATION}
       style={viewport}

@@ -23,8 +23,6 @@ export default function CoverPager({ entries, initialEntryId }) {
       <View testID="cover-viewport" className="flex-1 overflow-hidden" onLayout={handleLayout}>
         {viewport && (
           <CoverCarousel
-            // The carousel keeps its position in points, which a new width or length invalidates.
-            key={`${viewport.width}:${entries.length}`}
             entries={entries}
             index={index}
             viewport={viewport}

@@ -1,13 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
-import { LIST_BOTTOM_PADDING } from "../../constants/layout";
+import { ROW_LIST_PADDING } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
 import { usePagedItems } from "../../contexts/usePagedItems";
 import { toMonthKey } from "../../utils/dates";
 import AppText from "../common/AppText";
 import EntryRow from "./EntryRow";
-
-const CONTENT_STYLE = { paddingHorizontal: 10, paddingBottom: LIST_BOTTOM_PADDING };
 
 /** What `entry` starts, given the entry above it: "month", "day" or "none". */
 function getGroupBoundary(entry, previousEntry) {
@@ -17,7 +15,7 @@ function getGroupBoundary(entry, previousEntry) {
 }
 
 /** `entries` grouped by day under month headings. `selection` comes from useEntrySelection. */
-export default function EntryList({ entries, selection, header, ...listProps }) {
+export default function EntryList({ entries, selection, searchTerms, header, ...listProps }) {
   const { formatMonth } = useDates();
 
   function renderItem({ item: entry, index }) {
@@ -40,6 +38,7 @@ export default function EntryList({ entries, selection, header, ...listProps }) 
         <EntryRow
           entry={entry}
           showsDate={boundary !== "none"}
+          searchTerms={searchTerms}
           isSelected={entry.id === selection.selectedEntryId}
           onOpen={selection.selectEntry}
         />
@@ -51,12 +50,9 @@ export default function EntryList({ entries, selection, header, ...listProps }) 
     <FlashList
       {...usePagedItems(entries)}
       renderItem={renderItem}
-      keyExtractor={(entry) => entry.id}
       getItemType={(entry, index) => getGroupBoundary(entry, entries[index - 1])}
       ListHeaderComponent={<View className="px-2.5">{header}</View>}
-      contentContainerStyle={CONTENT_STYLE}
-      // The default would keep a new first row out of sight above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={ROW_LIST_PADDING}
       keyboardShouldPersistTaps="handled"
       {...listProps}
     />

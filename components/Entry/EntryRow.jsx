@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
@@ -8,6 +8,7 @@ import {
   getDisplayTitle,
   getFirstLineExcerpt
 } from "../../features/diary/entrySummary";
+import { buildSnippet } from "../../features/search/highlight";
 import { getDayOfMonth } from "../../utils/dates";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
@@ -16,15 +17,17 @@ import PhotoImage from "../Photo/PhotoImage";
 import HighlightedText from "./HighlightedText";
 
 const DATE_COLUMN_WIDTH = 40;
+const NO_TERMS = [];
 
 /** The row of Index, Calendar and Search. */
-function EntryRow({ entry, showsDate, isSelected = false, onOpen }) {
+function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false, onOpen }) {
   const dates = useDates();
   const { fontScale } = useWindowDimensions();
   const coverPhoto = useCoverPhoto(entry);
-  const titleSegments = [{ text: getDisplayTitle(entry, dates) }];
-  const excerptSegments = [{ text: getFirstLineExcerpt(entry) }];
-  const excerpt = excerptSegments.map((segment) => segment.text).join("");
+  const excerpt = useMemo(
+    () => buildSnippet(entry.body, searchTerms) ?? getFirstLineExcerpt(entry),
+    [entry, searchTerms]
+  );
   const dateTextProps = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_CELL_FONT_SCALE };
 
   return (
@@ -52,9 +55,16 @@ function EntryRow({ entry, showsDate, isSelected = false, onOpen }) {
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           {entry.mood && <MoodDot mood={entry.mood} />}
-          <HighlightedText variant="strong" className="shrink" segments={titleSegments} />
+          <HighlightedText
+            variant="strong"
+            className="shrink"
+            text={getDisplayTitle(entry, dates)}
+            terms={searchTerms}
+          />
         </View>
-        {excerpt !== "" && <HighlightedText variant="secondary" segments={excerptSegments} />}
+        {excerpt !== "" && (
+          <HighlightedText variant="secondary" text={excerpt} terms={searchTerms} />
+        )}
       </View>
       {coverPhoto && <PhotoImage photo={coverPhoto} isThumbnail className="h-12 w-12 rounded-xl" />}
     </Touchable>

@@ -1,20 +1,21 @@
 import { Text } from "react-native";
 import { useAppearance } from "../../contexts/AppearanceContext";
+import { highlightTerms } from "../../features/search/highlight";
 import AppText from "../common/AppText";
 
-/** One line of `segments`, each `{ text, isMatch }`. */
-export default function HighlightedText({ segments, ...props }) {
+/** One line of `text` with each of the folded search `terms` highlighted. */
+export default function HighlightedText({ text, terms, ...props }) {
   const { colors, moodColors } = useAppearance();
   const matchStyle = { color: colors.ink, backgroundColor: moodColors.happy };
   return (
     <AppText numberOfLines={1} {...props}>
-      {segments.map(({ text, isMatch }, index) =>
-        isMatch ? (
+      {highlightTerms(text, terms).map((segment, index) =>
+        segment.isMatch ? (
           <Text key={index} testID="search-match" style={matchStyle}>
-            {text}
+            {segment.text}
           </Text>
         ) : (
-          text
+          segment.text
         )
       )}
     </AppText>

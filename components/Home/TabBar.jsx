@@ -6,7 +6,10 @@ import TabItem from "./TabItem";
 
 const TABS = {
   index: { label: "Index", icon: "format-list-text" },
-  cover: { label: "Cover", icon: "book-outline" }
+  cover: { label: "Cover", icon: "book-outline" },
+  gallery: { label: "Gallery", icon: "image-multiple-outline" },
+  calendar: { label: "Calendar", icon: "calendar-blank-outline" },
+  search: { label: "Search", icon: "magnify" }
 };
 
 export const TAB_ROUTE_NAMES = Object.keys(TABS);

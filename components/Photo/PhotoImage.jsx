@@ -9,13 +9,13 @@ export default function PhotoImage({ photo, isThumbnail = false, className = "",
   const uri = usePhotoUri(photo.fileName, isThumbnail);
   return (
     <View
+      testID={`photo-${photo.id}`}
       aria-hidden
       className={`pointer-events-none items-center justify-center overflow-hidden bg-well ${className}`}
       style={style}
     >
       {uri && (
         <Image
-          testID={`photo-${photo.id}`}
           source={{ uri }}
           recyclingKey={photo.id}
           contentFit="cover"

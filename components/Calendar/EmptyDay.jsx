@@ -1,0 +1,31 @@
+import { View } from "react-native";
+import { useDates } from "../../contexts/DateContext";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import { openEditor } from "../common/navigation";
+
+/** Shown under the month when no day is selected (`dateKey` is null) or the day has no entry. */
+export default function EmptyDay({ dateKey }) {
+  const { formatFullDate, todayKey } = useDates();
+  const canWrite = dateKey !== null && dateKey <= todayKey;
+  return (
+    <View className="items-center gap-2 px-2.5 py-3">
+      {dateKey && (
+        <AppText variant="handwriting" className="text-center">
+          {formatFullDate(dateKey)}
+        </AppText>
+      )}
+      {canWrite ? (
+        <Button
+          label={dateKey === todayKey ? "Write today's page" : "Write about this day"}
+          variant="secondary"
+          onPress={() => openEditor({ entryDate: dateKey })}
+        />
+      ) : (
+        <AppText variant="secondary" face="italic" className="text-center">
+          {dateKey ? "This day is still to come." : "Choose a day to see its pages."}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import fc from "fast-check";
+import { foldText } from "../../features/search/foldText";
+import { buildSnippet, highlightTerms } from "../../features/search/highlight";
+import { parseQuery, searchEntries } from "../../features/search/searchEntries";
+
+async function isFound(query, body) {
+  const matches = await searchEntries([{ title: "", body }], { terms: parseQuery(query) });
+  return matches.length === 1;
+}
+
+function markMatches(text, query) {
+  return highlightTerms(text, parseQuery(query))
+    .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
+    .join("");
+}
+
+test.each([
+  ["cafe", "Café"],
+  ["cafe", "Cafe\u0301"],
+  ["CAFÉ", "cafe"],
+  ["strasse", "Straße"],
+  ["straße", "STRAẞE"],
+  ["lodz", "Łódź"],
+  ["oslo", "Øslo"],
+  ["viet", "Việt"],
+  ["οδος", "ΟΔΌΣ"],
+  ["москва", "Москва"],
+  ["еще", "ещё"],
+  ["мой", "мои\u0306"],
+  ["istanbul", "İstanbul"],
+  ["ışık", "Işık"],
+  ["didn't", "didn’t"],
+  ["公园", "今天去公园散步"],
+  ["학교", "학교에"],
+  ["학교", "학교에".normalize("NFD")],
+  ["カフェ", "ｶﾌｪ"],
+  ["パン", "ﾊﾟﾝ"],
+  ["كتب", "كَتَبَ"],
+  ["שלום", "שָׁלוֹם"],
+  ["❤", "❤️"],
+  [".*", "a .* b"],
+  ["(", "(aside)"]
+])("%s finds %s", async (query, body) => {
+  expect(await isFound(query, body)).toBe(true);
+});
+
+test.each([
+  ["하", "학교"],
+  ["かき", "かぎ"],
+  ["ハン", "ﾊﾟﾝ"],
+  ["мои", "мой"],
+  ["мои", "мои\u0306"],
+  ["कल", "काल"],
+  [".*", "anything"],
+  ["(", "anything"],
+  ["soup bread", "only soup"]
+])("%s does not find %s", async (query, body) => {
+  expect(await isFound(query, body)).toBe(false);
+});
+
+describe("criteria", () => {
+  const entries = [
+    { title: "Soup", body: "rain", mood: "sad" },
+    { title: "", body: "rain", mood: "happy" },
+    { title: "", body: "sun", mood: "happy" },
+    { title: "", body: "rain", mood: null }
+  ];
+
+  test.each([
+    ["terms match across title and body", { terms: ["rain", "soup"] }, [0]],
+    ["moods widen among themselves", { terms: [], moods: ["sad", "happy"] }, [0, 1, 2]],
+    ["a mood narrows the terms", { terms: ["rain"], moods: ["happy"] }, [1]]
+  ])("%s", async (_description, criteria, expectedIndexes) => {
+    const matches = await searchEntries(entries, criteria);
+
+    expect(matches.map((entry) => entries.indexOf(entry))).toEqual(expectedIndexes);
+  });
+
+  test("an aborted search has no result", async () => {
+    expect(await searchEntries(entries, { terms: ["rain"] }, AbortSignal.abort())).toBeNull();
+  });
+});
+
+describe("highlighting", () => {
+  test.each([
+    ["Große Straße am Café", "cafe", "Große Straße am [Café]"],
+    ["Straße", "stras", "[Straß]e"],
+    ["Cafe\u0301 noir", "cafe", "[Cafe\u0301] noir"],
+    ["İİ İstanbul!", "istanbul", "İİ [İstanbul]!"],
+    ["ﾊﾟﾝとｶﾌｪへ", "カフェ", "ﾊﾟﾝと[ｶﾌｪ]へ"],
+    ["… ﬁne 🌙 day", "🌙 fine", "… [ﬁne] [🌙] day"]
+  ])("%s with query %s", (text, query, expectedText) => {
+    expect(markMatches(text, query)).toBe(expectedText);
+  });
+
+  test("covers exactly the match between any surrounding characters", () => {
+    const unit = fc.constantFrom("ß", "e\u0301", "İ", "ﬁ", "ﾊﾟ", "🌙", "…", "학", " ", "Σ");
+    const property = fc.property(fc.string({ unit }), fc.string({ unit }), (before, after) => {
+      expect(markMatches(`${before}Łódź${after}`, "lodz")).toBe(`${before}[Łódź]${after}`);
+    });
+    fc.assert(property, { seed: 4, numRuns: 300 });
+  });
+
+  test("a snippet starts at a word shortly before the match", () => {
+    const body = `${"Großes Wetter. ".repeat(200)}We found the little café by the bridge.`;
+
+    expect(buildSnippet(body, [foldText("café")])).toBe("…the little café by the bridge.");
+  });
+});
