@@ -6,5 +6,5 @@ module.exports = {
   scheme,
   version,
   platforms: ["web"],
-  web: { bundler: "metro", output: "single", favicon: "./favicon.png" }
+  web: { bundler: "metro", output: "single" }
 };

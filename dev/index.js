@@ -5,6 +5,7 @@ import { eraseDevice, services } from "./services";
 import { createDevApi } from "./tools/devApi";
 import { mountDevDrawer } from "./tools/DevDrawer";
 import { flags, setFlags } from "./tools/flags";
+import { emulateNativeTouchScrolling } from "./tools/touchScrolling";
 
 /** `?diary=empty` or `?diary=sample` starts over. The first visit gets the sample diary. */
 async function prepareDiary() {
@@ -21,6 +22,7 @@ async function startPreview() {
   await prepareDiary();
   // Hides inactive tabs, as phones do by default.
   enableScreens();
+  emulateNativeTouchScrolling();
   window.dev = createDevApi(launch(services));
   mountDevDrawer(window.dev);
 }

@@ -41,7 +41,7 @@ const MONOCHROME_MARK = `<mask id="mark">${MASK_MARK}</mask>
 // Android masks an adaptive icon and a splash image to their central circle, hence the small scales.
 const IMAGES = [
   { path: "assets/icon.png", size: 1024, scale: 1.08, mark: COLOR_MARK, cornerRadius: 0 },
-  { path: "dev/favicon.png", size: 96, scale: 1.25, mark: COLOR_MARK, cornerRadius: 220 },
+  { path: "dev/public/favicon.png", size: 96, scale: 1.25, mark: COLOR_MARK, cornerRadius: 220 },
   { path: "assets/adaptive-icon.png", size: 1024, scale: 0.7, mark: COLOR_MARK },
   { path: "assets/monochrome-icon.png", size: 1024, scale: 0.7, mark: MONOCHROME_MARK },
   { path: "assets/notification-icon.png", size: 96, scale: 1.45, mark: MONOCHROME_MARK },

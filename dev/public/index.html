@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Dear Morrow</title>
+    <link rel="icon" href="/favicon.png" />
     <style>
       html,
       body,
@@ -29,6 +30,11 @@
       }
       #root ::selection {
         background: color-mix(in srgb, var(--color-accent) 30%, transparent);
+      }
+      /* A phone keeps the layout, and so the scroll position, of a covered screen. */
+      #root div[style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
       }
       /* A phone's scroll indicators take no room. */
       #root * {

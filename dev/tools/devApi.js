@@ -1,3 +1,4 @@
+import { listStoredDrafts } from "../../features/editor/draftStorage";
 import { buildRecordSet } from "../../features/store/records";
 import { seedEntries } from "../../test/support/seedEntries";
 import { storeScenePhotos } from "../sample/scenePhotos";
@@ -32,6 +33,7 @@ export function createDevApi(runtime) {
     getNow: async () => runtime.clock.getNow().toISOString(),
     setFlags: async (changes) => setFlags(changes),
     updateSettings: store.updateSettings,
+    countDrafts: async () => listStoredDrafts(store).length,
     listFileNames: runtime.files.listFileNames,
     readFile: async (path) => [...(await runtime.files.readBytes(path))]
   };

@@ -3,6 +3,10 @@ const path = require("node:path");
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
+const TOUCH_CONTEXT = { hasTouch: true, locale: "en-GB", timezoneId: "Europe/London" };
+const PHONE_CONTEXT = { ...TOUCH_CONTEXT, viewport: { width: 390, height: 800 } };
+const TABLET_CONTEXT = { ...TOUCH_CONTEXT, viewport: { width: 1180, height: 820 } };
+
 function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -26,4 +30,4 @@ function getLaunchOptions() {
   };
 }
 
-module.exports = { getLaunchOptions };
+module.exports = { getLaunchOptions, PHONE_CONTEXT, TABLET_CONTEXT };

@@ -1,0 +1,17 @@
+const { defineConfig } = require("@playwright/test");
+const { getLaunchOptions, PHONE_CONTEXT, TABLET_CONTEXT } = require("./test/support/chromium.cjs");
+
+module.exports = defineConfig({
+  testDir: "test/e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90000,
+  expect: { timeout: 15000 },
+  reporter: "list",
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 15000 },
+  projects: [
+    { name: "phone", use: PHONE_CONTEXT },
+    { name: "tablet", use: TABLET_CONTEXT, grep: /@tablet/ }
+  ]
+});
