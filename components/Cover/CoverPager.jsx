@@ -23,6 +23,8 @@ export default function CoverPager({ entries, initialEntryId }) {
       <View testID="cover-viewport" className="flex-1 overflow-hidden" onLayout={handleLayout}>
         {viewport && (
           <CoverCarousel
+            // The carousel keeps its position in points, which a new size or length invalidates.
+            key={`${viewport.width}:${viewport.height}:${entries.length}`}
             entries={entries}
             index={index}
             viewport={viewport}

@@ -40,7 +40,7 @@ export default function PhotoTile({
         role="radio"
         aria-label={`Star photo ${photoNumber} as the cover`}
         aria-checked={isCover}
-        className="absolute -left-px -top-px h-11 w-11 items-center justify-center"
+        className="absolute -left-2 -top-2 h-11 w-11 items-end justify-end p-[3px]"
         onPress={onMakeCover}
       >
         <View

@@ -1,9 +1,9 @@
-/** react-native-web renders `scrollEnabled={false}` as these two styles. */
-function isInsideDisabledScrollView(element) {
+/** True when a gesture detector is closer to `element` than any enabled scroll view. */
+function isOwnedByGesture(element) {
   if (!element) return false;
-  const { touchAction, overflowX } = getComputedStyle(element);
-  const isDisabled = touchAction === "none" && overflowX === "hidden";
-  return isDisabled || isInsideDisabledScrollView(element.parentElement);
+  const { touchAction, overflowX, overflowY } = getComputedStyle(element);
+  if (overflowX === "auto" || overflowY === "auto") return false;
+  return touchAction === "none" || isOwnedByGesture(element.parentElement);
 }
 
 /**
@@ -12,7 +12,7 @@ function isInsideDisabledScrollView(element) {
  */
 export function emulateNativeTouchScrolling() {
   function handleTouchMove(event) {
-    if (event.cancelable && isInsideDisabledScrollView(event.target)) event.preventDefault();
+    if (event.cancelable && isOwnedByGesture(event.target)) event.preventDefault();
   }
   document.addEventListener("touchmove", handleTouchMove, { passive: false, capture: true });
 }
