@@ -1,5 +1,7 @@
 import { launch } from "./launch";
+import { appleLetterWriter } from "./adapters/appleLetterWriter";
 import { appWindow } from "./device/appWindow";
+import { defineBackgroundTask, registerBackgroundTask } from "./device/backgroundTask";
 import { clock } from "./device/clock";
 import { crypto } from "./device/crypto";
 import { documentPicker } from "./device/documentPicker";
@@ -7,12 +9,13 @@ import { files } from "./device/files";
 import { fontLoader } from "./device/fontLoader";
 import { haptics } from "./device/haptics";
 import { imageProcessor } from "./device/imageProcessor";
+import { notifications } from "./device/notifications";
 import { photoPermissions } from "./device/photoPermissions";
 import { photoPicker } from "./device/photoPicker";
 import { storage } from "./device/storage";
 import { systemSettings } from "./device/systemSettings";
 
-launch({
+const { letterDelivery } = launch({
   appWindow,
   clock,
   crypto,
@@ -21,8 +24,14 @@ launch({
   fontLoader,
   haptics,
   imageProcessor,
+  letterWriter: appleLetterWriter,
+  notifications,
   photoPermissions,
   photoPicker,
   storage,
   systemSettings
 });
+
+defineBackgroundTask(letterDelivery.deliverDueLetters);
+// A device that cannot write letters is never woken for them.
+letterDelivery.subscribe(({ isSupported }) => isSupported && registerBackgroundTask());

@@ -5,6 +5,7 @@ import LaunchGate from "../components/App/LaunchGate";
 import MessageSheet from "../components/common/MessageSheet";
 import Screen from "../components/common/Screen";
 import ToastHost from "../components/common/ToastHost";
+import NotificationRouter from "../components/Letter/NotificationRouter";
 import { OverlayProvider } from "../contexts/OverlayContext";
 import { useRuntime } from "../contexts/RuntimeContext";
 
@@ -38,6 +39,7 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false, animation }} />
       </OverlayProvider>
       <ToastHost />
+      <NotificationRouter />
     </LaunchGate>
   );
 }

@@ -1,4 +1,5 @@
 import { appWindow } from "../device/appWindow";
+import { clock } from "../device/clock";
 import { crypto } from "../device/crypto";
 import { documentPicker } from "../device/documentPicker";
 import { fontLoader } from "../device/fontLoader";
@@ -8,10 +9,13 @@ import { photoPicker } from "../device/photoPicker";
 import { storage } from "../device/storage";
 import { createBrowserDisk } from "../test/standins/browserDisk";
 import { createFakeFiles } from "../test/standins/fakeFiles";
+import { createFakeLetterWriter } from "../test/standins/fakeLetterWriter";
+import { createFakeNotifications } from "../test/standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../test/standins/fakePhotoPermissions";
 import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
 import { createFaultyStorage } from "../test/standins/faultyStorage";
 import { clearFlags, flags } from "./tools/flags";
+import { clearPrompts, recordPrompt } from "./tools/promptLog";
 
 const disk = createBrowserDisk("dear-morrow-files");
 const files = createFakeFiles(disk);
@@ -19,13 +23,15 @@ const files = createFakeFiles(disk);
 /** The real service wherever it runs in a browser, and a stand-in for the rest. */
 export const services = {
   appWindow,
-  clock: { getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) },
+  clock: { ...clock, getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) },
   crypto,
   documentPicker,
   files,
   fontLoader,
   haptics,
   imageProcessor,
+  letterWriter: createFakeLetterWriter(flags, recordPrompt),
+  notifications: createFakeNotifications(flags),
   photoPermissions: createFakePhotoPermissions(flags),
   photoPicker,
   storage: createFaultyStorage(storage, flags),
@@ -36,5 +42,5 @@ export const services = {
 export async function eraseDevice() {
   localStorage.clear();
   clearFlags();
-  await Promise.all([storage.clear(), disk.eraseDisk()]);
+  await Promise.all([storage.clear(), disk.eraseDisk(), clearPrompts()]);
 }

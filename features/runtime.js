@@ -3,6 +3,8 @@ import { ignoreError } from "../utils/async";
 import { createEmitter } from "../utils/observable";
 import { purgeExpiredEntries } from "./diary/trash";
 import { createCustomFont } from "./fonts/customFont";
+import { createLetterDelivery } from "./letters/letterDelivery";
+import { createLetterNotifier } from "./letters/letterNotifications";
 import { createPhotoCleaner } from "./photos/photoCleaner";
 import { createPhotoStorage } from "./photos/photoStorage";
 import { createStore } from "./store/store";
@@ -13,6 +15,8 @@ export function createRuntime(services) {
   const photoStorage = createPhotoStorage(services);
   const photoCleaner = createPhotoCleaner({ store, photoStorage });
   const customFont = createCustomFont({ ...services, store });
+  const letterDelivery = createLetterDelivery({ ...services, store });
+  const letterNotifier = createLetterNotifier({ ...services, store, letterDelivery });
   const resumeEvents = createEmitter();
 
   /** Loads what the first screen needs. A failure is reported by `store.getLoadStatus()`. */
@@ -27,10 +31,13 @@ export function createRuntime(services) {
   async function runDueTasks() {
     resumeEvents.emitEvent();
     await purgeExpiredEntries(store).catch(ignoreError);
+    await letterDelivery.deliverDueLetters().catch(ignoreError);
+    await letterNotifier.updateSchedule();
   }
 
   /** Loads the remaining records. A failed load rejects before any cleanup can start. */
   async function completeLaunch() {
+    await letterDelivery.refreshSupport();
     await store.loadAllRecords();
     await photoCleaner.deleteOrphanedFiles().catch(ignoreError);
     await runDueTasks();
@@ -42,6 +49,7 @@ export function createRuntime(services) {
     photoStorage,
     photoCleaner,
     customFont,
+    letterDelivery,
     subscribeToResume: resumeEvents.subscribe,
     prepareFirstScreen,
     completeLaunch,

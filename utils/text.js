@@ -61,3 +61,10 @@ export function formatNumber(value) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** The message that says how much of `text` to cut, or null when it fits `maxLength`. */
+export function describeExcess(subject, text, maxLength) {
+  const excessCount = countCharacters(text) - maxLength;
+  if (excessCount <= 0) return null;
+  return `${subject} is too long. Cut ${formatCount(excessCount, "character")} to save it.`;
+}

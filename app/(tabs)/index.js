@@ -6,6 +6,7 @@ import EmptyDiary from "../../components/Home/EmptyDiary";
 import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import TabScreen from "../../components/Home/TabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
+import UnreadLetterNotice from "../../components/Letter/UnreadLetterNotice";
 import { useTimeline } from "../../contexts/RuntimeContext";
 
 export default function IndexScreen() {
@@ -15,6 +16,7 @@ export default function IndexScreen() {
     <>
       <CorruptRowNotice />
       <DraftNotice />
+      <UnreadLetterNotice />
     </>
   );
 

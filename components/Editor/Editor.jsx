@@ -2,22 +2,28 @@ import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useEditorSession } from "../../contexts/EditorContext";
+import { useEditorSession, useEditorState } from "../../contexts/EditorContext";
+import { useRuntime } from "../../contexts/RuntimeContext";
 import { useMeasuredSize } from "../../contexts/useMeasuredSize";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
-import Dialog from "../common/Dialog";
+import { isDraftChanged } from "../../features/editor/draft";
+import { showSavedEntry } from "../common/navigation";
 import { showToast } from "../common/toast";
+import { useDiscardGuard } from "../common/useDiscardGuard";
 import EditorHeader from "./EditorHeader";
 import EditorPage from "./EditorPage";
 import EditorToolbar from "./EditorToolbar";
 import EditorTools from "./EditorTools";
 import PermissionDialog from "./PermissionDialog";
-import { useEditorExit } from "./useEditorExit";
 import { usePhotoSources } from "./usePhotoSources";
 
 export default function Editor() {
-  const { isRecovered } = useEditorSession();
-  const exit = useEditorExit();
+  const { haptics } = useRuntime();
+  const { isRecovered, saveEntry, discardDraft } = useEditorSession();
+  const hasChanges = useEditorState(
+    (state) => state.photoProgress !== null || isDraftChanged(state.draft)
+  );
+  const guard = useDiscardGuard({ hasChanges, onDiscard: discardDraft });
   const photoSources = usePhotoSources();
   const insets = useSafeAreaInsets();
   const { hasTwoPanes, isShort } = useWindowLayout();
@@ -30,12 +36,19 @@ export default function Editor() {
     if (isRecovered) showToast({ title: "Your unfinished page is back" });
   }, [isRecovered]);
 
+  async function handleSave() {
+    const entry = await saveEntry();
+    if (!entry) return;
+    haptics.playImpact();
+    guard.exitScreen(() => showSavedEntry(entry));
+  }
+
   return (
     <View
       className={`w-full flex-1 self-center ${hasTwoPanes ? "max-w-[1080px] pt-2" : "max-w-page"}`}
       style={{ paddingBottom: Math.max(0, keyboardHeight - insets.bottom) }}
     >
-      <EditorHeader onSave={exit.saveAndExit} />
+      <EditorHeader onSave={handleSave} />
       <View className="flex-1 flex-row">
         <View className={`flex-1 pl-5 ${hasTwoPanes ? "pb-3" : "pr-5"}`}>
           <EditorPage
@@ -65,17 +78,7 @@ export default function Editor() {
           onClose={photoSources.clearDeniedSource}
         />
       )}
-      {exit.isConfirmingDiscard && (
-        <Dialog
-          title="Discard?"
-          message="What you changed on this page hasn't been saved."
-          cancelLabel="Keep writing"
-          confirmLabel="Discard"
-          isDestructive
-          onConfirm={exit.discardAndExit}
-          onClose={exit.cancelDiscard}
-        />
-      )}
+      {guard.dialog}
     </View>
   );
 }

@@ -5,8 +5,9 @@ import AppText from "../common/AppText";
 import MoodPicker from "./MoodPicker";
 import PhotoOptions from "./PhotoOptions";
 import PhotoStrip from "./PhotoStrip";
+import ReplySwitch from "./ReplySwitch";
 
-/** Mood and photos: under the page on phones, and beside it (`isSidebar`) on tablets. */
+/** Mood, photos and reply: under the page on phones, and beside it (`isSidebar`) on tablets. */
 export default function EditorTools({ photoSources, isSidebar }) {
   const photos = useDraftField("photos");
   const [selectedPhotoId, setSelectedPhotoId] = useState(null);
@@ -30,6 +31,7 @@ export default function EditorTools({ photoSources, isSidebar }) {
         onSelectPhoto={setSelectedPhotoId}
       />
       {selectedPhoto && <PhotoOptions photo={selectedPhoto} />}
+      <ReplySwitch />
     </View>
   );
 }

@@ -7,10 +7,12 @@ import Dialog from "../common/Dialog";
 import IconAction from "../common/IconAction";
 import { openEditor } from "../common/navigation";
 import { showToast, showWriteError } from "../common/toast";
+import { useReplyAction } from "../Letter/useReplyAction";
 
 export default function EntryActions({ entry, onDeleted }) {
   const { store } = useRuntime();
   const [openPopup, setOpenPopup] = useState(null);
+  const replyAction = useReplyAction(entry.id);
   const closePopup = () => setOpenPopup(null);
 
   function handleDeleted() {
@@ -35,7 +37,11 @@ export default function EntryActions({ entry, onDeleted }) {
       />
       <IconAction icon="dots-horizontal" label="More" onPress={() => setOpenPopup("menu")} />
       {openPopup === "menu" && (
-        <ActionMenu label="Page actions" actions={[deleteAction]} onClose={closePopup} />
+        <ActionMenu
+          label="Page actions"
+          actions={[replyAction, deleteAction]}
+          onClose={closePopup}
+        />
       )}
       {openPopup === "delete" && (
         <Dialog

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
 import { useCoverPhoto } from "../../contexts/useCoverPhoto";
+import { useLetter } from "../../contexts/useLetters";
 import {
   describeEntry,
   getDisplayTitle,
@@ -11,7 +12,9 @@ import {
 import { buildSnippet } from "../../features/search/highlight";
 import { getDayOfMonth } from "../../utils/dates";
 import AppText from "../common/AppText";
+import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
+import { getLetterBadge } from "../Letter/letterBadge";
 import MoodDot from "../Mood/MoodDot";
 import PhotoImage from "../Photo/PhotoImage";
 import HighlightedText from "./HighlightedText";
@@ -24,6 +27,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
   const dates = useDates();
   const { fontScale } = useWindowDimensions();
   const coverPhoto = useCoverPhoto(entry);
+  const badge = getLetterBadge(useLetter(entry.id));
   const excerpt = useMemo(
     () => buildSnippet(entry.body, searchTerms) ?? getFirstLineExcerpt(entry),
     [entry, searchTerms]
@@ -33,7 +37,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
   return (
     <Touchable
       testID="entry-row"
-      aria-label={describeEntry(entry, dates, [excerpt])}
+      aria-label={describeEntry(entry, dates, [badge?.label, excerpt])}
       className={`min-h-[68px] flex-row items-center gap-2.5 rounded-[18px] px-2.5 py-2 ${isSelected ? "bg-accentSoft" : ""}`}
       onPress={() => onOpen(entry.id)}
     >
@@ -61,6 +65,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
             text={getDisplayTitle(entry, dates)}
             terms={searchTerms}
           />
+          {badge && <Icon name={badge.icon} color={badge.color} size={17} />}
         </View>
         {excerpt !== "" && (
           <HighlightedText variant="secondary" text={excerpt} terms={searchTerms} />

@@ -17,8 +17,8 @@ function buildGrainPattern() {
   return {
     size,
     layers: [
-      { path: createRange(70).map(buildFleck).join(""), strokeWidth: 1, opacity: 0.08 },
-      { path: createRange(22).map(buildFiber).join(""), strokeWidth: 0.6, opacity: 0.06 }
+      { path: createRange(70).map(buildFleck).join(""), strokeWidth: 1.1, opacity: 0.1 },
+      { path: createRange(22).map(buildFiber).join(""), strokeWidth: 0.6, opacity: 0.075 }
     ]
   };
 }

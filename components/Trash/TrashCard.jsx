@@ -10,7 +10,7 @@ import TrashActions from "./TrashActions";
 export default function TrashCard({ entry }) {
   const { formatMonthAndYear } = useDates();
   return (
-    <Card className="mx-5 mb-3 px-2 pb-1 pt-3">
+    <Card className="mb-3 px-2 pb-1 pt-3">
       <AppText variant="label" className="-mb-1 px-2.5">
         {formatMonthAndYear(toMonthKey(entry.entryDate))}
       </AppText>

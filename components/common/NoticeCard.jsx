@@ -1,23 +1,15 @@
-import { View } from "react-native";
-import AppText from "./AppText";
 import Card from "./Card";
 import Icon from "./Icon";
 import IconAction from "./IconAction";
-import Stamp from "./Stamp";
+import StampedText from "./StampedText";
 import Touchable from "./Touchable";
 
-/** A card at the top of Index. `stamp` is `{ icon, mood }`. */
-export default function NoticeCard({ stamp, title, message, onPress, onDismiss }) {
+/** A StampedText on a card that opens something. */
+export default function NoticeCard({ onPress, onDismiss, ...content }) {
   return (
     <Card className="mb-3 flex-row items-center pr-2">
       <Touchable className="flex-1 flex-row items-center gap-3 py-2.5 pl-4" onPress={onPress}>
-        <Stamp {...stamp} width={36} />
-        <View className="flex-1">
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="secondary" numberOfLines={3}>
-            {message}
-          </AppText>
-        </View>
+        <StampedText {...content} />
         {!onDismiss && <Icon name="chevron-right" size={22} />}
       </Touchable>
       {onDismiss && <IconAction icon="close" size={20} label="Dismiss" onPress={onDismiss} />}

@@ -1,3 +1,4 @@
+import { PRESET_PEN_PALS } from "../../constants/penPals";
 import { createStore } from "../../features/store/store";
 import { seedEntries } from "../../test/support/seedEntries";
 import { shiftDateKey, toDateKey } from "../../utils/dates";
@@ -9,13 +10,13 @@ export async function seedSampleDiary(services) {
   const store = createStore(services);
   const todayKey = toDateKey(services.clock.getNow());
   const fieldsList = await Promise.all(
-    sampleEntries.map(async ({ daysAgo, title, mood, body, scenes }) => ({
+    sampleEntries.map(async ({ daysAgo, scenes, ...fields }) => ({
       entryDate: shiftDateKey(todayKey, -daysAgo),
-      title,
-      mood,
-      body,
+      ...fields,
       photos: await storeScenePhotos(services, scenes)
     }))
   );
+  const fern = PRESET_PEN_PALS.find((penPal) => penPal.name === "Fern");
+  await store.updateSettings({ activePenPalId: fern.id });
   await seedEntries({ ...services, store }, fieldsList);
 }

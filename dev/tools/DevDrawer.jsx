@@ -6,6 +6,12 @@ import { createRoot } from "react-dom/client";
 import { flags } from "./flags";
 
 const FLAG_GROUPS = {
+  Letters: {
+    isWriterUnsupported: "Device unsupported",
+    writerThrows: "Writer fails",
+    writerHangs: "Writer hangs",
+    deniesNotifications: "Notifications denied"
+  },
   Photos: { deniesPhotos: "Permission denied", lacksCamera: "No camera" },
   Storage: { isDiskFull: "Disk full", failsReads: "Reads fail (reload to see)" }
 };

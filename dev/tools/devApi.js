@@ -1,8 +1,10 @@
 import { listStoredDrafts } from "../../features/editor/draftStorage";
+import { listPenPals } from "../../features/letters/penPals";
 import { buildRecordSet } from "../../features/store/records";
 import { seedEntries } from "../../test/support/seedEntries";
 import { storeScenePhotos } from "../sample/scenePhotos";
 import { setFlags } from "./flags";
+import { listPrompts } from "./promptLog";
 
 /** `window.dev`; docs/development.md lists the calls. */
 export function createDevApi(runtime) {
@@ -18,7 +20,11 @@ export function createDevApi(runtime) {
 
   async function getRecords() {
     await store.loadAllRecords();
-    return { ...buildRecordSet(store.listRecords), settings: store.getSettings() };
+    return {
+      ...buildRecordSet(store.listRecords),
+      penPals: listPenPals(store.listRecords("penPals")),
+      settings: store.getSettings()
+    };
   }
 
   async function skipTo(isoInstant) {
@@ -26,12 +32,20 @@ export function createDevApi(runtime) {
     await runtime.runDueTasks();
   }
 
+  async function applyFlags(changes) {
+    setFlags(changes);
+    await runtime.letterDelivery.refreshSupport();
+  }
+
   return {
     addEntries,
     records: getRecords,
     skipTo,
+    prompts: listPrompts,
+    listNotifications: async () => runtime.notifications.getSchedule(),
+    openNotification: async (entryId) => runtime.notifications.openNotification(entryId),
     getNow: async () => runtime.clock.getNow().toISOString(),
-    setFlags: async (changes) => setFlags(changes),
+    setFlags: applyFlags,
     updateSettings: store.updateSettings,
     countDrafts: async () => listStoredDrafts(store).length,
     listFileNames: runtime.files.listFileNames,

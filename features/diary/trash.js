@@ -2,6 +2,8 @@ import { TRASH_RETENTION_DAYS } from "../../constants/limits";
 import { compareStrings } from "../../utils/collections";
 import { MS_PER_DAY } from "../../utils/dates";
 import { getDraftName } from "../editor/draftStorage";
+import { requestLetter, transitionLetter } from "../letters/letterState";
+import { refreshMemories } from "../letters/memory";
 import { hasContent, isLiveRecord } from "../store/records";
 
 function isInTrash(entry) {
@@ -25,6 +27,7 @@ export function countDaysUntilPurge(entry, now) {
 export function putEntryInTrash(transaction, entry, trashReason = null) {
   const deletedAt = transaction.timestamp;
   transaction.putRecord("entries", { ...entry, deleted: true, deletedAt, trashReason });
+  transitionLetter(transaction, entry.id, "cancel");
 }
 
 export function deleteEntry(store, entryId) {
@@ -32,6 +35,7 @@ export function deleteEntry(store, entryId) {
     const entry = transaction.getRecord("entries", entryId);
     if (!isLiveRecord(entry)) return;
     putEntryInTrash(transaction, entry);
+    refreshMemories(transaction);
   });
 }
 
@@ -41,6 +45,8 @@ export function restoreEntry(store, entryId) {
     if (!isInTrash(entry)) return;
     const restoredFields = { deleted: false, deletedAt: null, trashReason: null };
     transaction.putRecord("entries", { ...entry, ...restoredFields });
+    if (entry.wantsReply) requestLetter(transaction, entryId);
+    refreshMemories(transaction);
   });
 }
 

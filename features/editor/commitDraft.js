@@ -1,5 +1,6 @@
 import { collapseWhitespace } from "../../utils/text";
 import { hasSameText, putConflictCopy } from "../diary/revisions";
+import { applyReplyChoice } from "../letters/letterState";
 import { hasContent } from "../store/records";
 import { isFieldChanged } from "./draft";
 
@@ -37,8 +38,11 @@ function putPhotos(transaction, { entryId, fields, initialFields }) {
   });
 }
 
-/** Writes the entry and photo records of a valid `draft`, and returns the entry. */
-export function commitDraft(transaction, draft, { createUuid }) {
+/**
+ * Writes the entry, photo and letter records of a valid `draft`, and returns the entry.
+ * Without `offersReply` the Editor showed no reply switch, so no reply was asked for.
+ */
+export function commitDraft(transaction, draft, { crypto, offersReply }) {
   const storedEntry = transaction.getRecord("entries", draft.entryId);
   const fields = mergeEntryFields(draft, storedEntry);
   if (hasContent(storedEntry) && overwritesUnseenText(draft, storedEntry, fields)) {
@@ -48,13 +52,16 @@ export function commitDraft(transaction, draft, { createUuid }) {
   const revisionIds = storedEntry?.revisionIds ?? draft.baseRevisionIds;
   const isTextUnchanged = hasContent(storedEntry) && hasSameText(storedEntry, fields);
   putPhotos(transaction, draft);
-  return transaction.putRecord("entries", {
+  const entry = transaction.putRecord("entries", {
     ...fields,
     id: draft.entryId,
+    wantsReply: offersReply ? fields.wantsReply : (storedEntry?.wantsReply ?? false),
     createdAt: storedEntry?.createdAt ?? transaction.timestamp,
     deleted: false,
     deletedAt: null,
     trashReason: null,
-    revisionIds: isTextUnchanged ? revisionIds : [...revisionIds, createUuid()]
+    revisionIds: isTextUnchanged ? revisionIds : [...revisionIds, crypto.createUuid()]
   });
+  if (offersReply) applyReplyChoice(transaction, entry);
+  return entry;
 }

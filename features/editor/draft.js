@@ -1,5 +1,5 @@
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
-import { countCharacters, formatCount } from "../../utils/text";
+import { describeExcess } from "../../utils/text";
 import { findCoverPhoto } from "../diary/entrySummary";
 
 // A draft is `{ entryId, isNew, baseRevisionIds, initialFields, fields }`. `initialFields` is the
@@ -43,12 +43,6 @@ export function isFieldChanged({ fields, initialFields }, fieldName) {
 
 export function isDraftChanged(draft) {
   return Object.keys(draft.fields).some((fieldName) => isFieldChanged(draft, fieldName));
-}
-
-function describeExcess(label, text, maxLength) {
-  const excessCount = countCharacters(text) - maxLength;
-  if (excessCount <= 0) return null;
-  return `${label} is too long. Cut ${formatCount(excessCount, "character")} to save it.`;
 }
 
 /** The message that explains why `fields` cannot be saved, or null when they can. */

@@ -34,7 +34,7 @@ function createInitialDraft({ store, clock, crypto }, { entryId, entryDate }) {
  * A stored draft takes precedence over both. `phase` is "editing", "saving" or "closed".
  */
 export function createEditorSession(runtime, target = {}) {
-  const { store, crypto, photoStorage, photoCleaner } = runtime;
+  const { store, crypto, photoStorage, photoCleaner, letterDelivery } = runtime;
   const draftName = getDraftName(target.entryId);
   const recoveredDraft = store.getLocalValue(draftName);
   const { getState, updateState, subscribe } = createObservableState({
@@ -128,7 +128,9 @@ export function createEditorSession(runtime, target = {}) {
       return await enqueueWrite(async () => {
         const entry = await store.runTransaction((transaction) => {
           if (transaction.getLocalValue(draftName)) transaction.setLocalValue(draftName, null);
-          return commitDraft(transaction, getState().draft, crypto);
+          const offersReply =
+            letterDelivery.getState().isSupported && transaction.getSetting("lettersEnabled");
+          return commitDraft(transaction, getState().draft, { crypto, offersReply });
         });
         closeSession();
         return entry;

@@ -3,12 +3,12 @@ import { TABLE_NAMES } from "./schema";
 
 /** False for a missing record and for a tombstone. */
 export function hasContent(record) {
-  return record !== undefined && !record.purged;
+  return Boolean(record) && !record.purged;
 }
 
 /** False for a missing record, a tombstone and an entry in the trash. */
 export function isLiveRecord(record) {
-  return record !== undefined && !record.deleted;
+  return Boolean(record) && !record.deleted;
 }
 
 export function isSyncedRecord(tableName, record) {

@@ -7,6 +7,7 @@ export const FORMAT_VERSION_KEY = "meta/formatVersion";
 export const LAUNCH_KEYS_KEY = "meta/launchKeys";
 export const LOCAL_NAMESPACE = "local";
 export const QUARANTINE_NAMESPACE = "quarantine";
+export const ROW_NAMESPACES = [...TABLE_NAMES, LOCAL_NAMESPACE];
 
 export class UnsupportedStoreFormatError extends Error {
   constructor(formatVersion) {
@@ -20,14 +21,13 @@ export function buildKey(namespace, id) {
   return `${namespace}/${id}`;
 }
 
-export function parseKey(key) {
+function parseKey(key) {
   const separatorIndex = key.indexOf("/");
   return { namespace: key.slice(0, separatorIndex), id: key.slice(separatorIndex + 1) };
 }
 
 export function isRowKey(key) {
-  const { namespace } = parseKey(key);
-  return namespace === LOCAL_NAMESPACE || TABLE_NAMES.includes(namespace);
+  return ROW_NAMESPACES.includes(parseKey(key).namespace);
 }
 
 /** A row is `{ namespace, id, value, isUnsent }`; `value` is a record or a local value. */

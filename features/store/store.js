@@ -73,7 +73,7 @@ export function createStore({ storage, clock }) {
 
       const batch = {
         [FORMAT_VERSION_KEY]: String(STORE_FORMAT_VERSION),
-        [LAUNCH_KEYS_KEY]: JSON.stringify(listLaunchKeys(cache.queries, rows))
+        [LAUNCH_KEYS_KEY]: JSON.stringify(listLaunchKeys(transaction))
       };
       for (const row of rows) batch[buildKey(row.namespace, row.id)] = encodeRow(row);
       await storage.setMany(batch);

@@ -1,21 +1,48 @@
 import { incrementTimestamp, isSyncedRecord } from "./records";
 import { parseRecord } from "./schema";
-import { buildKey, LOCAL_NAMESPACE } from "./storageFormat";
+import { LOCAL_NAMESPACE, ROW_NAMESPACES } from "./storageFormat";
+import { updateTimeline } from "./timeline";
 
 /**
- * Collects the rows of one atomic change. `getRecord` and `getLocalValue` see the transaction's
- * own writes; `committed` exposes the store's queries, which do not.
+ * Collects the rows of one atomic change. Its queries see its own writes; those of `committed`,
+ * the store's cache, do not.
  */
 export function createTransaction(committed, now) {
   const timestamp = now.toISOString();
-  const rowsByKey = new Map();
+  const stagedRows = Object.fromEntries(ROW_NAMESPACES.map((name) => [name, new Map()]));
+  let timeline = null;
 
   function stageRow(row) {
-    rowsByKey.set(buildKey(row.namespace, row.id), row);
+    stagedRows[row.namespace].set(row.id, row);
+    if (row.namespace === "entries") timeline = null;
+  }
+
+  function listStagedValues(namespace) {
+    return [...stagedRows[namespace].values()].map((row) => row.value);
   }
 
   function getRecord(tableName, id) {
-    return rowsByKey.get(buildKey(tableName, id))?.value ?? committed.getRecord(tableName, id);
+    return stagedRows[tableName].get(id)?.value ?? committed.getRecord(tableName, id);
+  }
+
+  function listRecords(tableName) {
+    const isUnstaged = (record) => !stagedRows[tableName].has(record.id);
+    return [...committed.listRecords(tableName).filter(isUnstaged), ...listStagedValues(tableName)];
+  }
+
+  function getTimeline() {
+    timeline ??= updateTimeline(committed, listStagedValues("entries"));
+    return timeline;
+  }
+
+  function getLocalValue(name) {
+    const row = stagedRows[LOCAL_NAMESPACE].get(name);
+    return row ? row.value : committed.getLocalValue(name);
+  }
+
+  function listLocalNames() {
+    const names = new Set([...committed.listLocalNames(), ...stagedRows[LOCAL_NAMESPACE].keys()]);
+    return [...names].filter((name) => getLocalValue(name) !== null);
   }
 
   /** Stores `input` with the `updatedAt` it has. Throws InvalidRecordError. */
@@ -44,14 +71,8 @@ export function createTransaction(committed, now) {
   }
 
   function setUnsent(tableName, id, isUnsent) {
-    const isStaged = rowsByKey.has(buildKey(tableName, id));
-    if (!isStaged && committed.isUnsent(tableName, id) === isUnsent) return;
+    if (!stagedRows[tableName].has(id) && committed.isUnsent(tableName, id) === isUnsent) return;
     stageRow({ namespace: tableName, id, value: getRecord(tableName, id), isUnsent });
-  }
-
-  function getLocalValue(name) {
-    const row = rowsByKey.get(buildKey(LOCAL_NAMESPACE, name));
-    return row ? row.value : committed.getLocalValue(name);
   }
 
   return {
@@ -59,15 +80,22 @@ export function createTransaction(committed, now) {
     timestamp,
     committed,
     getRecord,
+    listRecords,
+    getTimeline,
+    getSetting: (name) => {
+      const row = stagedRows.settings.get(name);
+      return row ? row.value.value : committed.getSettings()[name];
+    },
+    getLocalValue,
+    listLocalNames,
     importRecord,
     putRecord,
     putTombstone,
     putSetting: (name, value) => putRecord("settings", { id: name, value }),
     setUnsent,
-    getLocalValue,
     /** Local values stay on this device. A `value` of null removes one. */
     setLocalValue: (name, value) =>
       stageRow({ namespace: LOCAL_NAMESPACE, id: name, value, isUnsent: false }),
-    listStagedRows: () => [...rowsByKey.values()]
+    listStagedRows: () => ROW_NAMESPACES.flatMap((name) => [...stagedRows[name].values()])
   };
 }

@@ -1,4 +1,5 @@
-import { expect, test } from "../support/e2eFixtures";
+import { FIXED_LETTER } from "../standins/fakeLetterWriter";
+import { expect, NEXT_MORNING, test } from "../support/e2eFixtures";
 import { createJpegFiles } from "../support/images";
 
 const CALM_COLOR = "rgb(154, 219, 193)";
@@ -55,6 +56,35 @@ test("4. Zoom", async ({ app, page }) => {
   ]);
 
   expect((await photo.boundingBox()).width).toBeGreaterThan(initialWidth * 2);
+});
+
+test("5. Letter delivery @tablet", async ({ app }) => {
+  await app.writeEntry({ body: "A pot on the step" });
+  await app.getCurrentCover().tap();
+  await expect(app.getText("A letter is on its way")).toBeVisible();
+
+  await app.callDev("skipTo", NEXT_MORNING);
+
+  await expect(app.getText(FIXED_LETTER)).toBeVisible();
+});
+
+test("6. Reply opt-out", async ({ app }) => {
+  await app.startEntry({ body: "Just for me" });
+
+  await app.tapControl("Receive a reply", "switch");
+  await app.saveEntry();
+
+  expect((await app.callDev("records")).letters).toEqual([]);
+});
+
+test("7. Unsupported device", async ({ app }) => {
+  await app.callDev("setFlags", { isWriterUnsupported: true });
+
+  await app.startEntry({ body: "Still a diary" });
+
+  await expect(app.getControl("Receive a reply", "switch")).toBeHidden();
+  await app.saveEntry();
+  await expect(app.getCurrentCover()).toContainText("Still a diary");
 });
 
 test("8. Search @tablet", async ({ app }) => {

@@ -2,7 +2,8 @@ import { test as baseTest, expect } from "@playwright/test";
 import { AppDriver } from "./appDriver.cjs";
 import { startPreviewServer } from "./previewServer.cjs";
 
-export const TEST_EVENING = "2027-01-07T20:00:00.000Z";
+const TEST_EVENING = "2027-01-07T20:00:00.000Z";
+export const NEXT_MORNING = "2027-01-08T08:01:00.000Z";
 
 /** Opens a fresh install in `page`, with the app's clock at TEST_EVENING. */
 export async function openEmptyDiary(page) {

@@ -1,6 +1,8 @@
 import { createHash } from "node:crypto";
 import { createFakeClock } from "../standins/fakeClock";
 import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
+import { createFakeLetterWriter } from "../standins/fakeLetterWriter";
+import { createFakeNotifications } from "../standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../standins/fakePhotoPermissions";
 import { createFakeStorage } from "../standins/fakeStorage";
 import { createFakeSystemSettings } from "../standins/fakeSystemSettings";
@@ -41,15 +43,17 @@ function createFakeImageProcessor(disk, crypto) {
 
 async function doNothing() {}
 
-/** The services of one simulated device. `disk` and `flags` are for the test to inspect and set. */
+/** The services of one simulated device. `flags`, `disk` and `prompts` are for the test. */
 export function createFakeServices({ seed, ...overrides } = {}) {
   deviceCount += 1;
   const flags = {};
+  const prompts = [];
   const disk = createMemoryDisk();
   const crypto = createSeededCrypto(seed ?? `device-${deviceCount}`);
   return {
     flags,
     disk,
+    prompts,
     appWindow: {
       holdSplashScreen: doNothing,
       hideSplashScreen: doNothing,
@@ -62,6 +66,8 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     fontLoader: { loadBundledFonts: doNothing, loadFontFile: doNothing },
     haptics: { playSelection: doNothing, playImpact: doNothing },
     imageProcessor: createFakeImageProcessor(disk, crypto),
+    letterWriter: createFakeLetterWriter(flags, (prompt) => prompts.push(prompt)),
+    notifications: createFakeNotifications(flags),
     photoPermissions: createFakePhotoPermissions(flags),
     photoPicker: { takePendingResult: async () => [] },
     storage: createFakeStorage(),

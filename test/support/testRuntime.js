@@ -1,4 +1,5 @@
 import { createEditorSession } from "../../features/editor/editorSession";
+import { computeDueAt } from "../../features/letters/letterState";
 import { createRuntime } from "../../features/runtime";
 import { decodeText, encodeText } from "../../utils/bytes";
 import { createFakeServices } from "./fakeServices";
@@ -32,6 +33,11 @@ export async function writeEntry(runtime, { entryId, photoContents = [], ...fiel
   const entry = await session.saveEntry();
   if (!entry) throw new Error(`saveEntry failed: errorMessage=${session.getState().errorMessage}`);
   return entry;
+}
+
+export function skipToNextMorning(runtime) {
+  runtime.clock.setNow(computeDueAt(runtime.clock.getNow()));
+  return runtime.runDueTasks();
 }
 
 export function listBodies({ store }) {

@@ -4,10 +4,15 @@ import Screen from "../../../components/common/Screen";
 import EntryDetail from "../../../components/Entry/EntryDetail";
 
 export default function EntryScreen() {
-  const { entryId } = useLocalSearchParams();
+  const { entryId, section } = useLocalSearchParams();
   return (
     <Screen>
-      <EntryDetail key={entryId} entryId={entryId} onClose={goBack} />
+      <EntryDetail
+        key={entryId}
+        entryId={entryId}
+        startsAtLetter={section === "letter"}
+        onClose={goBack}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import LettersSection from "../../../components/Settings/LettersSection";
 import LookSection from "../../../components/Settings/LookSection";
 import SettingsRow from "../../../components/Settings/SettingsRow";
 import SettingsSection from "../../../components/Settings/SettingsSection";
@@ -11,6 +12,7 @@ export default function SettingsScreen() {
   return (
     <ScrollScreen title="Settings">
       <LookSection />
+      <LettersSection />
       <SettingsSection title="Keeping it safe">
         <SettingsRow
           icon="trash-can-outline"

@@ -1,22 +1,20 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { View } from "react-native";
-import AppText from "../../../components/common/AppText";
 import IconAction from "../../../components/common/IconAction";
-import LoadingIndicator from "../../../components/common/LoadingIndicator";
-import MessageSheet from "../../../components/common/MessageSheet";
-import Screen from "../../../components/common/Screen";
-import ScreenHeader from "../../../components/common/ScreenHeader";
+import ListScreen from "../../../components/common/ListScreen";
 import PurgeDialog from "../../../components/Trash/PurgeDialog";
 import TrashCard from "../../../components/Trash/TrashCard";
 import { TRASH_RETENTION_DAYS } from "../../../constants/limits";
-import { useIsStoreComplete } from "../../../contexts/RuntimeContext";
 import { useTrashedEntries } from "../../../contexts/useTrashedEntries";
 
-const EXPLANATION = `Deleted pages wait here for ${TRASH_RETENTION_DAYS} days, then go for good.`;
+const EXPLANATION = `Deleted pages wait here for ${TRASH_RETENTION_DAYS} days.`;
+const EMPTY_STATE = {
+  icon: "trash-can-outline",
+  mood: "neutral",
+  title: "Nothing is waiting here.",
+  message: EXPLANATION
+};
 
 export default function TrashScreen() {
-  const isComplete = useIsStoreComplete();
   const entries = useTrashedEntries();
   const [entriesToPurge, setEntriesToPurge] = useState(null);
 
@@ -28,41 +26,19 @@ export default function TrashScreen() {
     />
   );
 
-  function renderContent() {
-    if (!isComplete) return <LoadingIndicator />;
-    if (entries.length === 0) {
-      return (
-        <MessageSheet
-          icon="trash-can-outline"
-          mood="neutral"
-          title="Nothing has been deleted."
-          message={EXPLANATION}
-        />
-      );
-    }
-    return (
-      <View className="w-full max-w-page flex-1 self-center">
-        <FlashList
-          data={entries}
-          renderItem={({ item }) => <TrashCard entry={item} />}
-          keyExtractor={(entry) => entry.id}
-          ListHeaderComponent={
-            <AppText variant="secondary" className="px-8 pb-3 text-center">
-              {EXPLANATION}
-            </AppText>
-          }
-        />
-      </View>
-    );
-  }
-
   return (
-    <Screen>
-      <ScreenHeader title="Recently deleted" action={purgeAllAction} />
-      {renderContent()}
+    <>
+      <ListScreen
+        title="Recently deleted"
+        action={purgeAllAction}
+        caption={EXPLANATION}
+        records={entries}
+        renderRecord={(entry) => <TrashCard entry={entry} />}
+        emptyState={EMPTY_STATE}
+      />
       {entriesToPurge && (
         <PurgeDialog entries={entriesToPurge} onClose={() => setEntriesToPurge(null)} />
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,0 +1,48 @@
+import { ActivityIndicator, View } from "react-native";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import { useRuntime } from "../../contexts/RuntimeContext";
+import { useWritingPenPal } from "../../contexts/useLetters";
+import { retryLetter } from "../../features/letters/letterActions";
+import { hasExhaustedAttempts } from "../../features/letters/letterState";
+import { getPenPalStamp } from "../../features/letters/penPals";
+import Button from "../common/Button";
+import StampedText from "../common/StampedText";
+import { showWriteError } from "../common/toast";
+import { useArrivalText } from "./useArrivalText";
+
+function describeLetter(letter, penPalName, arrivalText) {
+  if (letter.state === "generating") {
+    return { title: `${penPalName} is writing`, message: "Your letter will be here in a moment." };
+  }
+  if (hasExhaustedAttempts(letter)) {
+    return { title: "This letter couldn't be written", message: "Your page is safe, as it was." };
+  }
+  const message = letter.state === "failed" ? "It is taking longer than usual." : arrivalText;
+  return { title: "A letter is on its way", message };
+}
+
+/** A letter that is pending, being written or failed. */
+export default function WaitingLetter({ letter }) {
+  const { store } = useRuntime();
+  const { colors } = useAppearance();
+  const penPal = useWritingPenPal(letter);
+  const arrivalText = useArrivalText(letter);
+  return (
+    <View className="gap-3 rounded-sheet border border-dashed border-inkSoft px-5 py-4">
+      <View className="flex-row items-center gap-3">
+        <StampedText
+          stamp={getPenPalStamp(penPal.id)}
+          {...describeLetter(letter, penPal.name, arrivalText)}
+        />
+        {letter.state === "generating" && <ActivityIndicator aria-hidden color={colors.accent} />}
+      </View>
+      {letter.state === "failed" && (
+        <Button
+          label="Try again"
+          variant="secondary"
+          onPress={() => retryLetter(store, letter.id).catch(showWriteError)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
+import { useWritingPenPal } from "../../contexts/useLetters";
+import { listPenPals } from "../../features/letters/penPals";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import IconAction from "../common/IconAction";
+import { showWriteError } from "../common/toast";
+import Touchable from "../common/Touchable";
+import PenPalSummary from "./PenPalSummary";
+
+export default function PenPalChooser() {
+  const { store } = useRuntime();
+  const penPals = listPenPals(useStoreValue(() => store.listRecords("penPals")));
+  const activeId = useWritingPenPal().id;
+
+  function renderPenPal(penPal) {
+    const isActive = penPal.id === activeId;
+    return (
+      <Card key={penPal.id} className="flex-row items-center pr-1.5">
+        {isActive && <View className="absolute -inset-px rounded-card border-2 border-accent" />}
+        <Touchable
+          role="radio"
+          aria-checked={isActive}
+          className="flex-1 flex-row items-center gap-4 py-3.5 pl-4"
+          onPress={() => store.updateSettings({ activePenPalId: penPal.id }).catch(showWriteError)}
+        >
+          <PenPalSummary penPal={penPal} isActive={isActive} />
+        </Touchable>
+        {!penPal.isPreset && (
+          <IconAction
+            icon="pencil-outline"
+            size={20}
+            label={`Edit ${penPal.name}`}
+            onPress={() => router.navigate(`/pals/edit?penPalId=${penPal.id}`)}
+          />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label="Who writes to you" className="gap-3">
+        {penPals.map(renderPenPal)}
+      </View>
+      <Button label="New pal" onPress={() => router.navigate("/pals/edit")} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { compareStrings } from "../../utils/collections";
+import { isLiveRecord } from "../store/records";
+import { isDelivered } from "./letterState";
+
+/**
+ * Up to `limit` of the `{ entry, letter }` pairs that `penPalId` answered, newest entry first.
+ * This is the only source of a prompt's history, so a deleted or unanswered entry reaches none.
+ */
+export function listExchanges(reader, penPalId, limit = Infinity) {
+  const exchanges = [];
+  for (const entry of reader.getTimeline()) {
+    const letter = reader.getRecord("letters", entry.id);
+    if (isDelivered(letter) && letter.penPalId === penPalId) exchanges.push({ entry, letter });
+    if (exchanges.length >= limit) break;
+  }
+  return exchanges;
+}
+
+/** Those of `letters` that are delivered and whose entry is not deleted. */
+export function filterReadableLetters(reader, letters) {
+  return letters.filter(
+    (letter) => isDelivered(letter) && isLiveRecord(reader.getRecord("entries", letter.id))
+  );
+}
+
+export function sortByNewestDelivery(letters) {
+  return [...letters].sort((left, right) => compareStrings(right.deliveredAt, left.deliveredAt));
+}

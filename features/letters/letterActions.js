@@ -1,0 +1,32 @@
+import { isLiveRecord } from "../store/records";
+import { applyReplyChoice, isDelivered, transitionLetter } from "./letterState";
+
+export function setWantsReply(store, entryId, wantsReply) {
+  return store.runTransaction((transaction) => {
+    const entry = transaction.getRecord("entries", entryId);
+    if (!isLiveRecord(entry)) return;
+    applyReplyChoice(transaction, transaction.putRecord("entries", { ...entry, wantsReply }));
+  });
+}
+
+export function setLettersEnabled(store, isEnabled) {
+  return store.runTransaction((transaction) => {
+    transaction.putSetting("lettersEnabled", isEnabled);
+    if (isEnabled) return;
+    for (const letter of transaction.committed.listRecords("letters")) {
+      transitionLetter(transaction, letter.id, "cancel");
+    }
+  });
+}
+
+export function retryLetter(store, entryId) {
+  return store.runTransaction((transaction) => transitionLetter(transaction, entryId, "retry"));
+}
+
+export function markLetterRead(store, entryId) {
+  return store.runTransaction((transaction) => {
+    const letter = transaction.getRecord("letters", entryId);
+    if (!isDelivered(letter) || letter.readAt) return;
+    transaction.putRecord("letters", { ...letter, readAt: transaction.timestamp });
+  });
+}

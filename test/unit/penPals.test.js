@@ -1,0 +1,69 @@
+import { PRESET_PEN_PALS } from "../../constants/penPals";
+import {
+  deletePenPal,
+  findPenPal,
+  savePenPal,
+  validatePenPalFields
+} from "../../features/letters/penPals";
+import { launchRuntime, skipToNextMorning, writeEntry } from "../support/testRuntime";
+
+const [SUNNY] = PRESET_PEN_PALS;
+
+test.each([
+  [{ name: " ", character: "" }, ["name"]],
+  [{ name: "n".repeat(31), character: "c".repeat(301) }, ["name", "character"]],
+  [{ name: "n".repeat(30), character: "c".repeat(300) }, []]
+])("validation case %# reports the fields beyond their limits", (fields, expectedNames) => {
+  const errors = validatePenPalFields(fields);
+
+  expect(Object.keys(errors).filter((name) => errors[name])).toEqual(expectedNames);
+});
+
+describe("deleting a pal", () => {
+  let runtime;
+  let penPalId;
+  let entry;
+
+  beforeEach(async () => {
+    runtime = await launchRuntime();
+    penPalId = runtime.crypto.createUuid();
+    await savePenPal(runtime.store, { id: penPalId, name: "Moss", character: "", tone: "wise" });
+    entry = await writeEntry(runtime, { body: "text" });
+  });
+
+  test("makes the first preset active", async () => {
+    await deletePenPal(runtime.store, penPalId);
+
+    expect(runtime.store.getSettings().activePenPalId).toBe(SUNNY.id);
+  });
+
+  test("keeps its name on a delivered letter", async () => {
+    await skipToNextMorning(runtime);
+
+    await deletePenPal(runtime.store, penPalId);
+
+    expect(runtime.store.getRecord("letters", entry.id).penPalName).toBe("Moss");
+  });
+
+  test("removes its Memory", async () => {
+    await skipToNextMorning(runtime);
+
+    await deletePenPal(runtime.store, penPalId);
+
+    expect(runtime.store.getRecord("memories", penPalId).purged).toBe(true);
+  });
+
+  test("hands a pending letter to the first preset", async () => {
+    await deletePenPal(runtime.store, penPalId);
+
+    await skipToNextMorning(runtime);
+
+    expect(runtime.store.getRecord("letters", entry.id).penPalName).toBe("Sunny");
+  });
+
+  test("has no effect on a preset", async () => {
+    await deletePenPal(runtime.store, SUNNY.id);
+
+    expect(findPenPal(runtime.store, SUNNY.id).name).toBe("Sunny");
+  });
+});
