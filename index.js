@@ -2,6 +2,7 @@ import { launch } from "./launch";
 import { appleLetterWriter } from "./adapters/appleLetterWriter";
 import { appWindow } from "./device/appWindow";
 import { defineBackgroundTask, registerBackgroundTask } from "./device/backgroundTask";
+import { biometrics } from "./device/biometrics";
 import { clock } from "./device/clock";
 import { crypto } from "./device/crypto";
 import { documentPicker } from "./device/documentPicker";
@@ -12,11 +13,15 @@ import { imageProcessor } from "./device/imageProcessor";
 import { notifications } from "./device/notifications";
 import { photoPermissions } from "./device/photoPermissions";
 import { photoPicker } from "./device/photoPicker";
+import { screenPrivacy } from "./device/screenPrivacy";
+import { secrets } from "./device/secrets";
+import { sharing } from "./device/sharing";
 import { storage } from "./device/storage";
 import { systemSettings } from "./device/systemSettings";
 
 const { letterDelivery } = launch({
   appWindow,
+  biometrics,
   clock,
   crypto,
   documentPicker,
@@ -28,6 +33,9 @@ const { letterDelivery } = launch({
   notifications,
   photoPermissions,
   photoPicker,
+  screenPrivacy,
+  secrets,
+  sharing,
   storage,
   systemSettings
 });

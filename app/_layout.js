@@ -6,6 +6,8 @@ import MessageSheet from "../components/common/MessageSheet";
 import Screen from "../components/common/Screen";
 import ToastHost from "../components/common/ToastHost";
 import NotificationRouter from "../components/Letter/NotificationRouter";
+import LockGate from "../components/Lock/LockGate";
+import RecoveryCodeDialog from "../components/Lock/RecoveryCodeDialog";
 import { OverlayProvider } from "../contexts/OverlayContext";
 import { useRuntime } from "../contexts/RuntimeContext";
 
@@ -35,10 +37,13 @@ export default function RootLayout() {
   const animation = useReducedMotion() ? "fade" : "default";
   return (
     <LaunchGate>
-      <OverlayProvider>
-        <Stack screenOptions={{ headerShown: false, animation }} />
-      </OverlayProvider>
-      <ToastHost />
+      <LockGate>
+        <OverlayProvider>
+          <Stack screenOptions={{ headerShown: false, animation }} />
+          <RecoveryCodeDialog />
+        </OverlayProvider>
+        <ToastHost />
+      </LockGate>
       <NotificationRouter />
     </LaunchGate>
   );

@@ -16,3 +16,6 @@ export const MAX_PEN_PAL_CHARACTER_LENGTH = 300;
 export const MAX_MEMORY_LENGTH = 1500;
 
 export const MAX_FONT_BYTES = 10 * 1024 * 1024;
+
+export const MIN_PASSCODE_LENGTH = 4;
+export const MAX_PASSCODE_LENGTH = 6;

@@ -8,10 +8,13 @@ import { imageProcessor } from "../device/imageProcessor";
 import { photoPicker } from "../device/photoPicker";
 import { storage } from "../device/storage";
 import { createBrowserDisk } from "../test/standins/browserDisk";
+import { createFakeBiometrics } from "../test/standins/fakeBiometrics";
 import { createFakeFiles } from "../test/standins/fakeFiles";
 import { createFakeLetterWriter } from "../test/standins/fakeLetterWriter";
 import { createFakeNotifications } from "../test/standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../test/standins/fakePhotoPermissions";
+import { createFakeScreenPrivacy } from "../test/standins/fakeScreenPrivacy";
+import { createFakeSecrets } from "../test/standins/fakeSecrets";
 import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
 import { createFaultyStorage } from "../test/standins/faultyStorage";
 import { clearFlags, flags } from "./tools/flags";
@@ -19,10 +22,16 @@ import { clearPrompts, recordPrompt } from "./tools/promptLog";
 
 const disk = createBrowserDisk("dear-morrow-files");
 const files = createFakeFiles(disk);
+const secretValues = {
+  get: (name) => localStorage.getItem(`secrets/${name}`),
+  set: (name, value) => localStorage.setItem(`secrets/${name}`, value),
+  delete: (name) => localStorage.removeItem(`secrets/${name}`)
+};
 
 /** The real service wherever it runs in a browser, and a stand-in for the rest. */
 export const services = {
   appWindow,
+  biometrics: createFakeBiometrics(flags),
   clock: { ...clock, getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) },
   crypto,
   documentPicker,
@@ -34,6 +43,8 @@ export const services = {
   notifications: createFakeNotifications(flags),
   photoPermissions: createFakePhotoPermissions(flags),
   photoPicker,
+  screenPrivacy: createFakeScreenPrivacy(),
+  secrets: createFakeSecrets(flags, secretValues),
   storage: createFaultyStorage(storage, flags),
   systemSettings: createFakeSystemSettings()
 };

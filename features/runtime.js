@@ -5,6 +5,8 @@ import { purgeExpiredEntries } from "./diary/trash";
 import { createCustomFont } from "./fonts/customFont";
 import { createLetterDelivery } from "./letters/letterDelivery";
 import { createLetterNotifier } from "./letters/letterNotifications";
+import { createAppLock } from "./lock/appLock";
+import { clearSecretsOnFreshInstall } from "./lock/freshInstall";
 import { createPhotoCleaner } from "./photos/photoCleaner";
 import { createPhotoStorage } from "./photos/photoStorage";
 import { createStore } from "./store/store";
@@ -25,6 +27,7 @@ export function createRuntime(services) {
     const hasLaunchIndex = await store.loadLaunchRecords();
     if (!hasLaunchIndex) await store.loadAllRecords();
     await customFont.loadStoredFont();
+    await clearSecretsOnFreshInstall({ ...services, store }).catch(ignoreError);
   }
 
   /** Runs the work that depends on the clock. Each task retries on the next call if it fails. */
@@ -50,6 +53,7 @@ export function createRuntime(services) {
     photoCleaner,
     customFont,
     letterDelivery,
+    appLock: createAppLock({ ...services, store }),
     subscribeToResume: resumeEvents.subscribe,
     prepareFirstScreen,
     completeLaunch,

@@ -5,6 +5,7 @@ import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useEditorState } from "../../contexts/EditorContext";
 import { useLineMetrics } from "../../contexts/useLineMetrics";
+import { useLockState } from "../../contexts/useLockState";
 import AppText from "../common/AppText";
 import PaperScrollView from "../Paper/PaperScrollView";
 import RuledArea from "../Paper/RuledArea";
@@ -20,6 +21,8 @@ export default function EditorPage({ toolbarHeight, footer }) {
   const { paper } = useAppearance();
   const { fontSize, lineHeight, linePitch, inputShift } = useLineMetrics();
   const isNew = useEditorState((state) => state.draft.isNew);
+  // A link can open the Editor behind the lock screen, where it must not raise the keyboard.
+  const { isLocked } = useLockState();
   const bodyRef = useRef(null);
 
   return (
@@ -53,7 +56,7 @@ export default function EditorPage({ toolbarHeight, footer }) {
               ref={bodyRef}
               fieldName="body"
               aria-label="Entry text"
-              autoFocus={isNew}
+              autoFocus={isNew && !isLocked}
               allowFontScaling={false}
               className="grow"
               style={{ fontSize, lineHeight, top: inputShift, minHeight: linePitch * 2 }}

@@ -25,7 +25,7 @@ function reportImportResult({ errors, skippedCount }) {
 
 /** Adds photos to the draft from a `source`, which is "library" or "camera". */
 export function usePhotoSources() {
-  const { photoPicker, photoPermissions } = useRuntime();
+  const { appLock, photoPicker, photoPermissions } = useRuntime();
   const session = useEditorSession();
   const [hasCamera, setHasCamera] = useState(false);
   const [deniedSource, setDeniedSource] = useState(null);
@@ -61,9 +61,11 @@ export function usePhotoSources() {
     }
     // The system may end the app while a picker is in front of it.
     await session.storeDraft();
-    await pickPhotoUris(source).then(importPhotos, () =>
-      showErrorToast("No photo was added", "It couldn't be opened. Try again, or choose another.")
-    );
+    await appLock
+      .runWithSystemUi(() => pickPhotoUris(source))
+      .then(importPhotos, () =>
+        showErrorToast("No photo was added", "It couldn't be opened. Try again, or choose another.")
+      );
   }
 
   return { hasCamera, addPhotos, deniedSource, clearDeniedSource: () => setDeniedSource(null) };

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { useLockState } from "../../contexts/useLockState";
 import { markLetterRead } from "../../features/letters/letterActions";
 import { ignoreError } from "../../utils/async";
 import FadeInView from "../common/FadeInView";
@@ -13,6 +14,7 @@ import LetterSheet from "./LetterSheet";
 export default function DeliveredLetter({ letter }) {
   const { store } = useRuntime();
   const isFocused = useIsFocused();
+  const { isConcealed } = useLockState();
   const [isInView, viewProps] = useIsInView();
   const [wasOpenedHere, setWasOpenedHere] = useState(false);
 
@@ -32,7 +34,11 @@ export default function DeliveredLetter({ letter }) {
   if (letter.readAt) return <LetterSheet letter={letter} />;
   return (
     <View {...viewProps}>
-      <Envelope letter={letter} isOpening={isInView && isFocused} onOpened={handleOpened} />
+      <Envelope
+        letter={letter}
+        isOpening={isInView && isFocused && !isConcealed}
+        onOpened={handleOpened}
+      />
     </View>
   );
 }

@@ -24,7 +24,7 @@ const BUILT_IN_OPTIONS = Object.entries(TYPEFACES).map(([value, typeface]) => ({
 }));
 
 export default function TypefacePicker() {
-  const { store, customFont, documentPicker } = useRuntime();
+  const { store, appLock, customFont, documentPicker } = useRuntime();
   const { loadedFont } = useObservable(customFont);
   const fontKind = useSetting("fontKind");
   const [isImporting, setIsImporting] = useState(false);
@@ -34,7 +34,7 @@ export default function TypefacePicker() {
 
   async function importFont() {
     try {
-      const document = await documentPicker.pickDocument();
+      const document = await appLock.runWithSystemUi(documentPicker.pickDocument);
       setIsImporting(true);
       if (document) await customFont.importFont(document);
     } catch (error) {

@@ -4,7 +4,14 @@ import Button from "./Button";
 import Stamp from "./Stamp";
 
 /** A stamp, a line and an optional Button (`action`), for an empty or error state. */
-export default function InlineMessage({ icon, mood = "loved", title, message, action, className }) {
+export default function InlineMessage({
+  icon,
+  mood = "loved",
+  title,
+  message,
+  action,
+  className = ""
+}) {
   return (
     <View className={`items-center gap-4 px-7 ${className}`}>
       {icon && <Stamp icon={icon} mood={mood} width={56} rotation={-5} />}

@@ -13,6 +13,11 @@ const FLAG_GROUPS = {
     deniesNotifications: "Notifications denied"
   },
   Photos: { deniesPhotos: "Permission denied", lacksCamera: "No camera" },
+  Lock: {
+    hasBiometrics: "Fingerprint enrolled",
+    rejectsAuthentication: "Authentication fails",
+    failsSecrets: "Secure storage fails"
+  },
   Storage: { isDiskFull: "Disk full", failsReads: "Reads fail (reload to see)" }
 };
 

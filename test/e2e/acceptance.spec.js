@@ -1,3 +1,4 @@
+import { OTHER_PASSCODE, PASSCODE } from "../../dev/testLogins.cjs";
 import { FIXED_LETTER } from "../standins/fakeLetterWriter";
 import { expect, NEXT_MORNING, test } from "../support/e2eFixtures";
 import { createJpegFiles } from "../support/images";
@@ -107,6 +108,16 @@ test("9. Calendar arrows @tablet", async ({ app }) => {
 
   await app.tapControl("Next month");
   await expect(app.getText("January 2027")).toBeVisible();
+});
+
+test("11. Lock", async ({ app }) => {
+  await app.enableLock(PASSCODE);
+  await app.leaveAndResume();
+
+  await app.enterPasscode(OTHER_PASSCODE.repeat(5));
+
+  await expect(app.getText(/^Try again in (30|2\d) seconds$/)).toBeVisible();
+  await expect(app.getControl("1")).toBeDisabled();
 });
 
 test("12. Bad font", async ({ app }) => {

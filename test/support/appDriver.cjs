@@ -80,6 +80,25 @@ class AppDriver {
     await this.saveEntry();
   }
 
+  enterPasscode(passcode) {
+    return this.tapButtons(...passcode);
+  }
+
+  /** Turns the lock on from a tab, returns to the tab, and resolves to the recovery code. */
+  async enableLock(passcode) {
+    await this.tapControl("Settings");
+    await this.tapControl("Lock", "switch");
+    await this.tapButtons(...passcode, "Continue", ...passcode);
+    const recoveryCode = await this.getText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+    await this.tapButtons("I've written it down", "Back");
+    return recoveryCode;
+  }
+
+  async leaveAndResume() {
+    await this.setAppState("background");
+    await this.setAppState("active");
+  }
+
   /** The neighbors of the current cover are hidden from the accessibility tree. */
   getCurrentCover() {
     return this.page.getByRole("button").and(this.page.getByTestId("book-cover"));

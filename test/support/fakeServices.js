@@ -1,9 +1,12 @@
 import { createHash } from "node:crypto";
+import { createFakeBiometrics } from "../standins/fakeBiometrics";
 import { createFakeClock } from "../standins/fakeClock";
 import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
 import { createFakeLetterWriter } from "../standins/fakeLetterWriter";
 import { createFakeNotifications } from "../standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../standins/fakePhotoPermissions";
+import { createFakeScreenPrivacy } from "../standins/fakeScreenPrivacy";
+import { createFakeSecrets } from "../standins/fakeSecrets";
 import { createFakeStorage } from "../standins/fakeStorage";
 import { createFakeSystemSettings } from "../standins/fakeSystemSettings";
 
@@ -59,6 +62,7 @@ export function createFakeServices({ seed, ...overrides } = {}) {
       hideSplashScreen: doNothing,
       setBackgroundColor: doNothing
     },
+    biometrics: createFakeBiometrics(flags),
     clock: createFakeClock(),
     crypto,
     documentPicker: { pickDocument: async () => null },
@@ -70,6 +74,8 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     notifications: createFakeNotifications(flags),
     photoPermissions: createFakePhotoPermissions(flags),
     photoPicker: { takePendingResult: async () => [] },
+    screenPrivacy: createFakeScreenPrivacy(),
+    secrets: createFakeSecrets(flags),
     storage: createFakeStorage(),
     systemSettings: createFakeSystemSettings(),
     ...overrides

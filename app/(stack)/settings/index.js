@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import LockRows from "../../../components/Lock/LockRows";
 import LettersSection from "../../../components/Settings/LettersSection";
 import LookSection from "../../../components/Settings/LookSection";
 import SettingsRow from "../../../components/Settings/SettingsRow";
@@ -14,6 +15,7 @@ export default function SettingsScreen() {
       <LookSection />
       <LettersSection />
       <SettingsSection title="Keeping it safe">
+        <LockRows />
         <SettingsRow
           icon="trash-can-outline"
           label="Recently deleted"

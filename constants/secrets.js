@@ -1,0 +1,6 @@
+/** Every key in secure storage. It cannot list its keys, so a fresh install clears these. */
+export const SECRET_NAMES = {
+  passcodeHashes: "passcodeHashes",
+  passcodeFailures: "passcodeFailures",
+  syncCredentials: "syncCredentials"
+};

@@ -1,0 +1,87 @@
+import { SECRET_NAMES } from "../../constants/secrets";
+import { createTaskQueue } from "../../utils/async";
+
+const MAX_FAILURE_COUNT = 5;
+const LOCKOUT_DURATION_MS = 30000;
+const NO_FAILURES = { failureCount: 0, lockoutEndMs: 0 };
+
+// Crockford's base 32, which has no I, L, O or U.
+const RECOVERY_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
+const RECOVERY_CODE_LENGTH = 12;
+
+/** Accepts any case, any separators, and the letters that are mistaken for 0 and 1. */
+function normalizeRecoveryCode(code) {
+  return code
+    .toUpperCase()
+    .replace(/O/g, "0")
+    .replace(/[IL]/g, "1")
+    .replace(/[^0-9A-Z]/g, "");
+}
+
+/** The salted hashes of the passcode and the recovery code, and their shared failure count. */
+export function createPasscodes({ secrets, crypto, clock }) {
+  const enqueueVerification = createTaskQueue();
+  const hashCode = (salt, code) => crypto.computeSha256(`${salt}:${code}`);
+  const writeFailures = (failures) => secrets.writeSecret(SECRET_NAMES.passcodeFailures, failures);
+
+  async function readFailures() {
+    const failures = (await secrets.readSecret(SECRET_NAMES.passcodeFailures)) ?? NO_FAILURES;
+    const latestEndMs = clock.getNow().getTime() + LOCKOUT_DURATION_MS;
+    if (failures.lockoutEndMs <= latestEndMs) return failures;
+    // The clock was set back, which must not lengthen the lockout.
+    const clampedFailures = { ...failures, lockoutEndMs: latestEndMs };
+    await writeFailures(clampedFailures);
+    return clampedFailures;
+  }
+
+  /** `{ passcodeLength, lockoutEndMs }`; `passcodeLength` is null when no hash is stored. */
+  async function readStatus() {
+    const hashes = await secrets.readSecret(SECRET_NAMES.passcodeHashes);
+    const { lockoutEndMs } = await readFailures();
+    return { passcodeLength: hashes?.passcodeLength ?? null, lockoutEndMs };
+  }
+
+  /** Resolves to the new recovery code, which is not stored in readable form. */
+  async function savePasscode(passcode) {
+    const randomBytes = await crypto.getRandomBytes(RECOVERY_CODE_LENGTH);
+    const recoveryCode = [...randomBytes]
+      .map((byte) => RECOVERY_ALPHABET[byte % RECOVERY_ALPHABET.length])
+      .join("");
+    const salt = crypto.createUuid();
+    await writeFailures(NO_FAILURES);
+    await secrets.writeSecret(SECRET_NAMES.passcodeHashes, {
+      salt,
+      passcodeLength: passcode.length,
+      passcodeHash: await hashCode(salt, passcode),
+      recoveryHash: await hashCode(salt, recoveryCode)
+    });
+    return recoveryCode.match(/.{4}/g).join("-");
+  }
+
+  function verifyCode(hashName, code) {
+    return enqueueVerification(async () => {
+      const { failureCount, lockoutEndMs } = await readFailures();
+      const nowMs = clock.getNow().getTime();
+      if (nowMs < lockoutEndMs) return false;
+
+      // The attempt is counted first, so ending the app during the check gains nothing.
+      await writeFailures(
+        failureCount + 1 < MAX_FAILURE_COUNT
+          ? { failureCount: failureCount + 1, lockoutEndMs: 0 }
+          : { failureCount: 0, lockoutEndMs: nowMs + LOCKOUT_DURATION_MS }
+      );
+      const hashes = await secrets.readSecret(SECRET_NAMES.passcodeHashes);
+      const isCorrect = hashes[hashName] === (await hashCode(hashes.salt, code));
+      if (isCorrect) await writeFailures(NO_FAILURES);
+      return isCorrect;
+    });
+  }
+
+  return {
+    readStatus,
+    savePasscode,
+    verifyPasscode: (passcode) => verifyCode("passcodeHash", passcode),
+    verifyRecoveryCode: (code) => verifyCode("recoveryHash", normalizeRecoveryCode(code)),
+    deletePasscode: () => secrets.deleteSecret(SECRET_NAMES.passcodeHashes)
+  };
+}
