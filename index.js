@@ -1,5 +1,7 @@
 import { launch } from "./launch";
 import { appleLetterWriter } from "./adapters/appleLetterWriter";
+import WebDavSetup from "./adapters/webdav/WebDavSetup";
+import { createWebDavSyncStore } from "./adapters/webdav/webdavSyncStore";
 import { appWindow } from "./device/appWindow";
 import { defineBackgroundTask, registerBackgroundTask } from "./device/backgroundTask";
 import { biometrics } from "./device/biometrics";
@@ -37,6 +39,8 @@ const { letterDelivery } = launch({
   secrets,
   sharing,
   storage,
+  SyncSetup: WebDavSetup,
+  syncStore: createWebDavSyncStore({ clock, crypto, secrets }),
   systemSettings
 });
 

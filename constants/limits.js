@@ -6,6 +6,8 @@ export const MAX_DRAFT_FIELD_LENGTH = 120000;
 
 export const MAX_PHOTOS_PER_ENTRY = 10;
 export const MAX_PHOTO_EDGE_PX = 2048;
+// Several times the size of any JPEG within MAX_PHOTO_EDGE_PX.
+export const MAX_PHOTO_BYTES = 32 * 1024 * 1024;
 export const MAX_THUMBNAIL_EDGE_PX = 640;
 
 export const DRAFT_AUTOSAVE_INTERVAL_MS = 5000;

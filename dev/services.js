@@ -8,6 +8,7 @@ import { imageProcessor } from "../device/imageProcessor";
 import { photoPicker } from "../device/photoPicker";
 import { storage } from "../device/storage";
 import { createBrowserDisk } from "../test/standins/browserDisk";
+import { downloadSharing } from "../test/standins/downloadSharing";
 import { createFakeBiometrics } from "../test/standins/fakeBiometrics";
 import { createFakeFiles } from "../test/standins/fakeFiles";
 import { createFakeLetterWriter } from "../test/standins/fakeLetterWriter";
@@ -17,6 +18,7 @@ import { createFakeScreenPrivacy } from "../test/standins/fakeScreenPrivacy";
 import { createFakeSecrets } from "../test/standins/fakeSecrets";
 import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
 import { createFaultyStorage } from "../test/standins/faultyStorage";
+import { createSyncServices } from "./syncServices";
 import { clearFlags, flags } from "./tools/flags";
 import { clearPrompts, recordPrompt } from "./tools/promptLog";
 
@@ -29,7 +31,7 @@ const secretValues = {
 };
 
 /** The real service wherever it runs in a browser, and a stand-in for the rest. */
-export const services = {
+const deviceServices = {
   appWindow,
   biometrics: createFakeBiometrics(flags),
   clock: { ...clock, getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) },
@@ -45,9 +47,12 @@ export const services = {
   photoPicker,
   screenPrivacy: createFakeScreenPrivacy(),
   secrets: createFakeSecrets(flags, secretValues),
+  sharing: downloadSharing,
   storage: createFaultyStorage(storage, flags),
   systemSettings: createFakeSystemSettings()
 };
+
+export const services = { ...deviceServices, ...createSyncServices(deviceServices) };
 
 /** Returns the browser to the state of a fresh install. */
 export async function eraseDevice() {

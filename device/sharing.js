@@ -1,6 +1,9 @@
 import * as Sharing from "expo-sharing";
 
-const ZIP_TYPE = { mimeType: "application/zip", UTI: "public.zip-archive" };
+/** Resolves when the share sheet closes. The library does not tell a save from a cancel. */
+function shareZipFile({ uri, fileName }) {
+  const options = { dialogTitle: fileName, mimeType: "application/zip", UTI: "public.zip-archive" };
+  return Sharing.shareAsync(uri, options);
+}
 
-/** `shareZipFile` resolves when the share sheet closes; it cannot tell a save from a cancel. */
-export const sharing = { shareZipFile: (uri) => Sharing.shareAsync(uri, ZIP_TYPE) };
+export const sharing = { shareZipFile };

@@ -1,5 +1,5 @@
 import { TEMP_DIRECTORY } from "../constants/paths";
-import { ignoreError } from "../utils/async";
+import { ignoreError, runWithTimeout } from "../utils/async";
 import { createEmitter } from "../utils/observable";
 import { purgeExpiredEntries } from "./diary/trash";
 import { createCustomFont } from "./fonts/customFont";
@@ -10,15 +10,21 @@ import { clearSecretsOnFreshInstall } from "./lock/freshInstall";
 import { createPhotoCleaner } from "./photos/photoCleaner";
 import { createPhotoStorage } from "./photos/photoStorage";
 import { createStore } from "./store/store";
+import { createSyncEngine } from "./sync/syncEngine";
+
+// Sync may bring a letter that another device has written, but a slow cloud must not delay one.
+const SYNC_WAIT_TIMEOUT_MS = 3000;
 
 /** The composition root: `services` from an entry point, plus the features built on them. */
 export function createRuntime(services) {
   const store = createStore(services);
   const photoStorage = createPhotoStorage(services);
   const photoCleaner = createPhotoCleaner({ store, photoStorage });
-  const customFont = createCustomFont({ ...services, store });
-  const letterDelivery = createLetterDelivery({ ...services, store });
-  const letterNotifier = createLetterNotifier({ ...services, store, letterDelivery });
+  const core = { ...services, store, photoStorage, photoCleaner };
+  const customFont = createCustomFont(core);
+  const letterDelivery = createLetterDelivery(core);
+  const letterNotifier = createLetterNotifier({ ...core, letterDelivery });
+  const syncEngine = createSyncEngine(core);
   const resumeEvents = createEmitter();
 
   /** Loads what the first screen needs. A failure is reported by `store.getLoadStatus()`. */
@@ -27,15 +33,24 @@ export function createRuntime(services) {
     const hasLaunchIndex = await store.loadLaunchRecords();
     if (!hasLaunchIndex) await store.loadAllRecords();
     await customFont.loadStoredFont();
-    await clearSecretsOnFreshInstall({ ...services, store }).catch(ignoreError);
+    await clearSecretsOnFreshInstall(core).catch(ignoreError);
   }
 
-  /** Runs the work that depends on the clock. Each task retries on the next call if it fails. */
+  async function deliverLettersAfter(syncRun) {
+    await runWithTimeout(syncRun, SYNC_WAIT_TIMEOUT_MS).catch(ignoreError);
+    await letterDelivery.deliverDueLetters();
+    await letterNotifier.updateSchedule();
+  }
+
+  /** The work of each launch and resume. A task that fails is tried again on the next call. */
   async function runDueTasks() {
     resumeEvents.emitEvent();
-    await purgeExpiredEntries(store).catch(ignoreError);
-    await letterDelivery.deliverDueLetters().catch(ignoreError);
-    await letterNotifier.updateSchedule();
+    const syncRun = syncEngine.syncNow();
+    await Promise.allSettled([
+      deliverLettersAfter(syncRun),
+      // Purging before a successful sync could erase an entry that another device has restored.
+      syncRun.then(() => syncEngine.getState().phase !== "paused" && purgeExpiredEntries(store))
+    ]);
   }
 
   /** Loads the remaining records. A failed load rejects before any cleanup can start. */
@@ -47,13 +62,11 @@ export function createRuntime(services) {
   }
 
   return {
-    ...services,
-    store,
-    photoStorage,
-    photoCleaner,
+    ...core,
     customFont,
     letterDelivery,
-    appLock: createAppLock({ ...services, store }),
+    syncEngine,
+    appLock: createAppLock(core),
     subscribeToResume: resumeEvents.subscribe,
     prepareFirstScreen,
     completeLaunch,

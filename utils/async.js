@@ -19,6 +19,16 @@ export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Returns a function that yields to the event loop once `sliceDurationMs` have passed. */
+export function createYielder(sliceDurationMs) {
+  let sliceStartMs = Date.now();
+  return async function yieldWhenDue() {
+    if (Date.now() - sliceStartMs < sliceDurationMs) return;
+    await yieldToEventLoop();
+    sliceStartMs = Date.now();
+  };
+}
+
 /** Rejection handler for best-effort work whose failure changes nothing for the caller. */
 export function ignoreError() {}
 

@@ -7,7 +7,7 @@ import { createRange, splitIntoChunks } from "./collections";
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 export const EPOCH_TIMESTAMP = new Date(0).toISOString();
 
-/** The local calendar day of `instant`. */
+/** The local calendar day of `instant`, a Date or an ISO timestamp. */
 export function toDateKey(instant) {
   return lightFormat(instant, "yyyy-MM-dd");
 }

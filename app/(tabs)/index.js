@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import BackupReminder from "../../components/Backup/BackupReminder";
 import EntryList from "../../components/Entry/EntryList";
 import CorruptRowNotice from "../../components/Home/CorruptRowNotice";
 import DraftNotice from "../../components/Home/DraftNotice";
@@ -7,6 +8,7 @@ import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import TabScreen from "../../components/Home/TabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
 import UnreadLetterNotice from "../../components/Letter/UnreadLetterNotice";
+import ConflictNotice from "../../components/Sync/ConflictNotice";
 import { useTimeline } from "../../contexts/RuntimeContext";
 
 export default function IndexScreen() {
@@ -15,8 +17,10 @@ export default function IndexScreen() {
   const notices = (
     <>
       <CorruptRowNotice />
+      <ConflictNotice />
       <DraftNotice />
       <UnreadLetterNotice />
+      <BackupReminder />
     </>
   );
 

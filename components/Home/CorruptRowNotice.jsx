@@ -16,7 +16,7 @@ export default function CorruptRowNotice() {
       stamp={{ icon: "file-alert-outline", mood: "angry" }}
       title={`${formatCount(count, "item")} couldn't be read`}
       message="Set aside, not erased. The rest of your diary is here, and a backup can fill the gap."
-      onPress={() => router.navigate("/settings")}
+      onPress={() => router.navigate("/settings/backup")}
       onDismiss={() => store.writeLocalValue(DISMISSED_COUNT_NAME, count).catch(showWriteError)}
     />
   );

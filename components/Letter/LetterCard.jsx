@@ -16,9 +16,7 @@ export default function LetterCard({ letter }) {
       <Card className="overflow-hidden">
         <AirmailEdge />
         <View className="gap-0.5 px-5 pb-4 pt-3">
-          <AppText variant="handwriting">
-            {formatFullDate(toDateKey(new Date(letter.deliveredAt)))}
-          </AppText>
+          <AppText variant="handwriting">{formatFullDate(toDateKey(letter.deliveredAt))}</AppText>
           <AppText variant="strong">{useReplySubject(letter)}</AppText>
           <AppText variant="secondary" numberOfLines={2}>
             {getOpeningWords(letter.body)}

@@ -12,6 +12,12 @@ const FLAG_GROUPS = {
     writerHangs: "Writer hangs",
     deniesNotifications: "Notifications denied"
   },
+  Sync: {
+    usesFakeCloud: "Use the stand-in cloud",
+    cloudDelays: "It delays",
+    cloudFails: "It fails",
+    cloudRefuses: "It refuses"
+  },
   Photos: { deniesPhotos: "Permission denied", lacksCamera: "No camera" },
   Lock: {
     hasBiometrics: "Fingerprint enrolled",

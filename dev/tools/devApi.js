@@ -34,7 +34,7 @@ export function createDevApi(runtime) {
 
   async function applyFlags(changes) {
     setFlags(changes);
-    await runtime.letterDelivery.refreshSupport();
+    await Promise.all([runtime.letterDelivery.refreshSupport(), runtime.syncEngine.syncNow()]);
   }
 
   return {
@@ -46,6 +46,7 @@ export function createDevApi(runtime) {
     openNotification: async (entryId) => runtime.notifications.openNotification(entryId),
     getNow: async () => runtime.clock.getNow().toISOString(),
     setFlags: applyFlags,
+    syncNow: runtime.syncEngine.syncNow,
     updateSettings: store.updateSettings,
     countDrafts: async () => listStoredDrafts(store).length,
     listFileNames: runtime.files.listFileNames,

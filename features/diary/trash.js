@@ -69,6 +69,23 @@ export function purgeEntries(store, entryIds) {
   });
 }
 
+/**
+ * Purges the photos and letters that sync left without their entry. One that is newer than the
+ * entry's tombstone may belong to a restore that is still arriving, so it gets the retention period.
+ */
+export function purgeOrphanedRecords(transaction) {
+  const retentionStartMs = transaction.now.getTime() - TRASH_RETENTION_DAYS * MS_PER_DAY;
+  for (const tableName of ["photos", "letters"]) {
+    for (const { id, entryId, updatedAt } of transaction.listRecords(tableName)) {
+      const entry = transaction.getRecord("entries", entryId);
+      if (!entry?.purged) continue;
+      if (updatedAt <= entry.updatedAt || Date.parse(updatedAt) < retentionStartMs) {
+        transaction.putTombstone(tableName, id);
+      }
+    }
+  }
+}
+
 export function purgeExpiredEntries(store) {
   return store.runTransaction((transaction) => {
     transaction.committed

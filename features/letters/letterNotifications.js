@@ -10,9 +10,7 @@ function listNotifications(letters, now) {
     .filter((letter) => letter.state === "pending" && letter.dueAt > now.toISOString())
     .sort((left, right) => compareStrings(left.dueAt, right.dueAt));
   // The last letter of each morning replaces the others, so all are due when it is shown.
-  const lettersByDay = new Map(
-    upcomingLetters.map((letter) => [toDateKey(new Date(letter.dueAt)), letter])
-  );
+  const lettersByDay = new Map(upcomingLetters.map((letter) => [toDateKey(letter.dueAt), letter]));
   return [...lettersByDay.values()].map(({ dueAt, entryId }) => ({ ...CONTENT, dueAt, entryId }));
 }
 

@@ -5,7 +5,9 @@ import { getPhotoFileName, getPhotoId } from "../store/schema";
 
 /** Deletes photo files after, and only after, no record or draft names them. */
 export function createPhotoCleaner({ store, photoStorage }) {
-  const enqueueTask = createTaskQueue();
+  const enqueueDeletions = createTaskQueue();
+  const candidateNames = new Set();
+  let suspensionCount = 0;
 
   function isReferenced(fileName) {
     if (hasContent(store.getRecord("photos", getPhotoId(fileName)))) return true;
@@ -16,9 +18,12 @@ export function createPhotoCleaner({ store, photoStorage }) {
 
   /** Best effort: deleteOrphanedFiles removes what is left at the next launch. */
   function deleteUnreferencedFiles(fileNames) {
-    return enqueueTask(async () => {
+    fileNames.forEach((fileName) => candidateNames.add(fileName));
+    return enqueueDeletions(async () => {
       await store.loadAllRecords();
-      for (const fileName of fileNames) {
+      for (const fileName of candidateNames) {
+        if (suspensionCount > 0) return;
+        candidateNames.delete(fileName);
         if (!isReferenced(fileName)) await photoStorage.deletePhotoFile(fileName);
       }
     }).catch(ignoreError);
@@ -35,6 +40,19 @@ export function createPhotoCleaner({ store, photoStorage }) {
     await deleteUnreferencedFiles(fileNames);
   }
 
+  /** Defers every deletion until `task` has settled, so the files it reads cannot vanish. */
+  async function runWithoutCleanup(task) {
+    suspensionCount += 1;
+    try {
+      // Waits for a deletion that is already under way.
+      await deleteUnreferencedFiles([]);
+      return await task();
+    } finally {
+      suspensionCount -= 1;
+      deleteUnreferencedFiles([]);
+    }
+  }
+
   store.subscribe((rows) => {
     const fileNames = rows
       .filter((row) => row.namespace === "photos" && row.value.purged)
@@ -42,10 +60,5 @@ export function createPhotoCleaner({ store, photoStorage }) {
     if (fileNames.length > 0) deleteUnreferencedFiles(fileNames);
   });
 
-  return {
-    deleteUnreferencedFiles,
-    deleteOrphanedFiles,
-    /** Defers every deletion until `task` has settled. */
-    runWithoutCleanup: enqueueTask
-  };
+  return { deleteUnreferencedFiles, deleteOrphanedFiles, runWithoutCleanup };
 }

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from "../../utils/async";
+import { createYielder } from "../../utils/async";
 import { splitIntoChunks } from "../../utils/collections";
 import { foldText } from "./foldText";
 
@@ -25,12 +25,9 @@ export function parseQuery(query) {
 /** Filters in slices so that typing stays responsive. Resolves to null once `signal` aborts. */
 async function filterInSlices(entries, isMatch, signal) {
   const matches = [];
-  let sliceStartMs = Date.now();
+  const yieldWhenDue = createYielder(SLICE_DURATION_MS);
   for (const chunk of splitIntoChunks(entries, ENTRIES_PER_CLOCK_CHECK)) {
-    if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
-      await yieldToEventLoop();
-      sliceStartMs = Date.now();
-    }
+    await yieldWhenDue();
     if (signal?.aborted) return null;
     matches.push(...chunk.filter(isMatch));
   }

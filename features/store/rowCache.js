@@ -76,10 +76,13 @@ export function createRowCache() {
       buildRecordSet((name) => [...unsentIds[name]].map((id) => valuesById[name].get(id)))
   };
 
+  /** Returns those of `rows` that changed a value and not only its unsent mark. */
   function applyRows(rows) {
+    const changedRows = rows.filter((row) => row.value !== valuesById[row.namespace].get(row.id));
     const entries = rows.filter((row) => row.namespace === "entries").map((row) => row.value);
     timeline = updateTimeline(queries, entries);
     rows.forEach(applyRow);
+    return changedRows;
   }
 
   return { queries, applyRows, hasRow: ({ namespace, id }) => valuesById[namespace].has(id) };

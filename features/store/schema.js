@@ -117,7 +117,12 @@ const RECORD_SCHEMAS = {
   ])
 };
 
-export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS);
+// Sync sends tables in this order: entries before what refers to them, and text before photos.
+export const TABLE_NAMES = ["entries", "penPals", "letters", "memories", "settings", "photos"];
+
+export function isTimestamp(value) {
+  return v.is(timestamp, value);
+}
 
 export class InvalidRecordError extends Error {
   // The message names the field only: its value may be diary text.
@@ -137,11 +142,11 @@ export function parseRecord(tableName, input) {
   return result.output;
 }
 
-/** Parses `{ [tableName]: record[] }` from a backup or a sync batch. A missing table is empty. */
+/** Parses `{ [tableName]: record[] }` from a backup or a sync batch. */
 export function parseRecordSet(input) {
   const recordSet = {};
   for (const tableName of TABLE_NAMES) {
-    const records = input?.[tableName] ?? [];
+    const records = input?.[tableName];
     if (!Array.isArray(records)) throw new InvalidRecordError(tableName, null);
     recordSet[tableName] = records.map((record) => parseRecord(tableName, record));
   }

@@ -15,7 +15,7 @@ import { createTransaction } from "./transaction";
 
 /**
  * The record store. `loadStatus` moves from "loading" through "partial" (the launch rows are
- * readable) to "complete", or to "failed" or "unsupported". Subscribers receive the committed rows.
+ * readable) to "complete", or to "failed" or "unsupported". Subscribers receive the changed rows.
  */
 export function createStore({ storage, clock }) {
   const cache = createRowCache();
@@ -78,8 +78,7 @@ export function createStore({ storage, clock }) {
       for (const row of rows) batch[buildKey(row.namespace, row.id)] = encodeRow(row);
       await storage.setMany(batch);
 
-      cache.applyRows(rows);
-      emitter.emitEvent(rows);
+      emitter.emitEvent(cache.applyRows(rows));
       return result;
     });
   }

@@ -110,6 +110,36 @@ test("9. Calendar arrows @tablet", async ({ app }) => {
   await expect(app.getText("January 2027")).toBeVisible();
 });
 
+test("10. Backup restore", async ({ app }) => {
+  async function readPhotos() {
+    const fileNames = await app.callDev("listFileNames", "photos");
+    const contents = fileNames.map((fileName) => app.callDev("readFile", `photos/${fileName}`));
+    return (await Promise.all(contents)).map((bytes) => Buffer.from(bytes).toString("base64"));
+  }
+  await app.callDev("addEntries", [
+    { entryDate: "2027-01-05", title: "Ridge", body: "text", scenes: ["dusk", "sea"] },
+    { entryDate: "2027-01-06", title: "Soup", body: "text" }
+  ]);
+  const expectedPhotos = await readPhotos();
+  await app.tapButtons("Settings", /^Backup and restore/);
+  const backupPath = await app.exportBackup();
+  await app.tapButtons("Back", "Back");
+  for (const title of [/^Soup/, /^Ridge/]) {
+    await app.tapButtons(title, "More", "Delete", "Delete");
+    await app.getControl("Undo").waitFor();
+    await app.relaunchApp();
+  }
+  await app.tapButtons("Settings", /^Recently deleted/, "Delete all for good", "Delete for good");
+  await expect.poll(() => app.callDev("listFileNames", "photos")).toEqual([]);
+
+  await app.tapButtons("Back", /^Backup and restore/);
+  await app.chooseFiles("Restore from a backup", backupPath);
+  await app.tapButtons("Replace all", "Dismiss message", "Back", "Back");
+
+  await expect(app.getByTestId("entry-row")).toHaveText([/Soup/, /Ridge/]);
+  expect(await readPhotos()).toEqual(expectedPhotos);
+});
+
 test("11. Lock", async ({ app }) => {
   await app.enableLock(PASSCODE);
   await app.leaveAndResume();

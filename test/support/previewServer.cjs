@@ -1,21 +1,10 @@
-const { once } = require("node:events");
-const http = require("node:http");
 const path = require("node:path");
 const sirv = require("sirv");
+const { startHttpServer } = require("./httpServer.cjs");
 
-const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dev/dist");
-
-/** Serves the output of `npm run build:preview` on a free loopback port. */
-async function startPreviewServer() {
-  const server = http.createServer(sirv(PREVIEW_DIRECTORY, { single: true, etag: true }));
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    stopServer() {
-      server.closeAllConnections();
-      server.close();
-    }
-  };
+/** Serves the output of `npm run build:preview`. The working directory is the project's root. */
+function startPreviewServer() {
+  return startHttpServer(sirv(path.resolve("dev/dist"), { single: true, etag: true }));
 }
 
 module.exports = { startPreviewServer };

@@ -1,0 +1,32 @@
+import { showErrorToast } from "../common/toast";
+
+const REASON_MESSAGES = {
+  empty: "The file is empty.",
+  notAZip: "It isn't a zip file. A backup's name starts with dear-morrow and ends in .zip.",
+  notABackup: "This zip file wasn't made by Dear Morrow.",
+  severalBackups: "This zip file holds more than one backup. Zip just one of them.",
+  truncated: "The file is cut off. Try copying it here again.",
+  corrupt: "The file is damaged.",
+  encrypted: "The zip file has a password. Zip it again without one.",
+  missingFile: "A photo or font that belongs in it is missing.",
+  wrongEncoding: "Its data.json was saved again in another text format. It must stay UTF-8.",
+  invalidJson: "Its data.json is damaged or was edited.",
+  invalidRecord: "One of the pages, letters or settings in it is damaged.",
+  tooLarge: "Part of it is larger than a backup can hold."
+};
+const NO_SPACE_MESSAGE = "There may not be enough free space on this device.";
+
+export function showRestoreError({ reason }) {
+  if (reason === "cancelled") return;
+  if (reason === "newerFormat") {
+    showErrorToast("This backup is from a newer Dear Morrow", "Update the app, then try again.");
+    return;
+  }
+  const title = reason ? "Backup couldn't be read" : "Backup couldn't be restored";
+  showErrorToast(title, `${REASON_MESSAGES[reason] ?? NO_SPACE_MESSAGE} Your diary is unchanged.`);
+}
+
+export function showExportError({ reason }) {
+  if (reason === "cancelled") return;
+  showErrorToast("Backup couldn't be made", REASON_MESSAGES[reason] ?? NO_SPACE_MESSAGE);
+}

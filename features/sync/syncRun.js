@@ -1,0 +1,107 @@
+import { mergeRecords } from "../diary/merge";
+import { getPhotoPath } from "../photos/photoStorage";
+import {
+  areRecordsEqual,
+  buildRecordSet,
+  flattenRecordSet,
+  hasContent,
+  isSyncedRecord
+} from "../store/records";
+
+const TOKEN_NAME = "syncToken";
+
+function filterSyncedRecords(listTableRecords) {
+  return buildRecordSet((tableName) =>
+    listTableRecords(tableName).filter((record) => isSyncedRecord(tableName, record))
+  );
+}
+
+/** The stored records that are identical to one in `recordSet`, as `{ tableName, record }`. */
+function listMatchingRecords(transaction, recordSet) {
+  return flattenRecordSet(recordSet).filter(({ tableName, record }) =>
+    areRecordsEqual(transaction.getRecord(tableName, record.id), record)
+  );
+}
+
+function markAsSent(transaction, recordSet) {
+  for (const { tableName, record } of listMatchingRecords(transaction, recordSet)) {
+    transaction.setUnsent(tableName, record.id, false);
+  }
+}
+
+/** Absence never deletes: whatever the snapshot lacks, record or file, is sent again. */
+function markAgainstSnapshot(transaction, recordSet, unsentFileNames) {
+  const getKey = ({ tableName, record }) => `${tableName}/${record.id}`;
+  const remoteKeys = new Set(listMatchingRecords(transaction, recordSet).map(getKey));
+  for (const item of flattenRecordSet(filterSyncedRecords(transaction.listRecords))) {
+    const isUnsent = !remoteKeys.has(getKey(item)) || unsentFileNames.has(item.record.fileName);
+    transaction.setUnsent(item.tableName, item.record.id, isUnsent);
+  }
+}
+
+async function listUnsentFileNames(photoStorage, remoteFiles) {
+  const remoteNames = new Set(await remoteFiles.listFileNames());
+  return new Set((await photoStorage.listFileNames()).filter((name) => !remoteNames.has(name)));
+}
+
+async function pullChanges({ store, syncStore, photoStorage }) {
+  const sinceToken = store.getLocalValue(TOKEN_NAME);
+  const pulled = await syncStore.pull(sinceToken);
+  if (!pulled.isSnapshot && JSON.stringify(pulled.token) === JSON.stringify(sinceToken))
+    return pulled;
+
+  const recordSet = filterSyncedRecords((tableName) => pulled.records[tableName]);
+  const unsentFileNames =
+    pulled.isSnapshot && (await listUnsentFileNames(photoStorage, pulled.files));
+  await store.runTransaction((transaction) => {
+    mergeRecords(transaction, recordSet);
+    if (pulled.isSnapshot) markAgainstSnapshot(transaction, recordSet, unsentFileNames);
+    else markAsSent(transaction, recordSet);
+    transaction.setLocalValue(TOKEN_NAME, pulled.token);
+  });
+  return pulled;
+}
+
+async function pushChanges({ store, syncStore, files, photoStorage }, onProgress) {
+  const recordSet = store.collectUnsentRecords();
+  const localNames = new Set(recordSet.photos.length > 0 ? await photoStorage.listFileNames() : []);
+  const uploads = recordSet.photos
+    .filter((photo) => localNames.has(photo.fileName))
+    .map(({ fileName }, index, photos) => ({
+      fileName,
+      readBytes() {
+        onProgress({ direction: "upload", completedCount: index, totalCount: photos.length });
+        return files.readBytes(getPhotoPath(fileName));
+      }
+    }));
+
+  const token = await syncStore.push(recordSet, uploads);
+  await store.runTransaction((transaction) => {
+    // A record that changed during the push no longer matches, so it stays unsent.
+    markAsSent(transaction, recordSet);
+    transaction.setLocalValue(TOKEN_NAME, token);
+  });
+}
+
+async function downloadPhotos({ store, files, photoStorage }, remoteFiles, onProgress) {
+  const localNames = new Set(await photoStorage.listFileNames());
+  const photos = store
+    .listRecords("photos")
+    .filter((photo) => hasContent(photo) && !localNames.has(photo.fileName));
+  for (const [index, { fileName }] of photos.entries()) {
+    onProgress({ direction: "download", completedCount: index, totalCount: photos.length });
+    const bytes = await remoteFiles.readFile(fileName);
+    if (bytes) await photoStorage.addPhotoFile(fileName, (path) => files.writeBytes(path, bytes));
+  }
+}
+
+/** Pulls, pushes, then downloads photos. Each step is derived from stored state, so it resumes. */
+export async function runSync(dependencies, onProgress) {
+  const { store, photoCleaner } = dependencies;
+  const { files: remoteFiles, unreadableCount } = await pullChanges(dependencies);
+  if (store.countUnsentRecords() > 0) {
+    await photoCleaner.runWithoutCleanup(() => pushChanges(dependencies, onProgress));
+  }
+  await downloadPhotos(dependencies, remoteFiles, onProgress);
+  return { unreadableCount };
+}
