@@ -39,6 +39,13 @@ function markAgainstSnapshot(transaction, recordSet, unsentFileNames) {
   }
 }
 
+/** A store may delete a photo's file for a tombstone that then loses, so the file is sent again. */
+function markSurvivingPhotos(transaction, { photos }) {
+  photos
+    .filter((photo) => photo.purged && hasContent(transaction.getRecord("photos", photo.id)))
+    .forEach((photo) => transaction.setUnsent("photos", photo.id, true));
+}
+
 async function listUnsentFileNames(photoStorage, remoteFiles) {
   const remoteNames = new Set(await remoteFiles.listFileNames());
   return new Set((await photoStorage.listFileNames()).filter((name) => !remoteNames.has(name)));
@@ -57,6 +64,7 @@ async function pullChanges({ store, syncStore, photoStorage }) {
     mergeRecords(transaction, recordSet);
     if (pulled.isSnapshot) markAgainstSnapshot(transaction, recordSet, unsentFileNames);
     else markAsSent(transaction, recordSet);
+    markSurvivingPhotos(transaction, recordSet);
     transaction.setLocalValue(TOKEN_NAME, pulled.token);
   });
   return pulled;

@@ -6,6 +6,7 @@ import {
 } from "../../features/diary/trash";
 import { setLettersEnabled } from "../../features/letters/letterActions";
 import { createRuntime } from "../../features/runtime";
+import { hasContent } from "../../features/store/records";
 import { createRange } from "../../utils/collections";
 import { MS_PER_DAY } from "../../utils/dates";
 import { createBackupBytes, restoreBackupBytes } from "./backups";
@@ -19,6 +20,15 @@ const SETTLING_ROUND_COUNT = 4;
 
 const listLiveEntries = (store) => store.getTimeline();
 const listTrash = (store) => listTrashedEntries(store.listRecords("entries"));
+
+export function listMissingPhotos({ store, disk }) {
+  return store
+    .listRecords("photos")
+    .filter(
+      ({ entryId, fileName }) =>
+        hasContent(store.getRecord("entries", entryId)) && !disk.contents.has(`photos/${fileName}`)
+    );
+}
 
 /** A step that runs `action` on one of the entries that `listEntries` gives. */
 function defineEntryStep(listEntries, action) {
@@ -41,8 +51,8 @@ async function writeUniqueBody({ device, value, model }, entry) {
 const USER_STEPS = {
   createEntry: (context) => writeUniqueBody(context),
   editEntry: defineEntryStep(listLiveEntries, writeUniqueBody),
-  changeMood: defineEntryStep(listLiveEntries, ({ device }, { id }) =>
-    writeEntry(device, { entryId: id, mood: "calm" })
+  changeMood: defineEntryStep(listLiveEntries, ({ device }, { id, body }) =>
+    writeEntry(device, { entryId: id, body, mood: "calm" })
   ),
   deleteEntry: defineEntryStep(listLiveEntries, ({ device }, { id }) =>
     deleteEntry(device.store, id)
@@ -59,6 +69,8 @@ const USER_STEPS = {
 const STEPS = {
   ...USER_STEPS,
   async exportBackup({ device, model }) {
+    // A backup of photos that are still to be synced has no files for a restore to bring back.
+    if (listMissingPhotos(device).length > 0) return;
     model.backupBytes = await createBackupBytes(device);
   },
   mergeBackup: async ({ device, model }) =>

@@ -221,6 +221,18 @@ describe("a faulty store", () => {
     ]);
   });
 
+  test("that deleted a photo for a losing tombstone receives the file again", async () => {
+    await writeEntry(phone, { entryId, photos: [] });
+    const [photo] = tablet.store.getEntryPhotos(entryId);
+    await writeEntry(tablet, { entryId, photos: [{ ...photo, size: "small" }] });
+    await Promise.all([syncDevices(phone), syncDevices(tablet)]);
+    cloud.delete(`sync/photos/${photo.fileName}`);
+
+    await syncDevices(tablet, phone);
+
+    expect(snapshotDiary(phone)).toEqual([SHARED]);
+  });
+
   test("with an invalid batch still delivers the others", async () => {
     cloud.set(
       "sync/batches/bad.json",

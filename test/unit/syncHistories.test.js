@@ -3,7 +3,12 @@ import { selectNewerRecord } from "../../features/diary/merge";
 import { buildRecordSet, isSyncedRecord } from "../../features/store/records";
 import { compareStrings } from "../../utils/collections";
 import { connectBatchStore, connectFakeStore } from "../support/syncDevices";
-import { DEVICE_COUNT, runSyncHistory, STEP_NAMES } from "../support/syncHistory";
+import {
+  DEVICE_COUNT,
+  listMissingPhotos,
+  runSyncHistory,
+  STEP_NAMES
+} from "../support/syncHistory";
 
 // `npm run test:sync-histories` raises this to 10,000 in all.
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 300);
@@ -45,11 +50,7 @@ function expectNoRevivedEntry({ devices, userVersions }) {
 }
 
 function expectNoMissingPhoto({ devices }) {
-  for (const { store, disk } of devices) {
-    const photos = store.getTimeline().flatMap((entry) => store.getEntryPhotos(entry.id));
-    const isMissing = (photo) => !disk.contents.has(`photos/${photo.fileName}`);
-    expect(photos.filter(isMissing)).toEqual([]);
-  }
+  expect(devices.flatMap(listMissingPhotos)).toEqual([]);
 }
 
 test.each([
