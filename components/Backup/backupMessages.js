@@ -1,3 +1,4 @@
+import { formatCount } from "../../utils/text";
 import { showErrorToast } from "../common/toast";
 
 const REASON_MESSAGES = {
@@ -29,4 +30,11 @@ export function showRestoreError({ reason }) {
 export function showExportError({ reason }) {
   if (reason === "cancelled") return;
   showErrorToast("Backup couldn't be made", REASON_MESSAGES[reason] ?? NO_SPACE_MESSAGE);
+}
+
+export function showIncompleteExport(absentFileCount) {
+  showErrorToast(
+    `This backup lacks ${formatCount(absentFileCount, "file")}`,
+    "Some photos haven't reached this device yet. Export again once they have."
+  );
 }

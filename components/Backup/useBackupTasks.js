@@ -8,7 +8,7 @@ import {
 } from "../../features/backup/restoreBackup";
 import { createObservableState } from "../../utils/observable";
 import { showToast } from "../common/toast";
-import { showExportError, showRestoreError } from "./backupMessages";
+import { showExportError, showIncompleteExport, showRestoreError } from "./backupMessages";
 
 /** Export and restore, one at a time. `task` is the running one, for a ProgressDialog. */
 export function useBackupTasks() {
@@ -32,10 +32,13 @@ export function useBackupTasks() {
 
   async function exportAndShare() {
     const startedAt = clock.getNow().toISOString();
-    const path = await runTask("Packing your diary…", (options) => exportBackup(runtime, options));
+    const { path, absentFileCount } = await runTask("Packing your diary…", (options) =>
+      exportBackup(runtime, options)
+    );
     const file = { uri: await files.resolveUri(path), fileName: path.split("/").pop() };
     await appLock.runWithSystemUi(() => sharing.shareZipFile(file));
     await store.updateSettings({ lastBackupAt: startedAt });
+    if (absentFileCount > 0) showIncompleteExport(absentFileCount);
   }
 
   async function pickAndStage(options) {

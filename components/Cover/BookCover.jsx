@@ -14,6 +14,7 @@ import PaperTexture from "../Paper/PaperTexture";
 import PhotoImage from "../Photo/PhotoImage";
 import BookSpine from "./BookSpine";
 
+const FRAME_ALPHA = "30";
 const BOARD_SHAPE = "rounded-l-lg rounded-r-sheet";
 const TEXT_PROPS = { className: "text-center", maxFontSizeMultiplier: FIXED_CELL_FONT_SCALE };
 
@@ -47,18 +48,23 @@ function BookCover({ entry, width, height }) {
           <PhotoImage photo={coverPhoto} className="flex-1" />
         ) : (
           <View
-            className="flex-1 pb-9 pl-10 pr-7 pt-6"
+            className="flex-1 pb-10 pl-9 pr-5 pt-5"
             style={{ backgroundColor: moodColors[entry.mood] ?? colors.accentSoft }}
           >
             <PaperTexture texture="linen" />
-            <OpeningWords text={entry.body} fontSize={19} isCentered />
+            <View
+              className="flex-1 rounded-photo border px-4 py-2"
+              style={{ borderColor: colors.ink + FRAME_ALPHA }}
+            >
+              <OpeningWords text={entry.body} fontSize={Math.round(width / 16)} isCentered />
+            </View>
           </View>
         )}
         <View className="min-h-[37%] items-center justify-center gap-1.5 pb-5 pl-7 pr-3 pt-9">
           <PaperTexture texture="linen" />
           {entry.mood && (
             <View className="absolute -top-7 left-7 right-3 items-center">
-              <MoodSeal mood={entry.mood} size={56} />
+              <MoodSeal mood={entry.mood} size={58} hasRim />
             </View>
           )}
           <AppText variant={selectTitleVariant(title, width)} numberOfLines={7} {...TEXT_PROPS}>

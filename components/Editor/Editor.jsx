@@ -57,7 +57,7 @@ export default function Editor() {
           />
         </View>
         {hasTwoPanes && (
-          <ScrollView className="w-[360px] grow-0" keyboardShouldPersistTaps="always">
+          <ScrollView className="w-[384px] grow-0" keyboardShouldPersistTaps="always">
             {tools}
           </ScrollView>
         )}

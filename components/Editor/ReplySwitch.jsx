@@ -28,7 +28,7 @@ export default function ReplySwitch() {
         <StampedText
           stamp={getPenPalStamp(penPal.id)}
           title={LABEL}
-          message={wantsReply ? arrivalText : "This page stays with you alone"}
+          message={wantsReply ? arrivalText : "This page is just for you"}
         />
       </SwitchRow>
     </Card>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
 import { useCoverPhoto } from "../../contexts/useCoverPhoto";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
 import { describeEntry, getDisplayTitle } from "../../features/diary/entrySummary";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -19,6 +20,7 @@ const TITLE_STYLE = { fontSize: 15 };
 function GalleryCard({ entry }) {
   const dates = useDates();
   const coverPhoto = useCoverPhoto(entry);
+  const { hasTwoPanes } = useWindowLayout();
   const lineCount = useWindowDimensions().fontScale > FIXED_CELL_FONT_SCALE ? 2 : 1;
 
   return (
@@ -35,7 +37,7 @@ function GalleryCard({ entry }) {
           <View className="overflow-hidden bg-well" style={PICTURE_SHAPE}>
             <PaperTexture texture="laid" />
             <View className="absolute inset-3.5">
-              <OpeningWords text={entry.body} fontSize={14} />
+              <OpeningWords text={entry.body} fontSize={hasTwoPanes ? 17 : 14} />
             </View>
           </View>
         )}

@@ -12,7 +12,7 @@ import { useArrivalText } from "./useArrivalText";
 
 function describeLetter(letter, penPalName, arrivalText) {
   if (letter.state === "generating") {
-    return { title: `${penPalName} is writing`, message: "Your letter will be here in a moment." };
+    return { title: `${penPalName} is writing`, message: "It will be here in a moment." };
   }
   if (hasExhaustedAttempts(letter)) {
     return { title: "This letter couldn't be written", message: "Your page is safe, as it was." };

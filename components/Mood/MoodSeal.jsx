@@ -11,7 +11,7 @@ const POINT_COUNT = LOBE_COUNT * 10;
 const OUTLINE = `M${createRange(POINT_COUNT)
   .map((index) => {
     const angle = (index / POINT_COUNT) * 2 * Math.PI;
-    const radius = 22.4 + 1.1 * Math.cos(LOBE_COUNT * angle) + 0.35 * Math.sin(3 * angle);
+    const radius = 21.8 + 1.1 * Math.cos(LOBE_COUNT * angle) + 0.35 * Math.sin(3 * angle);
     const x = 24 + radius * Math.sin(angle);
     const y = 24 - radius * Math.cos(angle);
     return `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -36,14 +36,19 @@ const FACES = {
   angry: { stroke: "M14.8 17l5.6 2.8M33.2 17l-5.6 2.8M18 23v1M30 23v1M19.5 31q4.5-2.6 9 0" }
 };
 
-/** A wax seal with a face. It is decorative: the caller names the mood. */
-export default function MoodSeal({ mood, size = 46 }) {
+/** A decorative wax seal: the caller names the mood. `hasRim` sets it off from its own color. */
+export default function MoodSeal({ mood, size = 46, hasRim = false }) {
   const { colors, moodColors } = useAppearance();
   const face = FACES[mood];
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
-        <Path d={OUTLINE} fill={moodColors[mood]} />
+        <Path
+          d={OUTLINE}
+          fill={moodColors[mood]}
+          stroke={hasRim ? colors.sheet : "none"}
+          strokeWidth={1.6}
+        />
         <Circle
           cx={24}
           cy={24}

@@ -26,7 +26,7 @@ function PaperTexture({ texture }) {
                   key={index}
                   d={layer.path}
                   fill="none"
-                  stroke={colors.ink}
+                  stroke={colors.inkSoft}
                   strokeLinecap="round"
                   strokeOpacity={layer.opacity}
                   strokeWidth={layer.strokeWidth}

@@ -8,8 +8,8 @@ const PATH_WIDTH = 660;
 
 const STROKES = {
   lines: { strokeWidth: 1, strokeOpacity: 0.26 },
-  grid: { strokeWidth: 1, strokeOpacity: 0.18 },
-  dots: { strokeWidth: 2, strokeOpacity: 0.42, strokeLinecap: "round" }
+  grid: { strokeWidth: 1, strokeOpacity: 0.22 },
+  dots: { strokeWidth: 2.2, strokeOpacity: 0.48, strokeLinecap: "round" }
 };
 
 function buildRulingPath({ ruling, linePitch, ruleOffset, lineCount }) {

@@ -17,8 +17,8 @@ function buildGrainPattern() {
   return {
     size,
     layers: [
-      { path: createRange(70).map(buildFleck).join(""), strokeWidth: 1.1, opacity: 0.1 },
-      { path: createRange(22).map(buildFiber).join(""), strokeWidth: 0.6, opacity: 0.075 }
+      { path: createRange(70).map(buildFleck).join(""), strokeWidth: 1.1, opacity: 0.14 },
+      { path: createRange(22).map(buildFiber).join(""), strokeWidth: 0.6, opacity: 0.1 }
     ]
   };
 }
@@ -37,8 +37,8 @@ function buildLinenPattern() {
   return {
     size,
     layers: [
-      { path: threads.join(""), strokeWidth: 1, opacity: 0.045 },
-      { path: slubs.join(""), strokeWidth: 1, opacity: 0.04 }
+      { path: threads.join(""), strokeWidth: 1, opacity: 0.07 },
+      { path: slubs.join(""), strokeWidth: 1, opacity: 0.07 }
     ]
   };
 }
@@ -49,8 +49,8 @@ function buildLaidPattern() {
   return {
     size,
     layers: [
-      { path: laidLines.join(""), strokeWidth: 1, opacity: 0.05 },
-      { path: `M30.5 0v${size}`, strokeWidth: 1, opacity: 0.07 }
+      { path: laidLines.join(""), strokeWidth: 1, opacity: 0.08 },
+      { path: `M30.5 0v${size}`, strokeWidth: 1, opacity: 0.12 }
     ]
   };
 }

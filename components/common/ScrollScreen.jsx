@@ -12,6 +12,7 @@ export default function ScrollScreen({ children, ...headerProps }) {
     <Screen>
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >

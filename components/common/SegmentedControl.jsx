@@ -17,7 +17,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow items-center justify-center rounded-full px-2.5 ${isSelected ? "bg-sheet" : "bg-well"}`}
+              className={`grow items-center justify-center rounded-full px-2 ${isSelected ? "bg-sheet" : "bg-well"}`}
             >
               <AppText
                 variant="secondary"

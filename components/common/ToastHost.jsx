@@ -10,6 +10,8 @@ import IconAction from "./IconAction";
 
 // Leaves the header's buttons uncovered.
 const HEADER_CLEARANCE = 58;
+// Leaves the tab bar and the "New entry" button uncovered.
+const FOOTER_CLEARANCE = 146;
 
 function renderNotice({ isVisible, hide, props: { title, message, action, isError } }) {
   // The library keeps a hidden toast mounted, where screen readers would still find it.
@@ -48,5 +50,11 @@ const TOAST_CONFIG = { notice: renderNotice, success: () => null };
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + HEADER_CLEARANCE}
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+    />
+  );
 }

@@ -9,6 +9,8 @@ export function showToast({ title, message, action, isError = false }) {
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
   Toast.show({
     type: "notice",
+    // An action belongs within reach of the thumb; other toasts stay clear of the keyboard.
+    position: action ? "bottom" : "top",
     visibilityTime: action || message ? LONG_DURATION_MS : SHORT_DURATION_MS,
     props: { title, message, action, isError }
   });

@@ -32,7 +32,7 @@ export function useDiscardGuard({ hasChanges, onDiscard }) {
   const dialog = blockedAction && (
     <Dialog
       title="Discard?"
-      message="What you changed here hasn't been saved."
+      message="Your changes haven't been saved."
       cancelLabel="Keep writing"
       confirmLabel="Discard"
       isDestructive

@@ -28,6 +28,9 @@
         outline: none;
         caret-color: var(--color-accent);
       }
+      #root ::placeholder {
+        color: var(--color-inkSoft);
+      }
       #root ::selection {
         background: color-mix(in srgb, var(--color-accent) 30%, transparent);
       }

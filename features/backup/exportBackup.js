@@ -24,11 +24,12 @@ async function writeArchive({ store, files, clock }, fileWriter, options) {
   });
   await zipWriter.addFile(DATA_FILE.path, encodeBackupData({ recordSet, createdAt, absentFiles }));
   await zipWriter.finishArchive();
+  return absentFiles.length;
 }
 
 /**
- * Writes a backup and resolves to its path. `options` is `{ signal, onProgress }`. The file stays
- * until the next export or launch, because an app that receives it may read it later.
+ * Writes a backup and resolves to `{ path, absentFileCount }`. `options` is `{ signal, onProgress }`.
+ * The file stays until the next export or launch, because the receiving app may read it later.
  */
 export async function exportBackup(runtime, options) {
   const { store, files, clock, photoCleaner } = runtime;
@@ -37,10 +38,10 @@ export async function exportBackup(runtime, options) {
   await files.deleteDirectory(EXPORT_DIRECTORY);
   try {
     const fileWriter = await files.openWriter(path);
-    await photoCleaner
+    const absentFileCount = await photoCleaner
       .runWithoutCleanup(() => writeArchive(runtime, fileWriter, options))
       .finally(fileWriter.closeFile);
-    return path;
+    return { path, absentFileCount };
   } catch (error) {
     await files.deleteDirectory(EXPORT_DIRECTORY).catch(ignoreError);
     throw error;

@@ -6,7 +6,7 @@ import { commitBackup, stageBackup } from "../../features/backup/restoreBackup";
 import { createCachedFile } from "./testRuntime";
 
 export async function createBackupBytes(runtime) {
-  return runtime.files.readBytes(await exportBackup(runtime));
+  return runtime.files.readBytes((await exportBackup(runtime)).path);
 }
 
 export async function restoreBackupBytes(runtime, bytes, mode) {

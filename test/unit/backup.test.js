@@ -42,7 +42,7 @@ async function copyToNewDevice() {
 
 describe("an export", () => {
   test("has a dated name", async () => {
-    expect(await exportBackup(runtime)).toMatch(/\/dear-morrow-2027-01-07\.zip$/);
+    expect((await exportBackup(runtime)).path).toMatch(/\/dear-morrow-2027-01-07\.zip$/);
   });
 
   test("opens in an independent zip reader", async () => {

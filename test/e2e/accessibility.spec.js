@@ -1,0 +1,39 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, test } from "../support/e2eFixtures";
+import { runScreenTour, SCREEN_TOURS } from "../support/screenTours.cjs";
+
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR = ["button", "tab", "radio", "switch", "checkbox"]
+  .map((role) => `#root [role=${role}]:visible`)
+  .join();
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().include("#root").analyze();
+  return violations
+    .filter(({ impact }) => ["serious", "critical"].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+function listSmallTargets(page) {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+          .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
+      MIN_TARGET_SIZE
+    );
+}
+
+for (const tour of SCREEN_TOURS) {
+  test(`the screens of ${tour.name} pass the accessibility audit @tablet`, async ({
+    app,
+    page
+  }) => {
+    await runScreenTour(tour, app, async (screenName) => {
+      const findings = [...(await listSeriousViolations(page)), ...(await listSmallTargets(page))];
+      expect.soft(findings, screenName).toEqual([]);
+    });
+  });
+}
