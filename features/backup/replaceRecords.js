@@ -22,6 +22,14 @@ function keepOverwrittenContent(transaction, stored, restored, { backupPhotoIds,
   extraPhotos.forEach((photo) => transaction.putRecord("photos", { ...photo, entryId: id }));
 }
 
+/** The restored text descends from the stored text, so sync sees an edit and not a conflict. */
+function joinRevisionIds(stored, restored, crypto) {
+  const storedIds = stored?.revisionIds ?? [];
+  const knownIds = [...restored.revisionIds.filter((id) => !storedIds.includes(id)), ...storedIds];
+  const isTextUnchanged = hasContent(stored) && hasSameText(stored, restored);
+  return isTextUnchanged ? knownIds : [...knownIds, crypto.createUuid()];
+}
+
 function replaceEntries(transaction, { entries, photos }, crypto) {
   const backupEntryIds = collectIds(entries);
   transaction.committed
@@ -34,11 +42,9 @@ function replaceEntries(transaction, { entries, photos }, crypto) {
     const stored = transaction.getRecord("entries", entry.id);
     if (hasContent(stored))
       keepOverwrittenContent(transaction, stored, entry, { backupPhotoIds, crypto });
-    // The restored text descends from the stored text, so sync sees an edit and not a conflict.
-    const knownRevisionIds = new Set([...entry.revisionIds, ...(stored?.revisionIds ?? [])]);
     transaction.putRecord("entries", {
       ...entry,
-      revisionIds: [...knownRevisionIds, crypto.createUuid()],
+      revisionIds: joinRevisionIds(stored, entry, crypto),
       // An entry in the backup's trash gets its full retention period again.
       deletedAt: entry.deleted ? transaction.timestamp : null
     });

@@ -4,7 +4,7 @@ import { MS_PER_DAY } from "../../utils/dates";
 import { getDraftName } from "../editor/draftStorage";
 import { requestLetter, transitionLetter } from "../letters/letterState";
 import { refreshMemories } from "../letters/memory";
-import { hasContent, isLiveRecord } from "../store/records";
+import { flattenRecordSet, hasContent, isLiveRecord } from "../store/records";
 
 function isInTrash(entry) {
   return hasContent(entry) && entry.deleted;
@@ -24,8 +24,18 @@ export function countDaysUntilPurge(entry, now) {
   return Math.max(0, TRASH_RETENTION_DAYS - Math.max(0, elapsedDays));
 }
 
+/** The photos and the letter of `entryId`, as `{ tableName, record }`. */
+function listAttachedRecords(transaction, entryId) {
+  return flattenRecordSet({
+    photos: transaction.committed.getEntryPhotos(entryId),
+    letters: [transaction.getRecord("letters", entryId)].filter(hasContent)
+  });
+}
+
 export function putEntryInTrash(transaction, entry, trashReason = null) {
-  const deletedAt = transaction.timestamp;
+  // A clock that is behind must not shorten the retention period.
+  const [newestEntry] = transaction.committed.getTimeline();
+  const deletedAt = [transaction.timestamp, newestEntry.updatedAt].sort().pop();
   transaction.putRecord("entries", { ...entry, deleted: true, deletedAt, trashReason });
   transitionLetter(transaction, entry.id, "cancel");
 }
@@ -45,17 +55,21 @@ export function restoreEntry(store, entryId) {
     if (!isInTrash(entry)) return;
     const restoredFields = { deleted: false, deletedAt: null, trashReason: null };
     transaction.putRecord("entries", { ...entry, ...restoredFields });
+    // Stamped with the entry, so they too win over an earlier purge on another device.
+    for (const { tableName, record } of listAttachedRecords(transaction, entryId)) {
+      transaction.putRecord(tableName, record);
+    }
     if (entry.wantsReply) requestLetter(transaction, entryId);
     refreshMemories(transaction);
   });
 }
 
-function purgeEntry(transaction, entryId) {
-  transaction.putTombstone("entries", entryId);
-  for (const photo of transaction.committed.getEntryPhotos(entryId)) {
-    transaction.putTombstone("photos", photo.id);
+/** `removeRecord` is the transaction's putTombstone or expireRecord. */
+function purgeEntry(transaction, entryId, removeRecord) {
+  removeRecord("entries", entryId);
+  for (const { tableName, record } of listAttachedRecords(transaction, entryId)) {
+    removeRecord(tableName, record.id);
   }
-  if (transaction.getRecord("letters", entryId)) transaction.putTombstone("letters", entryId);
   const draftName = getDraftName(entryId);
   if (transaction.getLocalValue(draftName)) transaction.setLocalValue(draftName, null);
 }
@@ -65,32 +79,38 @@ export function purgeEntries(store, entryIds) {
   return store.runTransaction((transaction) => {
     entryIds
       .filter((entryId) => isInTrash(transaction.getRecord("entries", entryId)))
-      .forEach((entryId) => purgeEntry(transaction, entryId));
+      .forEach((entryId) => purgeEntry(transaction, entryId, transaction.putTombstone));
   });
 }
 
-/**
- * Purges the photos and letters that sync left without their entry. One that is newer than the
- * entry's tombstone may belong to a restore that is still arriving, so it gets the retention period.
- */
+function isOrphaned(transaction, tableName, record) {
+  const { committed, now } = transaction;
+  const entry = transaction.getRecord("entries", record.entryId);
+  if (!entry?.purged) return false;
+  const wasAttached =
+    committed.getRecord(tableName, record.id) === record &&
+    hasContent(committed.getRecord("entries", entry.id));
+  if (wasAttached || record.updatedAt <= entry.updatedAt) return true;
+  // An incoming record that is newer than the tombstone may belong to a restore still arriving.
+  return now.getTime() - Date.parse(record.updatedAt) > TRASH_RETENTION_DAYS * MS_PER_DAY;
+}
+
+/** Purges the photos and letters that sync left without their entry. */
 export function purgeOrphanedRecords(transaction) {
-  const retentionStartMs = transaction.now.getTime() - TRASH_RETENTION_DAYS * MS_PER_DAY;
   for (const tableName of ["photos", "letters"]) {
-    for (const { id, entryId, updatedAt } of transaction.listRecords(tableName)) {
-      const entry = transaction.getRecord("entries", entryId);
-      if (!entry?.purged) continue;
-      if (updatedAt <= entry.updatedAt || Date.parse(updatedAt) < retentionStartMs) {
-        transaction.putTombstone(tableName, id);
-      }
-    }
+    transaction
+      .listRecords(tableName)
+      .filter((record) => isOrphaned(transaction, tableName, record))
+      .forEach((record) => transaction.expireRecord(tableName, record.id));
   }
 }
 
 export function purgeExpiredEntries(store) {
   return store.runTransaction((transaction) => {
+    purgeOrphanedRecords(transaction);
     transaction.committed
       .listRecords("entries")
       .filter((entry) => isInTrash(entry) && countDaysUntilPurge(entry, transaction.now) === 0)
-      .forEach((entry) => purgeEntry(transaction, entry.id));
+      .forEach((entry) => purgeEntry(transaction, entry.id, transaction.expireRecord));
   });
 }

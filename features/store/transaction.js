@@ -3,6 +3,10 @@ import { parseRecord } from "./schema";
 import { LOCAL_NAMESPACE, ROW_NAMESPACES } from "./storageFormat";
 import { updateTimeline } from "./timeline";
 
+function buildTombstone({ id, revisionIds }) {
+  return { id, deleted: true, purged: true, ...(revisionIds && { revisionIds }) };
+}
+
 /**
  * Collects the rows of one atomic change. Its queries see its own writes; those of `committed`,
  * the store's cache, do not.
@@ -65,9 +69,17 @@ export function createTransaction(committed, now) {
 
   /** Replaces a record with a tombstone, which stops a stale copy from reviving it. */
   function putTombstone(tableName, id) {
-    const revisionIds = getRecord(tableName, id)?.revisionIds;
-    const tombstone = { id, deleted: true, purged: true };
-    return putRecord(tableName, revisionIds ? { ...tombstone, revisionIds } : tombstone);
+    return putRecord(tableName, buildTombstone(getRecord(tableName, id)));
+  }
+
+  /**
+   * A tombstone that no user asked for. It supersedes only the stored version, so it loses to any
+   * later change that this device has not seen.
+   */
+  function expireRecord(tableName, id) {
+    const record = getRecord(tableName, id);
+    const updatedAt = incrementTimestamp(record.updatedAt);
+    return importRecord(tableName, { ...buildTombstone(record), updatedAt });
   }
 
   function setUnsent(tableName, id, isUnsent) {
@@ -91,6 +103,7 @@ export function createTransaction(committed, now) {
     importRecord,
     putRecord,
     putTombstone,
+    expireRecord,
     putSetting: (name, value) => putRecord("settings", { id: name, value }),
     setUnsent,
     /** Local values stay on this device. A `value` of null removes one. */

@@ -78,3 +78,13 @@ test("a crash at any write of a delete and purge leaves a whole state", async ()
 
   expect(outcomes).toEqual([LIVE_DIARY, TRASHED_DIARY, []]);
 });
+
+test("an entry that is deleted while the clock is a year behind does not expire early", async () => {
+  await restoreEntry(runtime.store, entry.id);
+  runtime.clock.advanceTime(-365 * MS_PER_DAY);
+  await deleteEntry(runtime.store, entry.id);
+
+  runtime.clock.advanceTime(365 * MS_PER_DAY);
+
+  expect(snapshotDiary(await launchRuntime(runtime))).toEqual(TRASHED_DIARY);
+});
