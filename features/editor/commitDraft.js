@@ -24,15 +24,20 @@ function overwritesUnseenText(draft, storedEntry, fields) {
   );
 }
 
+/** Three-way merge: a photo keeps a removal or a layout that arrived while the draft was open. */
 function putPhotos(transaction, { entryId, fields, initialFields }) {
   const keptIds = new Set(fields.photos.map((photo) => photo.id));
   for (const { id } of initialFields.photos) {
     const isAttached = transaction.getRecord("photos", id)?.entryId === entryId;
     if (isAttached && !keptIds.has(id)) transaction.putTombstone("photos", id);
   }
+  // Saving an entry that was purged elsewhere brings back all of the draft's photos.
+  const hasStoredEntry = hasContent(transaction.getRecord("entries", entryId));
   fields.photos.forEach((photo, order) => {
-    const record = { ...photo, entryId, order };
     const stored = transaction.getRecord("photos", photo.id);
+    if (stored?.purged && hasStoredEntry) return;
+    const isUntouched = JSON.stringify(photo) === JSON.stringify(initialFields.photos[order]);
+    const record = { ...(isUntouched && hasContent(stored) ? stored : photo), entryId, order };
     const isChanged = Object.keys(record).some((name) => record[name] !== stored?.[name]);
     if (isChanged) transaction.putRecord("photos", record);
   });
@@ -40,7 +45,7 @@ function putPhotos(transaction, { entryId, fields, initialFields }) {
 
 /**
  * Writes the entry, photo and letter records of a valid `draft`, and returns the entry.
- * Without `offersReply` the Editor showed no reply switch, so no reply was asked for.
+ * Without `offersReply` no reply can be requested, but declining one still counts.
  */
 export function commitDraft(transaction, draft, { crypto, offersReply }) {
   const storedEntry = transaction.getRecord("entries", draft.entryId);
@@ -55,13 +60,13 @@ export function commitDraft(transaction, draft, { crypto, offersReply }) {
   const entry = transaction.putRecord("entries", {
     ...fields,
     id: draft.entryId,
-    wantsReply: offersReply ? fields.wantsReply : (storedEntry?.wantsReply ?? false),
+    wantsReply: fields.wantsReply && (offersReply || storedEntry?.wantsReply === true),
     createdAt: storedEntry?.createdAt ?? transaction.timestamp,
     deleted: false,
     deletedAt: null,
     trashReason: null,
     revisionIds: isTextUnchanged ? revisionIds : [...revisionIds, crypto.createUuid()]
   });
-  if (offersReply) applyReplyChoice(transaction, entry);
+  if (offersReply || !entry.wantsReply) applyReplyChoice(transaction, entry);
   return entry;
 }

@@ -1,5 +1,5 @@
 import { MAX_DRAFT_FIELD_LENGTH, MAX_PHOTOS_PER_ENTRY } from "../../constants/limits";
-import { createTaskQueue } from "../../utils/async";
+import { createTaskQueue, ignoreError } from "../../utils/async";
 import { isValidDateKey, toDateKey } from "../../utils/dates";
 import { createObservableState } from "../../utils/observable";
 import { isLiveRecord } from "../store/records";
@@ -60,14 +60,12 @@ export function createEditorSession(runtime, target = {}) {
     });
   }
 
-  /** Returns false, and changes nothing, when `text` exceeds MAX_DRAFT_FIELD_LENGTH. */
   function updateText(fieldName, text) {
     if (text.length > MAX_DRAFT_FIELD_LENGTH) {
       updateState({ errorMessage: "That is too much to paste at once. Try it in smaller parts." });
-      return false;
+    } else {
+      updateFields({ [fieldName]: text });
     }
-    updateFields({ [fieldName]: text });
-    return true;
   }
 
   function countFreePhotoSlots() {
@@ -144,7 +142,8 @@ export function createEditorSession(runtime, target = {}) {
 
   function discardDraft() {
     return enqueueWrite(async () => {
-      if (getState().storedDraft) await store.writeLocalValue(draftName, null);
+      // A full disk must not keep the Editor open. The draft is then offered again.
+      if (getState().storedDraft) await store.writeLocalValue(draftName, null).catch(ignoreError);
       closeSession();
     });
   }

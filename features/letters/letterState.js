@@ -54,6 +54,9 @@ export function requestLetter(transaction, entryId) {
   if (!transaction.getSetting("lettersEnabled")) return;
   const penPal = resolvePenPal(transaction, transaction.getSetting("activePenPalId"));
   const previousDueAt = transaction.getRecord("letters", entryId)?.dueAt ?? "";
+  const nextDueAt = computeDueAt(transaction.now);
+  // A letter that is cancelled and requested again before it was due keeps its time.
+  const keepsDueAt = transaction.timestamp < previousDueAt && previousDueAt < nextDueAt;
   transitionLetter(transaction, entryId, "request", {
     id: entryId,
     entryId,
@@ -61,8 +64,7 @@ export function requestLetter(transaction, entryId) {
     penPalName: penPal.name,
     body: "",
     note: "",
-    // A letter that is cancelled and requested again before it was due keeps its time.
-    dueAt: previousDueAt > transaction.timestamp ? previousDueAt : computeDueAt(transaction.now),
+    dueAt: keepsDueAt ? previousDueAt : nextDueAt,
     deliveredAt: null,
     readAt: null,
     attempts: 0

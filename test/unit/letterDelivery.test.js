@@ -6,6 +6,7 @@ import {
   setWantsReply
 } from "../../features/letters/letterActions";
 import { computeDueAt, transitionLetter } from "../../features/letters/letterState";
+import { MS_PER_DAY } from "../../utils/dates";
 import { FIXED_LETTER } from "../standins/fakeLetterWriter";
 import { createFakeServices } from "../support/fakeServices";
 import { launchRuntime, skipToNextMorning, writeEntry } from "../support/testRuntime";
@@ -222,4 +223,22 @@ describe("a failed write", () => {
 
     expect(getLetter().state).toBe("delivered");
   });
+});
+
+test("declining a reply cancels it even while the model is unavailable", async () => {
+  runtime.flags.isWriterUnsupported = true;
+  await runtime.runDueTasks();
+
+  await writeEntry(runtime, { entryId: entry.id, wantsReply: false });
+
+  expect(getLetter().state).toBe("cancelled");
+});
+
+test("asking again corrects a due time that a wrong clock set", async () => {
+  runtime.clock.advanceTime(-365 * MS_PER_DAY);
+
+  await setWantsReply(runtime.store, entry.id, false);
+  await setWantsReply(runtime.store, entry.id, true);
+
+  expect(getLetter().dueAt).toBe("2026-01-08T08:00:00.000Z");
 });
