@@ -1,8 +1,8 @@
 import { flattenRecordSet } from "../../features/store/records";
 import { joinBatchRecords } from "../../features/sync/batchFormat";
 import { ignoreError } from "../../utils/async";
-import { compactBatches } from "./compaction";
-import { splitIntoBatches } from "./remoteLayout";
+import { compactBatches, DamagedBatchError } from "./compaction";
+import { isPurgeBatch, splitIntoBatches } from "./remoteLayout";
 
 /** The `pull` and `push` of a SyncStore on `layout`. The token is the list of batches seen. */
 export function createBatchStore(layout) {
@@ -13,7 +13,8 @@ export function createBatchStore(layout) {
 
   async function pullChanges(sinceToken) {
     const tokenNames = new Set(sinceToken);
-    const { byteCounts } = await layout.listBatches();
+    const { byteCounts, abandonedNames } = await layout.listBatches();
+    for (const name of abandonedNames) await layout.deleteBatch(name).catch(ignoreError);
     const names = [...byteCounts.keys()];
     const knownNames = names.filter((name) => tokenNames.has(name));
     const added = await layout.readBatches(names.filter((name) => !tokenNames.has(name)));
@@ -33,6 +34,7 @@ export function createBatchStore(layout) {
       files: { readFile: layout.readPhoto, listFileNames: layout.listPhotoNames },
       token: getToken(),
       isSnapshot,
+      hasPendingCleanup: seenNames.some(isPurgeBatch),
       unreadableCount: added.unreadableCount + reread.unreadableCount
     };
   }
@@ -47,8 +49,13 @@ export function createBatchStore(layout) {
       const { name, byteCount } = await layout.writeBatch({ records }, { isPurge });
       seenBatches.set(name, byteCount);
     }
-    // The push has succeeded by now, and the next one retries a failed compaction.
-    await compactBatches(layout, seenBatches, listedNames).catch(ignoreError);
+    try {
+      await compactBatches(layout, seenBatches, listedNames);
+    } catch (error) {
+      // The push has succeeded by now, and a later one retries the compaction.
+      // A snapshot makes the engine send the records of a damaged batch again.
+      if (error instanceof DamagedBatchError) return null;
+    }
     return getToken();
   }
 

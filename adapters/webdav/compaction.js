@@ -9,6 +9,13 @@ const MAX_SMALL_BATCH_COUNT = 24;
 // A device that has missed more than this many batches reads the whole store again.
 const MAX_REPLACED_NAME_COUNT = 500;
 
+export class DamagedBatchError extends Error {
+  constructor(unreadableCount) {
+    super(`Merged batches are no longer valid: unreadableCount=${unreadableCount}`);
+    this.name = "DamagedBatchError";
+  }
+}
+
 /** Maps each table name to a map from id to the newest version in `batches`. */
 function indexNewestRecords(batches) {
   const newestRecords = buildRecordSet(() => new Map());
@@ -34,8 +41,9 @@ export async function compactBatches(layout, seenBatches, listedNames) {
   if (!hasPurge && smallNames.length <= MAX_SMALL_BATCH_COUNT) return;
 
   const sourceNames = hasPurge ? seenNames : smallNames;
-  const { batches } = await layout.readBatches(sourceNames);
-  const { byteCounts, abandonedNames } = await layout.listBatches();
+  const { batches, unreadableCount } = await layout.readBatches(sourceNames);
+  if (unreadableCount > 0) throw new DamagedBatchError(unreadableCount);
+  const { byteCounts } = await layout.listBatches();
   // Another device is at work, and its batch may restore a photo that looks purged from here.
   const hasNewBatch = [...byteCounts.keys()].some(
     (name) => !seenBatches.has(name) && !listedNames.has(name)
@@ -66,7 +74,7 @@ export async function compactBatches(layout, seenBatches, listedNames) {
   }
   // Purge batches go last, so an interrupted compaction is started again.
   const ordinaryNames = oldNames.filter((name) => !isPurgeBatch(name));
-  for (const name of [...abandonedNames, ...ordinaryNames, ...oldNames.filter(isPurgeBatch)]) {
+  for (const name of [...ordinaryNames, ...oldNames.filter(isPurgeBatch)]) {
     await layout.deleteBatch(name);
     seenBatches.delete(name);
   }

@@ -9,6 +9,7 @@ import {
 } from "../store/records";
 
 const TOKEN_NAME = "syncToken";
+const CORRUPT_ROW_COUNT_NAME = "syncedCorruptRowCount";
 
 function filterSyncedRecords(listTableRecords) {
   return buildRecordSet((tableName) =>
@@ -51,8 +52,16 @@ async function listUnsentFileNames(photoStorage, remoteFiles) {
   return new Set((await photoStorage.listFileNames()).filter((name) => !remoteNames.has(name)));
 }
 
+/** Null, which asks for a snapshot, when the store may hold a good copy of a corrupt row. */
+function getSinceToken(store) {
+  const syncedCorruptRowCount = store.getLocalValue(CORRUPT_ROW_COUNT_NAME) ?? 0;
+  return store.getCorruptRowCount() > syncedCorruptRowCount
+    ? null
+    : store.getLocalValue(TOKEN_NAME);
+}
+
 async function pullChanges({ store, syncStore, photoStorage }) {
-  const sinceToken = store.getLocalValue(TOKEN_NAME);
+  const sinceToken = getSinceToken(store);
   const pulled = await syncStore.pull(sinceToken);
   if (!pulled.isSnapshot && JSON.stringify(pulled.token) === JSON.stringify(sinceToken))
     return pulled;
@@ -66,29 +75,45 @@ async function pullChanges({ store, syncStore, photoStorage }) {
     else markAsSent(transaction, recordSet);
     markSurvivingPhotos(transaction, recordSet);
     transaction.setLocalValue(TOKEN_NAME, pulled.token);
+    transaction.setLocalValue(CORRUPT_ROW_COUNT_NAME, store.getCorruptRowCount());
   });
   return pulled;
 }
 
-async function pushChanges({ store, syncStore, files, photoStorage }, onProgress) {
-  const recordSet = store.collectUnsentRecords();
-  const localNames = new Set(recordSet.photos.length > 0 ? await photoStorage.listFileNames() : []);
-  const uploads = recordSet.photos
-    .filter((photo) => localNames.has(photo.fileName))
-    .map(({ fileName }, index, photos) => ({
-      fileName,
-      readBytes() {
-        onProgress({ direction: "upload", completedCount: index, totalCount: photos.length });
-        return files.readBytes(getPhotoPath(fileName));
-      }
-    }));
+async function listUploads({ files, photoStorage }, photos, onProgress) {
+  const localNames = new Set(await photoStorage.listFileNames());
+  const localPhotos = photos.filter((photo) => localNames.has(photo.fileName));
+  return localPhotos.map(({ fileName }, index) => ({
+    fileName,
+    readBytes() {
+      onProgress({ direction: "upload", completedCount: index, totalCount: localPhotos.length });
+      return files.readBytes(getPhotoPath(fileName));
+    }
+  }));
+}
 
+async function pushRecords({ store, syncStore }, recordSet, uploads) {
   const token = await syncStore.push(recordSet, uploads);
   await store.runTransaction((transaction) => {
     // A record that changed during the push no longer matches, so it stays unsent.
     markAsSent(transaction, recordSet);
     transaction.setLocalValue(TOKEN_NAME, token);
   });
+}
+
+/** Text and tombstones go first, so a slow or refused photo holds back neither. */
+async function pushChanges(dependencies, { hasPendingCleanup }, onProgress) {
+  const unsentRecords = dependencies.store.collectUnsentRecords();
+  const photos = unsentRecords.photos.filter(hasContent);
+  const photoTombstones = unsentRecords.photos.filter((photo) => photo.purged);
+  const textRecords = { ...unsentRecords, photos: photoTombstones };
+  if (hasPendingCleanup || flattenRecordSet(textRecords).length > 0) {
+    await pushRecords(dependencies, textRecords, []);
+  }
+  if (photos.length > 0) {
+    const uploads = await listUploads(dependencies, photos, onProgress);
+    await pushRecords(dependencies, { ...buildRecordSet(() => []), photos }, uploads);
+  }
 }
 
 async function downloadPhotos({ store, files, photoStorage }, remoteFiles, onProgress) {
@@ -105,11 +130,13 @@ async function downloadPhotos({ store, files, photoStorage }, remoteFiles, onPro
 
 /** Pulls, pushes, then downloads photos. Each step is derived from stored state, so it resumes. */
 export async function runSync(dependencies, onProgress) {
-  const { store, photoCleaner } = dependencies;
-  const { files: remoteFiles, unreadableCount } = await pullChanges(dependencies);
-  if (store.countUnsentRecords() > 0) {
-    await photoCleaner.runWithoutCleanup(() => pushChanges(dependencies, onProgress));
+  const { photoCleaner } = dependencies;
+  const pulled = await pullChanges(dependencies);
+  try {
+    await photoCleaner.runWithoutCleanup(() => pushChanges(dependencies, pulled, onProgress));
+  } finally {
+    // A store that is full can still be read.
+    await downloadPhotos(dependencies, pulled.files, onProgress);
   }
-  await downloadPhotos(dependencies, remoteFiles, onProgress);
-  return { unreadableCount };
+  return { unreadableCount: pulled.unreadableCount };
 }

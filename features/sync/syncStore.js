@@ -7,10 +7,12 @@
  *   `records` is a record set with everything added since `sinceToken`, possibly in several
  *   versions. When `sinceToken` is null, or the store has lost data that the token covers,
  *   `isSnapshot` is true and `records` holds everything in the store. `files` has
- *   `readFile(fileName)`, which resolves to bytes or null, and `listFileNames()`.
+ *   `readFile(fileName)`, which resolves to bytes or null, and `listFileNames()`. A store may add
+ *   `hasPendingCleanup: true` to be given a push even when nothing has changed.
  *
  * push(records, files): stores `files`, each `{ fileName, readBytes() }`, and the record set
- *   `records`. It follows a pull, and resolves to that pull's token extended by what was pushed.
+ *   `records`. It follows a pull, and resolves to that pull's token extended by what was pushed, or
+ *   to null when the next pull must be a snapshot.
  *
  * A token is a JSON value that only its store interprets. Failures reject with SyncError.
  */

@@ -127,6 +127,17 @@ describe("concurrent edits", () => {
     expect(snapshotDiary(tablet)).toEqual(CONFLICT_DIARY);
   });
 
+  test("do not revive a photo that was removed while the entry was open", async () => {
+    const session = createEditorSession(tablet, { entryId });
+    await writeEntry(phone, { entryId, photos: [] });
+    await syncDevices(phone, tablet);
+
+    session.updateFields({ body: "edited" });
+    await session.saveEntry();
+
+    expect(tablet.store.getEntryPhotos(entryId)).toEqual([]);
+  });
+
   test("do not conflict when the open Editor changed only the mood", async () => {
     await saveAfterRemoteEdit({ mood: "calm" });
 
@@ -158,6 +169,40 @@ describe("deletion", () => {
     tablet.clock.advanceTime(40 * MS_PER_DAY);
 
     expect(snapshotDiary(await launchRuntime(tablet))).toEqual([SHARED]);
+  });
+
+  test("by expiry loses to a restore that was made offline", async () => {
+    await deleteEntry(phone.store, entryId);
+    await syncDevices(phone, tablet);
+    phone.clock.advanceTime(29 * MS_PER_DAY);
+    await restoreEntry(phone.store, entryId);
+    tablet.clock.advanceTime(31 * MS_PER_DAY);
+    await tablet.runDueTasks();
+
+    await syncDevices(tablet, phone, tablet);
+
+    expect([phone, tablet].map(snapshotDiary)).toEqual([[SHARED], [SHARED]]);
+  });
+
+  test("by a purge loses to a later restore, photos included", async () => {
+    await deleteEntry(phone.store, entryId);
+    await syncDevices(phone, tablet);
+    await purgeEntries(phone.store, [entryId]);
+    await restoreEntry(tablet.store, entryId);
+
+    await syncDevices(phone, tablet, phone);
+
+    expect([phone, tablet].map(snapshotDiary)).toEqual([[SHARED], [SHARED]]);
+  });
+
+  test("leaves no conflict copy of text that an earlier Replace all did not change", async () => {
+    await restoreBackupBytes(tablet, await createBackupBytes(tablet), "replace");
+    phone.clock.advanceTime(MS_PER_DAY);
+    await purgeOnPhone();
+
+    await syncDevices(phone, tablet);
+
+    expect(snapshotDiary(tablet)).toEqual([]);
   });
 
   test("is undone everywhere by Replace all (acceptance check 10 with sync on)", async () => {
@@ -269,6 +314,12 @@ describe("a faulty store", () => {
       expect(listBodies(tablet)).toEqual(["edited"]);
     }
   );
+});
+
+test("a corrupt local row is repaired from the store", async () => {
+  await phone.storage.setMany({ [`entries/${entryId}`]: "{" });
+
+  expect(snapshotDiary(await launchRuntime(phone))).toEqual([SHARED]);
 });
 
 describe("scheduling", () => {
