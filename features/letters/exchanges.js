@@ -10,7 +10,9 @@ export function listExchanges(reader, penPalId, limit = Infinity) {
   const exchanges = [];
   for (const entry of reader.getTimeline()) {
     const letter = reader.getRecord("letters", entry.id);
-    if (isDelivered(letter) && letter.penPalId === penPalId) exchanges.push({ entry, letter });
+    const isAnswered = isDelivered(letter) && letter.penPalId === penPalId;
+    // The reply can be declined in an Editor that was open while the letter arrived.
+    if (isAnswered && entry.wantsReply) exchanges.push({ entry, letter });
     if (exchanges.length >= limit) break;
   }
   return exchanges;

@@ -2,7 +2,7 @@ import { sliceText } from "../../utils/text";
 import { foldText } from "../search/foldText";
 import { getFoldedText } from "../search/searchEntries";
 import { listExchanges } from "./exchanges";
-import { extractKeywords } from "./keywords";
+import { extractTerms } from "./keywords";
 import { splitSentences } from "./letterText";
 import { buildMemorySummary, HISTORY_EXCHANGE_COUNT } from "./memory";
 import { findRelatedExcerpt } from "./recall";
@@ -48,9 +48,8 @@ export function collectHistory(store, penPalId, entry) {
  * from the result repeats nothing of an earlier entry, which may be deleted later.
  */
 export function removeRecalledSentences(letterBody, history, entry) {
-  const recalledTerms = extractKeywords(foldText(Object.values(history).join("\n")))
-    .map((keyword) => keyword.term)
-    .filter((term) => !getFoldedText(entry).includes(term));
+  const historyTerms = extractTerms(foldText(Object.values(history).join("\n")));
+  const recalledTerms = [...historyTerms].filter((term) => !getFoldedText(entry).includes(term));
   return splitSentences(letterBody)
     .filter((sentence) => {
       const foldedSentence = foldText(sentence);

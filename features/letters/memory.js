@@ -1,6 +1,6 @@
 import { MAX_MEMORY_LENGTH } from "../../constants/limits";
 import { hasContent } from "../store/records";
-import { listExchanges } from "./exchanges";
+import { listExchanges, sortByNewestDelivery } from "./exchanges";
 import { findPenPal, listPenPals } from "./penPals";
 
 /** How many of a pal's newest exchanges the Memory and recall draw on. */
@@ -8,8 +8,9 @@ export const HISTORY_EXCHANGE_COUNT = 300;
 
 /** The newest notes of `exchanges` that fit MAX_MEMORY_LENGTH, one per line, newest first. */
 export function buildMemorySummary(exchanges) {
+  const letters = exchanges.map(({ letter }) => letter).filter((letter) => letter.note !== "");
   let summary = "";
-  for (const { letter } of exchanges.filter((exchange) => exchange.letter.note !== "")) {
+  for (const letter of sortByNewestDelivery(letters)) {
     const extendedSummary = summary === "" ? letter.note : `${summary}\n${letter.note}`;
     if (extendedSummary.length > MAX_MEMORY_LENGTH) break;
     summary = extendedSummary;

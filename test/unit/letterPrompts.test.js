@@ -88,6 +88,28 @@ describe("history", () => {
     expect(prompt).toContain(`<earlier_entry>\n2027-01-07: ${detail}`);
   });
 
+  test("recalls a short word from among many rare ones", async () => {
+    const rareWords = createRange(200).map((index) =>
+      String(1000000 + index * 4567).replace(/\d/g, (digit) => "bcdfghjklm"[digit])
+    );
+    await completeExchange({ body: "We adopted a beagle." });
+    runtime.letterWriter.write.mockRestore();
+    for (const index of createRange(60)) await completeExchange({ body: `Worked late ${index}.` });
+
+    const { prompt } = await completeExchange({ body: `${rareWords.join(" ")} Beagles bark.` });
+
+    expect(prompt).toContain("<earlier_entry>\n2027-01-07: We adopted a beagle.");
+  });
+
+  test("includes the note of a back-dated entry in a full Memory", async () => {
+    runtime.letterWriter.write.mockRestore();
+    for (const index of createRange(12)) await completeExchange({ body: `Day ${index}.` });
+
+    await completeExchange({ entryDate: "2020-05-01", body: "Long ago." });
+
+    expect(getMemorySummary()).toMatch(/^2020-05-01: /);
+  });
+
   test("recalls nothing on a weak match", async () => {
     for (const index of createRange(10)) await completeExchange({ body: `Worked late ${index}.` });
 
@@ -107,6 +129,20 @@ describe("history", () => {
 describe("no later prompt holds", () => {
   test("an entry written without a reply", async () => {
     await completeExchange({ body: "The zeppelin and the teapot.", wantsReply: false });
+
+    await completeExchange({ body: "The teapot." });
+
+    expect(runtime.prompts.join()).not.toContain("zeppelin");
+  });
+
+  test("an entry whose reply was declined as its letter arrived", async () => {
+    const { entry } = await completeExchange({ body: "A quiet day." });
+    await writeEntry(runtime, {
+      entryId: entry.id,
+      body: "The zeppelin and the teapot.",
+      wantsReply: false
+    });
+    for (const index of createRange(40)) await completeExchange({ body: `Day ${index}.` });
 
     await completeExchange({ body: "The teapot." });
 
