@@ -14,6 +14,9 @@ import { useRuntime } from "../contexts/RuntimeContext";
 // Puts Home under a screen that a link opens, so Back has somewhere to go.
 export const unstable_settings = { anchor: "(tabs)" };
 
+// On iOS 26 a swipe back can start anywhere, where it would compete with the photo strip.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function ErrorBoundary({ retry }) {
   const { appWindow } = useRuntime();
   useEffect(() => {
@@ -39,7 +42,7 @@ export default function RootLayout() {
     <LaunchGate>
       <LockGate>
         <OverlayProvider>
-          <Stack screenOptions={{ headerShown: false, animation }} />
+          <Stack screenOptions={{ ...SCREEN_OPTIONS, animation }} />
           <RecoveryCodeDialog />
         </OverlayProvider>
         <ToastHost />

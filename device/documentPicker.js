@@ -1,10 +1,16 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-/** Resolves to `{ uri, name }` of a copy in the cache directory, or to null when cancelled. */
-async function pickDocument() {
+const PICKER_OPTIONS = {
   // Providers report fonts and zips under many MIME types, so the content is checked instead.
-  const result = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true, base64: false });
-  return result.assets?.[0] ?? null;
+  type: "*/*",
+  // Android would copy on the UI thread, and iOS would leave its own first copy behind.
+  copyToCacheDirectory: false,
+  base64: false
+};
+
+/** Resolves to `{ uri, name }` for `files.importFile`, or to null when cancelled. */
+async function pickDocument() {
+  return (await getDocumentAsync(PICKER_OPTIONS)).assets?.[0] ?? null;
 }
 
 export const documentPicker = { pickDocument };

@@ -8,14 +8,21 @@ function getFile(path) {
   return new File(Paths.document, path);
 }
 
-function createParentDirectory(file) {
+function prepareDestination(path) {
+  const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }
 
 async function moveToPath(file, path) {
-  const destination = getFile(path);
-  createParentDirectory(destination);
-  await file.move(destination, { overwrite: true });
+  await file.move(prepareDestination(path), { overwrite: true });
+}
+
+/** A file URI is a module's temporary copy and is moved. A content URI is the user's original. */
+async function importFile(sourceUri, path) {
+  const source = new File(sourceUri);
+  if (sourceUri.startsWith("file:")) await moveToPath(source, path);
+  else await source.copy(prepareDestination(path), { overwrite: true });
 }
 
 function deleteIfPresent(fileOrDirectory) {
@@ -70,8 +77,7 @@ export const files = {
   writeBytes,
   openReader,
   openWriter,
-  /** Moves a file that another module left in the cache directory to `path`. */
-  importFile: async (sourceUri, path) => moveToPath(new File(sourceUri), path),
+  importFile,
   moveFile: async (sourcePath, path) => moveToPath(getFile(sourcePath), path),
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),

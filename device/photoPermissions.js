@@ -1,10 +1,12 @@
 import * as Device from "expo-device";
 import { requestCameraPermissionsAsync } from "expo-image-picker";
-import { requestPermissionsAsync } from "expo-media-library";
+import { getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
 
 async function requestLibraryAccess() {
   const isWriteOnly = false;
+  // Android prompts on every request while access is limited to some photos.
+  if ((await getPermissionsAsync(isWriteOnly, ["photo"])).granted) return true;
   return (await requestPermissionsAsync(isWriteOnly, ["photo"])).granted;
 }
 

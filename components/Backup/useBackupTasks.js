@@ -7,7 +7,7 @@ import {
   stageBackup
 } from "../../features/backup/restoreBackup";
 import { createObservableState } from "../../utils/observable";
-import { showToast } from "../common/toast";
+import { showToast, showWriteError } from "../common/toast";
 import { showExportError, showIncompleteExport, showRestoreError } from "./backupMessages";
 
 /** Export and restore, one at a time. `task` is the running one, for a ProgressDialog. */
@@ -16,6 +16,8 @@ export function useBackupTasks() {
   const { store, clock, files, sharing, appLock, documentPicker } = runtime;
   const [task, setTask] = useState(null);
   const [stagedBackup, setStagedBackup] = useState(null);
+  // The share sheet does not tell a save from a cancel, so the user is asked.
+  const [unconfirmedExportAt, setUnconfirmedExportAt] = useState(null);
 
   async function runTask(title, work) {
     const controller = new AbortController();
@@ -37,12 +39,12 @@ export function useBackupTasks() {
     );
     const file = { uri: await files.resolveUri(path), fileName: path.split("/").pop() };
     await appLock.runWithSystemUi(() => sharing.shareZipFile(file));
-    await store.updateSettings({ lastBackupAt: startedAt });
+    setUnconfirmedExportAt(startedAt);
     if (absentFileCount > 0) showIncompleteExport(absentFileCount);
   }
 
   async function pickAndStage(options) {
-    // The picker copies the file before it returns, which is slow for a large backup.
+    // The iOS picker copies the file before it returns, which is slow for a large backup.
     const document = await appLock.runWithSystemUi(documentPicker.pickDocument);
     if (document) setStagedBackup(await stageBackup(runtime, document.uri, options));
   }
@@ -64,6 +66,10 @@ export function useBackupTasks() {
     task,
     stagedBackup,
     startExport: () => exportAndShare().catch(showExportError),
+    isExportUnconfirmed: unconfirmedExportAt !== null,
+    confirmExport: () =>
+      store.updateSettings({ lastBackupAt: unconfirmedExportAt }).catch(showWriteError),
+    dismissExport: () => setUnconfirmedExportAt(null),
     startRestore: () => runTask("Reading the backup…", pickAndStage).catch(showRestoreError),
     finishRestore: (mode) => commitStagedBackup(mode).catch(showRestoreError),
     cancelRestore

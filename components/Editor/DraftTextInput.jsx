@@ -1,31 +1,22 @@
-import { useState } from "react";
-import { useEditorSession } from "../../contexts/EditorContext";
+import { useDraftField, useEditorSession } from "../../contexts/EditorContext";
 import AppTextInput from "../common/AppTextInput";
 
 /**
- * A growing input for one text field of the draft. It is uncontrolled: React never writes its
- * text, so a keystroke renders nothing and an input method's composition is never interrupted.
+ * A growing input for one text field of the draft; a keystroke renders nothing else. It must be
+ * controlled: on iOS an uncontrolled input that starts empty never grows, and one that starts with
+ * text reverts to that text when the system's font scale changes.
  */
 export default function DraftTextInput({ fieldName, className = "", ...props }) {
   const session = useEditorSession();
-  const [mount, setMount] = useState(() => ({ key: 0, text: session.getFields()[fieldName] }));
-
-  function handleChangeText(text) {
-    const isAccepted = session.updateText(fieldName, text);
-    // Mounting the input again is the only way to revert an uncontrolled one.
-    if (!isAccepted) setMount({ key: mount.key + 1, text: session.getFields()[fieldName] });
-  }
-
   return (
     <AppTextInput
-      key={mount.key}
-      defaultValue={mount.text}
+      value={useDraftField(fieldName)}
       multiline
       scrollEnabled={false}
       textAlignVertical="top"
       importantForAutofill="no"
       className={`p-0 ${className}`}
-      onChangeText={handleChangeText}
+      onChangeText={(text) => session.updateText(fieldName, text)}
       {...props}
     />
   );

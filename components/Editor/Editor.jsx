@@ -52,6 +52,7 @@ export default function Editor() {
       <View className="flex-1 flex-row">
         <View className={`flex-1 pl-5 ${hasTwoPanes ? "pb-3" : "pr-5"}`}>
           <EditorPage
+            keyboardHeight={keyboardHeight}
             toolbarHeight={showsToolbar ? (toolbarSize?.height ?? 0) : 0}
             footer={isShort && !hasTwoPanes && tools}
           />

@@ -17,7 +17,7 @@ const CONTENT_STYLE = { flexGrow: 1 };
 const TITLE_STYLE = { fontSize: 23, lineHeight: 34 };
 
 /** The sheet that is written on. `toolbarHeight` is the gap between it and the keyboard. */
-export default function EditorPage({ toolbarHeight, footer }) {
+export default function EditorPage({ keyboardHeight, toolbarHeight, footer }) {
   const { paper } = useAppearance();
   const { fontSize, lineHeight, linePitch, inputShift } = useLineMetrics();
   const isNew = useEditorState((state) => state.draft.isNew);
@@ -31,6 +31,8 @@ export default function EditorPage({ toolbarHeight, footer }) {
         as={KeyboardAwareScrollView}
         testID="editor-scroll"
         bottomOffset={toolbarHeight + linePitch * 1.5}
+        // The sheet already ends above the keyboard, so three lines of inset replace its height.
+        extraKeyboardSpace={linePitch * 3 - keyboardHeight}
         // The page stays where the writer left it instead of scrolling back.
         disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"

@@ -64,7 +64,10 @@ export function usePhotoSources() {
     await appLock
       .runWithSystemUi(() => pickPhotoUris(source))
       .then(importPhotos, () =>
-        showErrorToast("No photo was added", "It couldn't be opened. Try again, or choose another.")
+        showErrorToast(
+          "No photo was added",
+          "One couldn't be opened. Try again, or choose fewer at once."
+        )
       );
   }
 

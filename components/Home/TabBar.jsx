@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import NewEntryButton from "./NewEntryButton";
 import TabItem from "./TabItem";
@@ -11,6 +11,9 @@ const TABS = {
   calendar: { label: "Calendar", icon: "calendar-blank-outline" },
   search: { label: "Search", icon: "magnify" }
 };
+
+// VoiceOver announces tabs by their container's "tabbar" trait, for which `role` has no value.
+const TAB_LIST_ROLE = Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 export const TAB_ROUTE_NAMES = Object.keys(TABS);
 
@@ -30,7 +33,7 @@ export default function TabBar({ state, navigation }) {
 
   if (!isTablet) {
     return (
-      <View role="tablist" className="flex-row px-2 py-1">
+      <View {...TAB_LIST_ROLE} className="flex-row px-2 py-1">
         {tabs}
       </View>
     );
@@ -39,7 +42,7 @@ export default function TabBar({ state, navigation }) {
     <View className="w-[92px] border-r border-line">
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 py-5">
         <NewEntryButton className="self-center" />
-        <View role="tablist" className="gap-2.5">
+        <View {...TAB_LIST_ROLE} className="gap-2.5">
           {tabs}
         </View>
         <View className="mt-auto">

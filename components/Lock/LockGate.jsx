@@ -5,6 +5,7 @@ import { useAppStateChange } from "../../contexts/useAppStateChange";
 import { useLockState } from "../../contexts/useLockState";
 import { ignoreError } from "../../utils/async";
 import Screen from "../common/Screen";
+import LockLayer from "./LockLayer";
 import LockLayout from "./LockLayout";
 import UnlockFlow from "./UnlockFlow";
 
@@ -40,12 +41,12 @@ export default function LockGate({ children }) {
         {children}
       </View>
       {isConcealed && (
-        <View accessibilityViewIsModal className="absolute inset-0">
+        <LockLayer>
           <Screen>
             {/* The key restarts the flow, so a half-finished reset does not outlive a relock. */}
             <LockLayout>{isLocked && <UnlockFlow key={lockCount} />}</LockLayout>
           </Screen>
-        </View>
+        </LockLayer>
       )}
     </>
   );

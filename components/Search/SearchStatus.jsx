@@ -1,11 +1,23 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 import { useIsStoreComplete } from "../../contexts/RuntimeContext";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import InlineMessage from "../common/InlineMessage";
 import LoadingIndicator from "../common/LoadingIndicator";
 
+function describeResults({ entries }) {
+  return entries.length === 0 ? "Nothing found" : formatCount(entries.length, "entry", "entries");
+}
+
 export default function SearchStatus({ hasCriteria, results }) {
   const isComplete = useIsStoreComplete();
+  const summary = results && isComplete ? describeResults(results) : null;
+
+  useEffect(() => {
+    if (summary) AccessibilityInfo.announceForAccessibility(summary);
+  }, [summary]);
+
   if (!hasCriteria) {
     return (
       <InlineMessage
@@ -16,21 +28,21 @@ export default function SearchStatus({ hasCriteria, results }) {
       />
     );
   }
-  if (!results || !isComplete) return <LoadingIndicator label="Searching…" />;
+  if (!summary) return <LoadingIndicator label="Searching…" />;
   if (results.entries.length === 0) {
     return (
       <InlineMessage
         icon="weather-windy"
         mood="neutral"
-        title="Nothing found"
+        title={summary}
         message="Try fewer words, or another mood."
         className="pt-14"
       />
     );
   }
   return (
-    <AppText aria-live="polite" variant="secondary" className="pb-1 pt-2.5">
-      {formatCount(results.entries.length, "entry", "entries")}
+    <AppText variant="secondary" className="pb-1 pt-2.5">
+      {summary}
     </AppText>
   );
 }

@@ -28,7 +28,9 @@
         outline: none;
         caret-color: var(--color-accent);
       }
-      #root ::placeholder {
+      /* Overrides the gray of Tailwind's browser reset. */
+      #root ::placeholder,
+      #root :placeholder-shown {
         color: var(--color-inkSoft);
       }
       #root ::selection {

@@ -22,6 +22,14 @@ test("an export replaces the single-copy note with its date", async ({ app }) =>
   await expect(app.getText(/exists only on this device/)).toBeHidden();
 });
 
+test("an export that was not saved does not count as a backup", async ({ app }) => {
+  await app.tapButtons("Settings", /^Backup and restore/);
+
+  await app.exportBackup("Not yet");
+
+  await expect(app.getText("You haven't made a backup yet.")).toBeVisible();
+});
+
 test("the reminder after a month can be dismissed", async ({ app }) => {
   await app.callDev("addEntries", [{ entryDate: "2027-01-07", body: "text" }]);
   await app.callDev("skipTo", "2027-02-10T12:00:00Z");

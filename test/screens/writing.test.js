@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { createEditorSession } from "../../features/editor/editorSession";
@@ -69,6 +69,24 @@ test("the mood can be chosen above the keyboard", async () => {
 
     expect(screen.getByRole("button", { name: "Mood: Happy" })).toBeOnTheScreen();
   });
+});
+
+test("the native input is given the typed text, without which iOS does not grow it", async () => {
+  await openNewEntry();
+
+  enterText("Entry text", "typed");
+
+  expect(screen.getByLabelText("Entry text")).toHaveProp("value", "typed");
+});
+
+test("a tapped notification does not cover an open Editor", async () => {
+  const runtime = await launchRuntime();
+  const { id } = await writeEntry(runtime, { body: "answered" });
+  await openNewEntry(runtime);
+
+  await act(async () => runtime.notifications.openNotification(id));
+
+  expect(screen.getByLabelText("Entry text")).toBeOnTheScreen();
 });
 
 describe("the draft", () => {

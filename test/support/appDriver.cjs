@@ -112,11 +112,12 @@ class AppDriver {
   }
 
   /** Exports from the backup screen and resolves to the path of the downloaded file. */
-  async exportBackup() {
+  async exportBackup(confirmationLabel = "It's saved") {
     const [download] = await Promise.all([
       this.page.waitForEvent("download"),
       this.tapControl("Export a backup")
     ]);
+    await this.tapControl(confirmationLabel);
     return download.path();
   }
 

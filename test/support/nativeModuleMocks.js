@@ -62,6 +62,7 @@ export const expoModules = {
     Album: class {},
     Asset: class {},
     Query: class {},
+    getPermissionsAsync: async () => ({ status: "undetermined", granted: false }),
     requestPermissionsAsync: grantPermission
   },
   ExponentImagePicker: {

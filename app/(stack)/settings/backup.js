@@ -1,6 +1,7 @@
 import ProgressDialog from "../../../components/Backup/ProgressDialog";
 import RestoreDialog from "../../../components/Backup/RestoreDialog";
 import { useBackupTasks } from "../../../components/Backup/useBackupTasks";
+import Dialog from "../../../components/common/Dialog";
 import InlineMessage from "../../../components/common/InlineMessage";
 import ScrollScreen from "../../../components/common/ScrollScreen";
 import Sheet from "../../../components/Paper/Sheet";
@@ -47,6 +48,16 @@ export default function BackupScreen() {
         />
       </SettingsSection>
       {backups.task && <ProgressDialog {...backups.task} />}
+      {backups.isExportUnconfirmed && (
+        <Dialog
+          title="Did you save the backup?"
+          message="It only protects your diary once it is kept somewhere else."
+          cancelLabel="Not yet"
+          confirmLabel="It's saved"
+          onConfirm={backups.confirmExport}
+          onClose={backups.dismissExport}
+        />
+      )}
       {backups.stagedBackup && (
         <RestoreDialog
           backup={backups.stagedBackup}
