@@ -1,5 +1,6 @@
 import { launch } from "../launch";
 import { enableScreens } from "react-native-screens";
+import { mountBareInput } from "./bench/BareInput";
 import { seedSampleDiary } from "./sample/seedSampleDiary";
 import { eraseDevice, services } from "./services";
 import { createDevApi } from "./tools/devApi";
@@ -27,4 +28,5 @@ async function startPreview() {
   mountDevDrawer(window.dev);
 }
 
-startPreview();
+if (window.location.pathname === "/bare-input") mountBareInput();
+else startPreview();

@@ -46,6 +46,7 @@ export function createDevApi(runtime) {
     openNotification: async (entryId) => runtime.notifications.openNotification(entryId),
     getNow: async () => runtime.clock.getNow().toISOString(),
     setFlags: applyFlags,
+    waitForLoad: store.loadAllRecords,
     syncNow: runtime.syncEngine.syncNow,
     updateSettings: store.updateSettings,
     countDrafts: async () => listStoredDrafts(store).length,
