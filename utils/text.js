@@ -2,6 +2,8 @@ const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const LETTER_PATTERN = /\p{L}/u;
 // Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms.
 const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+// toLocaleString would build a formatter on every call.
+const NUMBER_FORMAT = new Intl.NumberFormat("en");
 
 /** Length in code points, so an emoji outside the BMP counts once. */
 export function countCharacters(text) {
@@ -55,7 +57,7 @@ export function splitByTextDirection(text) {
 }
 
 export function formatNumber(value) {
-  return value.toLocaleString("en");
+  return NUMBER_FORMAT.format(value);
 }
 
 export function formatCount(count, singular, plural = `${singular}s`) {

@@ -1,17 +1,38 @@
-import { useEditorState } from "../../contexts/EditorContext";
+import { useEffect, useState } from "react";
+import { useEditorSession } from "../../contexts/EditorContext";
 import { countCharacters, formatNumber } from "../../utils/text";
 import AppText from "../common/AppText";
 
 const VISIBLE_FROM_FRACTION = 0.9;
+const RECOUNT_DELAY_MS = 100;
+
+/** Lags behind the typing, so that a keystroke is painted before its text is counted. */
+function useCharacterCount(fieldName) {
+  const { getFields, subscribe } = useEditorSession();
+  const [count, setCount] = useState(() => countCharacters(getFields()[fieldName]));
+
+  useEffect(() => {
+    let timerId;
+    const unsubscribe = subscribe(() => {
+      clearTimeout(timerId);
+      timerId = setTimeout(
+        () => setCount(countCharacters(getFields()[fieldName])),
+        RECOUNT_DELAY_MS
+      );
+    });
+    return () => {
+      clearTimeout(timerId);
+      unsubscribe();
+    };
+  }, [getFields, subscribe, fieldName]);
+
+  return count;
+}
 
 /** The length of a draft field, shown only near and above `maxLength`. */
 export default function LengthCounter({ fieldName, maxLength, className }) {
-  const threshold = maxLength * VISIBLE_FROM_FRACTION;
-  const count = useEditorState(({ draft }) => {
-    const text = draft.fields[fieldName];
-    return text.length < threshold ? 0 : countCharacters(text);
-  });
-  if (count < threshold) return null;
+  const count = useCharacterCount(fieldName);
+  if (count < maxLength * VISIBLE_FROM_FRACTION) return null;
   return (
     <AppText
       variant="label"

@@ -58,16 +58,24 @@ export function foldText(text) {
   return text.normalize("NFKC").toLowerCase().replace(FOLDABLE_PATTERN, foldCharacter);
 }
 
+function getFoldedLength(text, prefixLength) {
+  return foldText(text.slice(0, prefixLength)).length;
+}
+
+/** The index of the character of `text` that produced `foldText(text)[foldedIndex]`. */
+export function mapFoldedIndex(text, foldedIndex) {
+  const isBefore = (index) => getFoldedLength(text, index + 1) <= foldedIndex;
+  // Folding keeps the length of most text, which saves the binary search.
+  if (isBefore(foldedIndex - 1) && !isBefore(foldedIndex)) return foldedIndex;
+  return findLowerBoundIndex(text.length, isBefore);
+}
+
 /** Maps a range of `foldText(text)` to the whole characters of `text` that produced it. */
 export function mapFoldedRange(text, foldedStart, foldedEnd) {
-  const getFoldedLength = (prefixLength) => foldText(text.slice(0, prefixLength)).length;
-  const findLongestPrefix = (maxFoldedLength) =>
-    findLowerBoundIndex(text.length, (index) => getFoldedLength(index + 1) <= maxFoldedLength);
-
   // The range may end inside an expansion, such as after the first "s" of ß.
-  const lastCharacterIndex = findLongestPrefix(foldedEnd - 1);
+  const lastCharacterIndex = mapFoldedIndex(text, foldedEnd - 1);
   return {
-    start: findLongestPrefix(foldedStart),
-    end: findLongestPrefix(getFoldedLength(lastCharacterIndex + 1))
+    start: mapFoldedIndex(text, foldedStart),
+    end: mapFoldedIndex(text, getFoldedLength(text, lastCharacterIndex + 1))
   };
 }

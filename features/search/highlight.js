@@ -1,5 +1,5 @@
 import { collapseWhitespace, sliceText } from "../../utils/text";
-import { foldText, mapFoldedRange } from "./foldText";
+import { foldText, mapFoldedIndex, mapFoldedRange } from "./foldText";
 
 // Short enough that the match is still visible in one line of a narrow row.
 const ROW_SNIPPET = { leadLength: 12, totalLength: 110 };
@@ -44,8 +44,7 @@ export function buildSnippet(text, terms, { leadLength, totalLength } = ROW_SNIP
   const indexes = terms.map((term) => foldedText.indexOf(term)).filter((index) => index !== -1);
   if (indexes.length === 0) return null;
 
-  const foldedIndex = Math.min(...indexes);
-  const matchStart = mapFoldedRange(text, foldedIndex, foldedIndex + 1).start;
+  const matchStart = mapFoldedIndex(text, Math.min(...indexes));
   if (matchStart <= leadLength) return collapseWhitespace(sliceText(text, 0, totalLength));
 
   const spaceIndex = text.slice(matchStart - leadLength, matchStart).search(/\s/);
