@@ -34,6 +34,7 @@ export function createBatchStore(layout) {
       files: { readFile: layout.readPhoto, listFileNames: layout.listPhotoNames },
       token: getToken(),
       isSnapshot,
+      followsCleanup: replacedNames.size > 0,
       hasPendingCleanup: seenNames.some(isPurgeBatch),
       unreadableCount: added.unreadableCount + reread.unreadableCount
     };

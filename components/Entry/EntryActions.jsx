@@ -10,14 +10,14 @@ import { showToast, showWriteError } from "../common/toast";
 import { useReplyAction } from "../Letter/useReplyAction";
 
 export default function EntryActions({ entry, onDeleted }) {
-  const { store } = useRuntime();
+  const runtime = useRuntime();
   const [openPopup, setOpenPopup] = useState(null);
   const replyAction = useReplyAction(entry.id);
   const closePopup = () => setOpenPopup(null);
 
   function handleDeleted() {
     onDeleted?.();
-    const undoDelete = () => restoreEntry(store, entry.id).catch(showWriteError);
+    const undoDelete = () => restoreEntry(runtime, entry.id).catch(showWriteError);
     showToast({ title: "Page deleted", action: { label: "Undo", onPress: undoDelete } });
   }
 
@@ -49,7 +49,7 @@ export default function EntryActions({ entry, onDeleted }) {
           message={`It stays in Recently deleted for ${TRASH_RETENTION_DAYS} days.`}
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => deleteEntry(store, entry.id).then(handleDeleted, showWriteError)}
+          onConfirm={() => deleteEntry(runtime.store, entry.id).then(handleDeleted, showWriteError)}
           onClose={closePopup}
         />
       )}

@@ -17,11 +17,11 @@ function describeRetention(entry, now) {
 
 /** How long a trashed `entry` is kept, with buttons to restore or purge it. */
 export default function TrashActions({ entry, onPurged }) {
-  const { store, clock } = useRuntime();
+  const runtime = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleRestore() {
-    restoreEntry(store, entry.id).then(
+    restoreEntry(runtime, entry.id).then(
       () => showToast({ title: "Back in your diary" }),
       showWriteError
     );
@@ -30,7 +30,7 @@ export default function TrashActions({ entry, onPurged }) {
   return (
     <View className="flex-row flex-wrap items-center justify-end pl-2.5">
       <AppText variant="secondary" face="italic" className="min-w-[40%] flex-1">
-        {describeRetention(entry, clock.getNow())}
+        {describeRetention(entry, runtime.clock.getNow())}
       </AppText>
       <Button label="Restore" variant="text" onPress={handleRestore} />
       <IconAction

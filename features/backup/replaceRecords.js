@@ -10,10 +10,16 @@ function collectIds(records) {
 }
 
 /** Moves what a restore is about to overwrite, text or photos, to a copy in the trash. */
-function keepOverwrittenContent(transaction, stored, restored, { backupPhotoIds, crypto }) {
+function keepOverwrittenContent(
+  transaction,
+  stored,
+  restored,
+  { backupPhotoIds, localFileNames, crypto }
+) {
+  // A photo whose file has not arrived is left alone: stamping it could outlive its last copy.
   const extraPhotos = transaction.committed
     .getEntryPhotos(stored.id)
-    .filter((photo) => !backupPhotoIds.has(photo.id));
+    .filter((photo) => !backupPhotoIds.has(photo.id) && localFileNames.has(photo.fileName));
   if (hasSameText(stored, restored) && extraPhotos.length === 0) return;
 
   const id = crypto.createUuid();
@@ -30,7 +36,7 @@ function joinRevisionIds(stored, restored, crypto) {
   return isTextUnchanged ? knownIds : [...knownIds, crypto.createUuid()];
 }
 
-function replaceEntries(transaction, { entries, photos }, crypto) {
+function replaceEntries(transaction, { entries, photos }, { localFileNames, crypto }) {
   const backupEntryIds = collectIds(entries);
   transaction.committed
     .getTimeline()
@@ -40,8 +46,13 @@ function replaceEntries(transaction, { entries, photos }, crypto) {
   const backupPhotoIds = collectIds(photos);
   for (const entry of entries) {
     const stored = transaction.getRecord("entries", entry.id);
-    if (hasContent(stored))
-      keepOverwrittenContent(transaction, stored, entry, { backupPhotoIds, crypto });
+    if (hasContent(stored)) {
+      keepOverwrittenContent(transaction, stored, entry, {
+        backupPhotoIds,
+        localFileNames,
+        crypto
+      });
+    }
     transaction.putRecord("entries", {
       ...entry,
       revisionIds: joinRevisionIds(stored, entry, crypto),
@@ -62,9 +73,9 @@ function replacePenPals(transaction, { penPals }) {
 }
 
 /** "Replace all". Every restored record is stamped as new, so no sync or purge can undo it. */
-export function replaceRecords(transaction, recordSet, crypto) {
+export function replaceRecords(transaction, recordSet, { localFileNames, crypto }) {
   const backup = buildRecordSet((tableName) => recordSet[tableName].filter(hasContent));
-  replaceEntries(transaction, backup, crypto);
+  replaceEntries(transaction, backup, { localFileNames, crypto });
   replacePenPals(transaction, backup);
   backup.letters
     .filter(

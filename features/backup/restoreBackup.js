@@ -86,9 +86,10 @@ export async function commitBackup(runtime, { recordSet, stagedFiles }, options)
   try {
     await photoCleaner.runWithoutCleanup(async () => {
       await processFiles(stagedFiles, options, installFile);
+      const localFileNames = new Set(await photoStorage.listFileNames());
       await store.runTransaction((transaction) =>
         options.mode === "replace"
-          ? replaceRecords(transaction, recordSet, crypto)
+          ? replaceRecords(transaction, recordSet, { localFileNames, crypto })
           : mergeRecords(transaction, recordSet)
       );
     });

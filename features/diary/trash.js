@@ -49,14 +49,17 @@ export function deleteEntry(store, entryId) {
   });
 }
 
-export function restoreEntry(store, entryId) {
+export async function restoreEntry({ store, photoStorage }, entryId) {
+  const localFileNames = new Set(await photoStorage.listFileNames());
   return store.runTransaction((transaction) => {
     const entry = transaction.getRecord("entries", entryId);
     if (!isInTrash(entry)) return;
     const restoredFields = { deleted: false, deletedAt: null, trashReason: null };
     transaction.putRecord("entries", { ...entry, ...restoredFields });
     // Stamped with the entry, so they too win over an earlier purge on another device.
+    // A photo whose file never arrived must lose, because that purge deleted the last copy.
     for (const { tableName, record } of listAttachedRecords(transaction, entryId)) {
+      if (tableName === "photos" && !localFileNames.has(record.fileName)) continue;
       transaction.putRecord(tableName, record);
     }
     if (entry.wantsReply) requestLetter(transaction, entryId);

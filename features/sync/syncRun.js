@@ -1,55 +1,21 @@
 import { mergeRecords } from "../diary/merge";
 import { getPhotoPath } from "../photos/photoStorage";
+import { buildRecordSet, flattenRecordSet, hasContent } from "../store/records";
 import {
-  areRecordsEqual,
-  buildRecordSet,
-  flattenRecordSet,
-  hasContent,
-  isSyncedRecord
-} from "../store/records";
+  filterSyncedRecords,
+  markAgainstSnapshot,
+  markAsSent,
+  markUnsentFiles
+} from "./unsentMarks";
 
 const TOKEN_NAME = "syncToken";
 const CORRUPT_ROW_COUNT_NAME = "syncedCorruptRowCount";
 
-function filterSyncedRecords(listTableRecords) {
-  return buildRecordSet((tableName) =>
-    listTableRecords(tableName).filter((record) => isSyncedRecord(tableName, record))
-  );
-}
-
-/** The stored records that are identical to one in `recordSet`, as `{ tableName, record }`. */
-function listMatchingRecords(transaction, recordSet) {
-  return flattenRecordSet(recordSet).filter(({ tableName, record }) =>
-    areRecordsEqual(transaction.getRecord(tableName, record.id), record)
-  );
-}
-
-function markAsSent(transaction, recordSet) {
-  for (const { tableName, record } of listMatchingRecords(transaction, recordSet)) {
-    transaction.setUnsent(tableName, record.id, false);
-  }
-}
-
-/** Absence never deletes: whatever the snapshot lacks, record or file, is sent again. */
-function markAgainstSnapshot(transaction, recordSet, unsentFileNames) {
-  const getKey = ({ tableName, record }) => `${tableName}/${record.id}`;
-  const remoteKeys = new Set(listMatchingRecords(transaction, recordSet).map(getKey));
-  for (const item of flattenRecordSet(filterSyncedRecords(transaction.listRecords))) {
-    const isUnsent = !remoteKeys.has(getKey(item)) || unsentFileNames.has(item.record.fileName);
-    transaction.setUnsent(item.tableName, item.record.id, isUnsent);
-  }
-}
-
-/** A store may delete a photo's file for a tombstone that then loses, so the file is sent again. */
-function markSurvivingPhotos(transaction, { photos }) {
-  photos
-    .filter((photo) => photo.purged && hasContent(transaction.getRecord("photos", photo.id)))
-    .forEach((photo) => transaction.setUnsent("photos", photo.id, true));
-}
-
-async function listUnsentFileNames(photoStorage, remoteFiles) {
-  const remoteNames = new Set(await remoteFiles.listFileNames());
-  return new Set((await photoStorage.listFileNames()).filter((name) => !remoteNames.has(name)));
+/** A cleanup can delete a file for a tombstone that a concurrent restore then supersedes. */
+async function listUnsentFileNames(photoStorage, { files, isSnapshot, followsCleanup }) {
+  if (!isSnapshot && !followsCleanup) return [];
+  const remoteNames = new Set(await files.listFileNames());
+  return (await photoStorage.listFileNames()).filter((name) => !remoteNames.has(name));
 }
 
 /** Null, which asks for a snapshot, when the store may hold a good copy of a corrupt row. */
@@ -67,13 +33,12 @@ async function pullChanges({ store, syncStore, photoStorage }) {
     return pulled;
 
   const recordSet = filterSyncedRecords((tableName) => pulled.records[tableName]);
-  const unsentFileNames =
-    pulled.isSnapshot && (await listUnsentFileNames(photoStorage, pulled.files));
+  const unsentFileNames = await listUnsentFileNames(photoStorage, pulled);
   await store.runTransaction((transaction) => {
     mergeRecords(transaction, recordSet);
-    if (pulled.isSnapshot) markAgainstSnapshot(transaction, recordSet, unsentFileNames);
+    if (pulled.isSnapshot) markAgainstSnapshot(transaction, recordSet);
     else markAsSent(transaction, recordSet);
-    markSurvivingPhotos(transaction, recordSet);
+    markUnsentFiles(transaction, unsentFileNames);
     transaction.setLocalValue(TOKEN_NAME, pulled.token);
     transaction.setLocalValue(CORRUPT_ROW_COUNT_NAME, store.getCorruptRowCount());
   });

@@ -7,8 +7,9 @@
  *   `records` is a record set with everything added since `sinceToken`, possibly in several
  *   versions. When `sinceToken` is null, or the store has lost data that the token covers,
  *   `isSnapshot` is true and `records` holds everything in the store. `files` has
- *   `readFile(fileName)`, which resolves to bytes or null, and `listFileNames()`. A store may add
- *   `hasPendingCleanup: true` to be given a push even when nothing has changed.
+ *   `readFile(fileName)`, which resolves to bytes or null, and `listFileNames()`.
+ *   A store that deletes purged data adds two flags: `hasPendingCleanup` asks for a push even when
+ *   nothing has changed, and `followsCleanup` says that files may be gone since `sinceToken`.
  *
  * push(records, files): stores `files`, each `{ fileName, readBytes() }`, and the record set
  *   `records`. It follows a pull, and resolves to that pull's token extended by what was pushed, or

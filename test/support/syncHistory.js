@@ -57,7 +57,7 @@ const USER_STEPS = {
   deleteEntry: defineEntryStep(listLiveEntries, ({ device }, { id }) =>
     deleteEntry(device.store, id)
   ),
-  restoreEntry: defineEntryStep(listTrash, ({ device }, { id }) => restoreEntry(device.store, id)),
+  restoreEntry: defineEntryStep(listTrash, ({ device }, { id }) => restoreEntry(device, id)),
   purgeEntry: defineEntryStep(listTrash, async ({ device, model }, { id, body }) => {
     await purgeEntries(device.store, [id]);
     model.expectedBodies.delete(body);

@@ -90,6 +90,18 @@ describe("with a merged batch that has been damaged, a purge", () => {
   });
 });
 
+test("a file that another device's cleanup deleted is sent again", async () => {
+  const tablet = await launchDevice();
+  const { coverPhotoId } = await writeEntry(tablet, { photoContents: ["kept photo"] });
+  await syncDevices(tablet);
+  cloud.delete(`photos/${coverPhotoId}.jpg`);
+  await pushPurge(await pushEntry({ body: "text" }));
+
+  await syncDevices(tablet);
+
+  expect(readCloudText()).toContain("kept photo");
+});
+
 test("a photo that the cloud refuses does not hold back text", async () => {
   jest.spyOn(cloud, "set").mockImplementation((path, bytes) => {
     if (decodeText(bytes) === "large photo") throw new SyncError("storageFull");

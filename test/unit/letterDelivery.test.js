@@ -134,7 +134,7 @@ describe("a cancelled letter is pending again", () => {
   test("when its entry is restored", async () => {
     await deleteEntry(runtime.store, entry.id);
 
-    await restoreEntry(runtime.store, entry.id);
+    await restoreEntry(runtime, entry.id);
 
     expect(getLetter().state).toBe("pending");
   });

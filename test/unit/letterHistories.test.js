@@ -28,10 +28,7 @@ const STEPS = {
     writeEntry(runtime, { entryId, body: `edit ${value}` })
   ),
   deleteEntry: defineEntryStep(({ store }, entryId) => deleteEntry(store, entryId)),
-  restoreEntry: defineEntryStep(
-    ({ store }, entryId) => restoreEntry(store, entryId),
-    (store) => store.listRecords("entries")
-  ),
+  restoreEntry: defineEntryStep(restoreEntry, (store) => store.listRecords("entries")),
   setReply: defineEntryStep(({ store }, id, value) => setWantsReply(store, id, value > 15)),
   retryLetter: defineEntryStep(({ store }, entryId) => retryLetter(store, entryId)),
   setLetters: ({ store }, value) => setLettersEnabled(store, value % 3 > 0),

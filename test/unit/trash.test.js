@@ -30,7 +30,7 @@ test("a deleted entry leaves the timeline", () => {
 });
 
 test("a restored entry has its photos", async () => {
-  await restoreEntry(runtime.store, entry.id);
+  await restoreEntry(runtime, entry.id);
 
   expect(snapshotDiary(runtime)).toEqual(LIVE_DIARY);
 });
@@ -63,7 +63,7 @@ test("a purge leaves a tombstone", async () => {
 });
 
 test("a purge skips an entry that was restored in the meantime", async () => {
-  await restoreEntry(runtime.store, entry.id);
+  await restoreEntry(runtime, entry.id);
 
   await purgeEntries(runtime.store, [entry.id]);
 
@@ -80,7 +80,7 @@ test("a crash at any write of a delete and purge leaves a whole state", async ()
 });
 
 test("an entry that is deleted while the clock is a year behind does not expire early", async () => {
-  await restoreEntry(runtime.store, entry.id);
+  await restoreEntry(runtime, entry.id);
   runtime.clock.advanceTime(-365 * MS_PER_DAY);
   await deleteEntry(runtime.store, entry.id);
 
