@@ -10,10 +10,12 @@ import { useCoverMotion } from "./useCoverMotion";
 
 const MAX_COVER_WIDTH = 460;
 const COVER_ASPECT_RATIO = 0.58;
+// Keeps the shadow from being clipped by the pager.
+const SHADOW_MARGIN = 48;
 const MAX_TAP_DISTANCE = 10;
 
 function getCoverSize(viewport) {
-  const availableHeight = viewport.height - 28;
+  const availableHeight = viewport.height - SHADOW_MARGIN;
   const width = Math.min(
     viewport.width * 0.79,
     Math.max(availableHeight * 0.72, 240),
@@ -45,7 +47,7 @@ export default function CoverCarousel({ entries, index, viewport, onIndexChange 
 
   function renderItem({ item: entry, index: itemIndex }) {
     return (
-      <View className="flex-1 items-center justify-center pb-3">
+      <View className="flex-1 items-center justify-center pb-8">
         <Touchable
           testID="book-cover"
           aria-label={describeEntry(entry, dates)}
