@@ -9,6 +9,8 @@ const REASON_MESSAGES = {
   truncated: "The file is cut off. Try copying it here again.",
   corrupt: "The file is damaged.",
   encrypted: "The zip file has a password. Zip it again without one.",
+  unsupportedCompression:
+    "It was zipped with an unusual method. Zip it again with the standard one.",
   missingFile: "A photo or font that belongs in it is missing.",
   wrongEncoding: "Its data.json was saved again in another text format. It must stay UTF-8.",
   invalidJson: "Its data.json is damaged or was edited.",

@@ -19,6 +19,8 @@ import {
 const MAX_DIRECTORY_BYTES = 64 * 1024 * 1024;
 const MAX_TAIL_BYTES = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_UINT16;
 const ENCRYPTED_FLAG = 1;
+// Stored and deflated.
+const SUPPORTED_METHODS = [0, 8];
 
 async function readExactRange(fileReader, offset, length) {
   if (offset + length > fileReader.byteCount) throw new BackupError("corrupt");
@@ -87,6 +89,7 @@ export async function listZipEntries(fileReader) {
 export async function readZipEntry(fileReader, zipEntry) {
   const { flags, method, crc32, compressedSize, size, offset } = zipEntry;
   if (flags & ENCRYPTED_FLAG) throw new BackupError("encrypted");
+  if (!SUPPORTED_METHODS.includes(method)) throw new BackupError("unsupportedCompression");
   const { nameLength, extraLength } = await readRecord(fileReader, LOCAL_HEADER, offset);
   const dataOffset = offset + LOCAL_HEADER.byteCount + nameLength + extraLength;
 

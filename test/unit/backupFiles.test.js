@@ -77,6 +77,7 @@ test.each([
   ["a changed photo byte", "corrupt", () => patchBackup(PHOTO_CONTENT, 0, 0)],
   ["a changed text byte", "corrupt", () => patchBackup("second line", 0, 0x61616161)],
   ["a password", "encrypted", () => patchBackup("PK\x01\x02", 8, 1)],
+  ["bzip2 compression", "unsupportedCompression", () => patchBackup("PK\x01\x02", 10, 12)],
   ["a 1 GB photo", "tooLarge", () => patchBackup("PK\x01\x02", 24, 2 ** 30)],
   ["a missing photo", "missingFile", () => zipFiles({ "data.json": files["data.json"] })],
   [
