@@ -1,4 +1,4 @@
-export class TimeoutError extends Error {
+class TimeoutError extends Error {
   constructor(timeoutMs) {
     super(`Operation exceeded timeoutMs=${timeoutMs}`);
     this.name = "TimeoutError";

@@ -38,7 +38,7 @@ export function getFirstLine(text) {
 }
 
 /** "ltr" or "rtl" by the first letter; null when `text` has no letter. */
-export function detectTextDirection(text) {
+function detectTextDirection(text) {
   const firstLetter = text.match(LETTER_PATTERN)?.[0];
   if (!firstLetter) return null;
   return RTL_LETTER_PATTERN.test(firstLetter) ? "rtl" : "ltr";

@@ -6,7 +6,6 @@ import MonthGrid from "../Calendar/MonthGrid";
 import MonthHeader from "../Calendar/MonthHeader";
 import MonthSwipeArea from "../Calendar/MonthSwipeArea";
 import Button from "../common/Button";
-import IconAction from "../common/IconAction";
 import Popup from "../common/Popup";
 
 export default function DatePicker({ dateKey, onChange, onClose }) {
@@ -42,8 +41,8 @@ export default function DatePicker({ dateKey, onChange, onClose }) {
             className="grow"
             onPress={() => selectDate(todayKey)}
           />
-          <IconAction icon="close" label="Keep the date" onPress={onClose} />
         </View>
+        <Button label="Keep the date" variant="text" onPress={onClose} />
       </View>
     </Popup>
   );

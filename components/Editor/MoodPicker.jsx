@@ -46,6 +46,7 @@ export default function MoodPicker({ isWrapped = false, onSelected }) {
           </SelectionRing>
           <AppText
             variant="label"
+            className="px-1"
             {...(mood === selectedMood && { face: "semibold", color: "ink" })}
           >
             {MOOD_LABELS[mood] ?? "None"}

@@ -32,6 +32,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
     () => buildSnippet(entry.body, searchTerms) ?? getFirstLineExcerpt(entry),
     [entry, searchTerms]
   );
+  const lineCount = fontScale > FIXED_CELL_FONT_SCALE ? 2 : 1;
   const dateTextProps = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_CELL_FONT_SCALE };
 
   return (
@@ -62,13 +63,19 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
           <HighlightedText
             variant="strong"
             className="shrink"
+            numberOfLines={lineCount}
             text={getDisplayTitle(entry, dates)}
             terms={searchTerms}
           />
           {badge && <Icon name={badge.icon} color={badge.color} size={17} />}
         </View>
         {excerpt !== "" && (
-          <HighlightedText variant="secondary" text={excerpt} terms={searchTerms} />
+          <HighlightedText
+            variant="secondary"
+            numberOfLines={lineCount}
+            text={excerpt}
+            terms={searchTerms}
+          />
         )}
       </View>
       {coverPhoto && <PhotoImage photo={coverPhoto} isThumbnail className="h-12 w-12 rounded-xl" />}

@@ -17,7 +17,7 @@ const TRANSITIONS = {
   retry: { from: ["failed"], to: "pending" }
 };
 
-export function getLetterState(letter) {
+function getLetterState(letter) {
   return hasContent(letter) ? letter.state : "none";
 }
 

@@ -17,14 +17,14 @@ const SENTENCE_END_PATTERN = /[.!?…؟।。！？]["'”’)」』）]*$/;
 const REFUSAL_PATTERN =
   /^[^]{0,40}\b(can['’]t|cannot|unable to) (assist|help with|fulfil+|comply)[^]{0,160}$/i;
 
-export class UnusableTextError extends Error {
+class UnusableTextError extends Error {
   constructor(reason) {
     super(`LetterWriter returned unusable text: reason=${reason}`);
     this.name = "UnusableTextError";
   }
 }
 
-export function countWords(text) {
+function countWords(text) {
   let spacedText = text;
   let wordCount = 0;
   for (const { pattern, charactersPerWord } of UNSPACED_SCRIPTS) {
