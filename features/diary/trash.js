@@ -3,7 +3,7 @@ import { compareStrings } from "../../utils/collections";
 import { MS_PER_DAY } from "../../utils/dates";
 import { getDraftName } from "../editor/draftStorage";
 import { requestLetter, transitionLetter } from "../letters/letterState";
-import { refreshMemories } from "../letters/memory";
+import { refreshMemoryOfEntry } from "../letters/memory";
 import { flattenRecordSet, hasContent, isLiveRecord } from "../store/records";
 
 function isInTrash(entry) {
@@ -45,7 +45,7 @@ export function deleteEntry(store, entryId) {
     const entry = transaction.getRecord("entries", entryId);
     if (!isLiveRecord(entry)) return;
     putEntryInTrash(transaction, entry);
-    refreshMemories(transaction);
+    refreshMemoryOfEntry(transaction, entryId);
   });
 }
 
@@ -63,7 +63,7 @@ export async function restoreEntry({ store, photoStorage }, entryId) {
       transaction.putRecord(tableName, record);
     }
     if (entry.wantsReply) requestLetter(transaction, entryId);
-    refreshMemories(transaction);
+    refreshMemoryOfEntry(transaction, entryId);
   });
 }
 

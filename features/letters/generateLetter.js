@@ -3,7 +3,7 @@ import { isLiveRecord } from "../store/records";
 import { collectHistory, removeRecalledSentences } from "./history";
 import { transitionLetter } from "./letterState";
 import { formatLetterBody, formatNote } from "./letterText";
-import { refreshMemories } from "./memory";
+import { refreshMemoryOfEntry } from "./memory";
 import { resolvePenPal } from "./penPals";
 import { buildLetterPrompt, buildNotePrompt } from "./prompts";
 
@@ -38,7 +38,7 @@ function storeNote(transaction, { id, body }, note) {
   const letter = transaction.getRecord("letters", id);
   if (letter.body !== body) return;
   transaction.putRecord("letters", { ...letter, note });
-  refreshMemories(transaction);
+  refreshMemoryOfEntry(transaction, id);
 }
 
 /** One attempt at the letter for `entryId`. Rejects only when the store cannot be written. */

@@ -1,6 +1,7 @@
 import { MAX_MEMORY_LENGTH } from "../../constants/limits";
 import { hasContent } from "../store/records";
 import { listExchanges, sortByNewestDelivery } from "./exchanges";
+import { isDelivered } from "./letterState";
 import { findPenPal, listPenPals } from "./penPals";
 
 /** How many of a pal's newest exchanges the Memory and recall draw on. */
@@ -18,12 +19,25 @@ export function buildMemorySummary(exchanges) {
   return summary;
 }
 
+function refreshMemory(transaction, penPalId) {
+  const summary = buildMemorySummary(listExchanges(transaction, penPalId, HISTORY_EXCHANGE_COUNT));
+  const storedSummary = transaction.getRecord("memories", penPalId)?.summary ?? "";
+  if (summary === storedSummary) return;
+  transaction.putRecord("memories", { id: penPalId, penPalId, summary });
+}
+
+/** Rebuilds the one Memory that a change to `entryId` can affect. */
+export function refreshMemoryOfEntry(transaction, entryId) {
+  const letter = transaction.getRecord("letters", entryId);
+  if (isDelivered(letter) && findPenPal(transaction, letter.penPalId)) {
+    refreshMemory(transaction, letter.penPalId);
+  }
+}
+
 /** Rebuilds each Memory record that no longer matches its pal's notes. */
 export function refreshMemories(transaction) {
   for (const { id } of listPenPals(transaction.listRecords("penPals"))) {
-    const summary = buildMemorySummary(listExchanges(transaction, id, HISTORY_EXCHANGE_COUNT));
-    const storedSummary = transaction.getRecord("memories", id)?.summary ?? "";
-    if (summary !== storedSummary) transaction.putRecord("memories", { id, penPalId: id, summary });
+    refreshMemory(transaction, id);
   }
   for (const { id } of transaction.listRecords("memories").filter(hasContent)) {
     if (!findPenPal(transaction, id)) transaction.putTombstone("memories", id);
