@@ -50,7 +50,11 @@ export function deleteEntry(store, entryId) {
 }
 
 export async function restoreEntry({ store, photoStorage }, entryId) {
-  const localFileNames = new Set(await photoStorage.listFileNames());
+  await store.loadAllRecords();
+  const localFileNames = new Set();
+  for (const { fileName } of store.getEntryPhotos(entryId)) {
+    if (await photoStorage.resolvePhotoUri(fileName)) localFileNames.add(fileName);
+  }
   return store.runTransaction((transaction) => {
     const entry = transaction.getRecord("entries", entryId);
     if (!isInTrash(entry)) return;
