@@ -4,6 +4,7 @@ import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
 import { useCoverPhoto } from "../../contexts/useCoverPhoto";
 import { useLetter } from "../../contexts/useLetters";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
 import {
   describeEntry,
   getDisplayTitle,
@@ -32,7 +33,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
     () => buildSnippet(entry.body, searchTerms) ?? getFirstLineExcerpt(entry),
     [entry, searchTerms]
   );
-  const lineCount = fontScale > FIXED_CELL_FONT_SCALE ? 2 : 1;
+  const { summaryLineCount } = useWindowLayout();
   const dateTextProps = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_CELL_FONT_SCALE };
 
   return (
@@ -63,7 +64,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
           <HighlightedText
             variant="strong"
             className="shrink"
-            numberOfLines={lineCount}
+            numberOfLines={summaryLineCount}
             text={getDisplayTitle(entry, dates)}
             terms={searchTerms}
           />
@@ -72,7 +73,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected = false
         {excerpt !== "" && (
           <HighlightedText
             variant="secondary"
-            numberOfLines={lineCount}
+            numberOfLines={summaryLineCount}
             text={excerpt}
             terms={searchTerms}
           />

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
 import { useCoverPhoto } from "../../contexts/useCoverPhoto";
@@ -20,8 +20,7 @@ const TITLE_STYLE = { fontSize: 15 };
 function GalleryCard({ entry }) {
   const dates = useDates();
   const coverPhoto = useCoverPhoto(entry);
-  const { hasTwoPanes } = useWindowLayout();
-  const lineCount = useWindowDimensions().fontScale > FIXED_CELL_FONT_SCALE ? 2 : 1;
+  const { hasTwoPanes, summaryLineCount } = useWindowLayout();
 
   return (
     <Touchable
@@ -42,7 +41,7 @@ function GalleryCard({ entry }) {
           </View>
         )}
         <View className="px-3 pb-2.5 pt-2">
-          <AppText variant="strong" numberOfLines={lineCount} style={TITLE_STYLE}>
+          <AppText variant="strong" numberOfLines={summaryLineCount} style={TITLE_STYLE}>
             {getDisplayTitle(entry, dates)}
           </AppText>
           <View className="flex-row items-center gap-1.5">
