@@ -15,6 +15,7 @@ export const TRASH_RETENTION_DAYS = 30;
 
 export const MAX_PEN_PAL_NAME_LENGTH = 30;
 export const MAX_PEN_PAL_CHARACTER_LENGTH = 300;
+export const MAX_ABOUT_ME_LENGTH = 300;
 export const MAX_MEMORY_LENGTH = 1500;
 
 export const MAX_FONT_BYTES = 10 * 1024 * 1024;

@@ -1,0 +1,35 @@
+import * as v from "valibot";
+import {
+  MAX_BODY_LENGTH,
+  MAX_MEMORY_LENGTH,
+  MAX_PEN_PAL_CHARACTER_LENGTH,
+  MAX_PEN_PAL_NAME_LENGTH
+} from "../../constants/limits";
+import { TONE_NAMES } from "../../constants/penPals";
+import { count, defineRecord, defineText, timestamp, uuid } from "./fieldSchemas";
+
+export const PEN_PAL_SCHEMA = defineRecord({
+  name: v.pipe(defineText(MAX_PEN_PAL_NAME_LENGTH), v.minLength(1)),
+  character: defineText(MAX_PEN_PAL_CHARACTER_LENGTH),
+  tone: v.picklist(TONE_NAMES),
+  isPreset: v.boolean(),
+  createdAt: timestamp
+});
+
+export const LETTER_SCHEMA = defineRecord({
+  entryId: uuid,
+  penPalId: uuid,
+  penPalName: defineText(MAX_PEN_PAL_NAME_LENGTH),
+  body: defineText(MAX_BODY_LENGTH),
+  note: defineText(MAX_MEMORY_LENGTH),
+  state: v.picklist(["pending", "generating", "delivered", "failed", "cancelled"]),
+  dueAt: timestamp,
+  deliveredAt: v.nullable(timestamp),
+  readAt: v.nullable(timestamp),
+  attempts: count
+});
+
+export const MEMORY_SCHEMA = defineRecord({
+  penPalId: uuid,
+  summary: defineText(MAX_MEMORY_LENGTH)
+});
