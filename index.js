@@ -20,6 +20,7 @@ import { secrets } from "./device/secrets";
 import { sharing } from "./device/sharing";
 import { storage } from "./device/storage";
 import { systemSettings } from "./device/systemSettings";
+import { createErrorReporter } from "./features/errors/errorReporter";
 
 const { letterDelivery } = launch({
   appWindow,
@@ -27,6 +28,7 @@ const { letterDelivery } = launch({
   clock,
   crypto,
   documentPicker,
+  errorReporter: createErrorReporter({ clock, files }),
   files,
   fontLoader,
   haptics,

@@ -7,6 +7,7 @@ import { haptics } from "../device/haptics";
 import { imageProcessor } from "../device/imageProcessor";
 import { photoPicker } from "../device/photoPicker";
 import { storage } from "../device/storage";
+import { createErrorReporter } from "../features/errors/errorReporter";
 import { createBrowserDisk } from "../test/standins/browserDisk";
 import { downloadSharing } from "../test/standins/downloadSharing";
 import { createFakeBiometrics } from "../test/standins/fakeBiometrics";
@@ -24,6 +25,7 @@ import { clearPrompts, recordPrompt } from "./tools/promptLog";
 
 const disk = createBrowserDisk("dear-morrow-files");
 const files = createFakeFiles(disk);
+const offsetClock = { ...clock, getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) };
 const secretValues = {
   get: (name) => localStorage.getItem(`secrets/${name}`),
   set: (name, value) => localStorage.setItem(`secrets/${name}`, value),
@@ -34,9 +36,10 @@ const secretValues = {
 const deviceServices = {
   appWindow,
   biometrics: createFakeBiometrics(flags),
-  clock: { ...clock, getNow: () => new Date(Date.now() + (flags.clockOffsetMs ?? 0)) },
+  clock: offsetClock,
   crypto,
   documentPicker,
+  errorReporter: createErrorReporter({ clock: offsetClock, files }),
   files,
   fontLoader,
   haptics,

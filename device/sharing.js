@@ -1,9 +1,15 @@
 import * as Sharing from "expo-sharing";
 
+const FILE_TYPES = {
+  pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+  txt: { mimeType: "text/plain", UTI: "public.plain-text" },
+  zip: { mimeType: "application/zip", UTI: "public.zip-archive" }
+};
+
 /** Resolves when the share sheet closes. The library does not tell a save from a cancel. */
-function shareZipFile({ uri, fileName }) {
-  const options = { dialogTitle: fileName, mimeType: "application/zip", UTI: "public.zip-archive" };
-  return Sharing.shareAsync(uri, options);
+function shareFile({ uri, fileName }) {
+  const extension = fileName.split(".").pop();
+  return Sharing.shareAsync(uri, { dialogTitle: fileName, ...FILE_TYPES[extension] });
 }
 
-export const sharing = { shareZipFile };
+export const sharing = { shareFile };

@@ -1,7 +1,7 @@
 import { parseDateKey } from "./dates";
 
 /** Locale-aware formatting. Each Intl formatter is built on first use, because building is slow. */
-export function createDateFormatter({ languageTag, uses24HourClock }) {
+export function createDateFormatter({ languageTag, uses24HourClock, timeZone }) {
   function defineDateKeyFormat(options) {
     let format;
     return (dateKey) => {
@@ -20,10 +20,9 @@ export function createDateFormatter({ languageTag, uses24HourClock }) {
     return (monthKey) => formatDateKey(`${monthKey}-01`);
   }
 
-  // Not cached: an Intl formatter keeps the time zone that was current when it was built.
   function formatTime(instant) {
     const hour12 = typeof uses24HourClock === "boolean" ? !uses24HourClock : undefined;
-    const options = { hour: "numeric", minute: "2-digit", hour12 };
+    const options = { hour: "numeric", minute: "2-digit", hour12, timeZone };
     return new Intl.DateTimeFormat(languageTag, options).format(new Date(instant));
   }
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
 import Button from "../../components/common/Button";
 import Dialog from "../../components/common/Dialog";
-import { showWriteError } from "../../components/common/toast";
+import { useWriteErrorHandler } from "../../components/common/useWriteErrorHandler";
 import InfoRow from "../../components/Settings/InfoRow";
 import SettingsSection from "../../components/Settings/SettingsSection";
 import { useRuntime } from "../../contexts/RuntimeContext";
@@ -9,6 +9,7 @@ import WebDavForm from "./WebDavForm";
 
 /** `services.SyncSetup` for the WebDAV store. It calls `onChange` when the account changes. */
 export default function WebDavSetup({ onChange }) {
+  const handleWriteError = useWriteErrorHandler("disconnectSync");
   const { syncStore } = useRuntime();
   // Undefined until secure storage has been read.
   const [account, setAccount] = useState(undefined);
@@ -40,7 +41,9 @@ export default function WebDavSetup({ onChange }) {
           title="Disconnect?"
           message="Your diary stays on this device, and its copy stays in your cloud."
           confirmLabel="Disconnect"
-          onConfirm={() => syncStore.disconnectAccount().then(handleAccountChange, showWriteError)}
+          onConfirm={() =>
+            syncStore.disconnectAccount().then(handleAccountChange, handleWriteError)
+          }
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -9,11 +9,12 @@ import {
 import { useDates } from "../../contexts/DateContext";
 import { isBackupReminderDue } from "../../features/backup/backupReminder";
 import NoticeCard from "../common/NoticeCard";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const DISMISSED_AT_NAME = "backupReminderDismissedAt";
 
 export default function BackupReminder() {
+  const handleWriteError = useWriteErrorHandler("dismissBackupReminder");
   const { store, clock, syncEngine } = useRuntime();
   const isSyncOff = useObservable(syncEngine, (state) => state.phase === "off");
   const timeline = useTimeline();
@@ -31,7 +32,7 @@ export default function BackupReminder() {
       message="Keep a copy somewhere safe."
       onPress={() => router.navigate("/settings/backup")}
       onDismiss={() =>
-        store.writeLocalValue(DISMISSED_AT_NAME, now.toISOString()).catch(showWriteError)
+        store.writeLocalValue(DISMISSED_AT_NAME, now.toISOString()).catch(handleWriteError)
       }
     />
   );

@@ -7,11 +7,13 @@ import {
   stageBackup
 } from "../../features/backup/restoreBackup";
 import { createObservableState } from "../../utils/observable";
-import { showToast, showWriteError } from "../common/toast";
+import { showToast } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import { showExportError, showIncompleteExport, showRestoreError } from "./backupMessages";
 
 /** Export and restore, one at a time. `task` is the running one, for a ProgressDialog. */
 export function useBackupTasks() {
+  const handleWriteError = useWriteErrorHandler("confirmExport");
   const runtime = useRuntime();
   const { store, clock, files, sharing, appLock, documentPicker } = runtime;
   const [task, setTask] = useState(null);
@@ -38,7 +40,7 @@ export function useBackupTasks() {
       exportBackup(runtime, options)
     );
     const file = { uri: await files.resolveUri(path), fileName: path.split("/").pop() };
-    await appLock.runWithSystemUi(() => sharing.shareZipFile(file));
+    await appLock.runWithSystemUi(() => sharing.shareFile(file));
     setUnconfirmedExportAt(startedAt);
     if (absentFileCount > 0) showIncompleteExport(absentFileCount);
   }
@@ -68,7 +70,7 @@ export function useBackupTasks() {
     startExport: () => exportAndShare().catch(showExportError),
     isExportUnconfirmed: unconfirmedExportAt !== null,
     confirmExport: () =>
-      store.updateSettings({ lastBackupAt: unconfirmedExportAt }).catch(showWriteError),
+      store.updateSettings({ lastBackupAt: unconfirmedExportAt }).catch(handleWriteError),
     dismissExport: () => setUnconfirmedExportAt(null),
     startRestore: () => runTask("Reading the backup…", pickAndStage).catch(showRestoreError),
     finishRestore: (mode) => commitStagedBackup(mode).catch(showRestoreError),

@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
 import { formatCount } from "../../utils/text";
 import NoticeCard from "../common/NoticeCard";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const DISMISSED_COUNT_NAME = "dismissedCorruptRowCount";
 
 export default function CorruptRowNotice() {
+  const handleWriteError = useWriteErrorHandler("dismissCorruptRowNotice");
   const { store } = useRuntime();
   const count = useStoreValue(() => store.getCorruptRowCount());
   const dismissedCount = useStoreValue(() => store.getLocalValue(DISMISSED_COUNT_NAME));
@@ -17,7 +18,7 @@ export default function CorruptRowNotice() {
       title={`${formatCount(count, "item")} couldn't be read`}
       message="Set aside, not erased. The rest of your diary is here, and a backup can fill the gap."
       onPress={() => router.navigate("/settings/backup")}
-      onDismiss={() => store.writeLocalValue(DISMISSED_COUNT_NAME, count).catch(showWriteError)}
+      onDismiss={() => store.writeLocalValue(DISMISSED_COUNT_NAME, count).catch(handleWriteError)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useDates } from "../../contexts/DateContext";
 import { useStoreValue } from "../../contexts/RuntimeContext";
 import { getDisplayTitle } from "../../features/diary/entrySummary";
-import { listStoredDrafts } from "../../features/editor/draftStorage";
+import { listStoredDrafts } from "../../features/diary/draftStorage";
 import { openEditor } from "../common/navigation";
 import NoticeCard from "../common/NoticeCard";
 

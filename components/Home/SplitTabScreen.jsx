@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import MessageSheet from "../common/MessageSheet";
-import EntryDetail from "../Entry/EntryDetail";
+import EntryDetail from "../Detail/EntryDetail";
 import TabScreen from "./TabScreen";
 
 /** A tab that shows the selected entry beside its list where there is room. */

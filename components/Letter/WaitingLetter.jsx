@@ -7,7 +7,7 @@ import { hasExhaustedAttempts } from "../../features/letters/letterState";
 import { getPenPalStamp } from "../../features/letters/penPals";
 import Button from "../common/Button";
 import StampedText from "../common/StampedText";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import { useArrivalText } from "./useArrivalText";
 
 function describeLetter(letter, penPalName, arrivalText) {
@@ -23,6 +23,7 @@ function describeLetter(letter, penPalName, arrivalText) {
 
 /** A letter that is pending, being written or failed. */
 export default function WaitingLetter({ letter }) {
+  const handleWriteError = useWriteErrorHandler("retryLetter");
   const { store } = useRuntime();
   const { colors } = useAppearance();
   const penPal = useWritingPenPal(letter);
@@ -40,7 +41,7 @@ export default function WaitingLetter({ letter }) {
         <Button
           label="Try again"
           variant="secondary"
-          onPress={() => retryLetter(store, letter.id).catch(showWriteError)}
+          onPress={() => retryLetter(store, letter.id).catch(handleWriteError)}
         />
       )}
     </View>

@@ -2,16 +2,17 @@ import { useRuntime } from "../../contexts/RuntimeContext";
 import { useCanRequestLetters, useLetter } from "../../contexts/useLetters";
 import { setWantsReply } from "../../features/letters/letterActions";
 import { isDelivered } from "../../features/letters/letterState";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 /** The ActionMenu item that requests or cancels a reply, or null when neither is possible. */
 export function useReplyAction(entryId) {
+  const handleWriteError = useWriteErrorHandler("setWantsReply");
   const { store } = useRuntime();
   const letter = useLetter(entryId);
   if (!useCanRequestLetters() || isDelivered(letter)) return null;
   return {
     icon: letter ? "email-off-outline" : "email-plus-outline",
     label: letter ? "Cancel the reply" : "Request a reply",
-    onPress: () => setWantsReply(store, entryId, !letter).catch(showWriteError)
+    onPress: () => setWantsReply(store, entryId, !letter).catch(handleWriteError)
   };
 }

@@ -6,11 +6,12 @@ import { listPenPals } from "../../features/letters/penPals";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import IconAction from "../common/IconAction";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import Touchable from "../common/Touchable";
 import PenPalSummary from "./PenPalSummary";
 
 export default function PenPalChooser() {
+  const handleWriteError = useWriteErrorHandler("selectPenPal");
   const { store } = useRuntime();
   const penPals = listPenPals(useStoreValue(() => store.listRecords("penPals")));
   const activeId = useWritingPenPal().id;
@@ -24,7 +25,9 @@ export default function PenPalChooser() {
           role="radio"
           aria-checked={isActive}
           className="flex-1 flex-row items-center gap-4 py-3.5 pl-4"
-          onPress={() => store.updateSettings({ activePenPalId: penPal.id }).catch(showWriteError)}
+          onPress={() =>
+            store.updateSettings({ activePenPalId: penPal.id }).catch(handleWriteError)
+          }
         >
           <PenPalSummary penPal={penPal} isActive={isActive} />
         </Touchable>

@@ -8,7 +8,7 @@ import Dialog from "../common/Dialog";
 import { goBack } from "../common/navigation";
 import ScrollScreen from "../common/ScrollScreen";
 import TextField from "../common/TextField";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import { useDiscardGuard } from "../common/useDiscardGuard";
 import TonePicker from "./TonePicker";
 
@@ -16,6 +16,7 @@ const BLANK_FIELDS = { name: "", character: "", tone: "warm" };
 
 /** Edits `penPal`, or creates one when it is null. */
 export default function PenPalForm({ penPal }) {
+  const handleWriteError = useWriteErrorHandler("writePenPal");
   const { store, crypto } = useRuntime();
   const [fields, setFields] = useState(
     () => penPal ?? { ...BLANK_FIELDS, id: crypto.createUuid() }
@@ -32,7 +33,7 @@ export default function PenPalForm({ penPal }) {
   function handleSave() {
     setHasSubmitted(true);
     if (!errors.name && !errors.character)
-      savePenPal(store, fields).then(closeForm, showWriteError);
+      savePenPal(store, fields).then(closeForm, handleWriteError);
   }
 
   return (
@@ -71,7 +72,7 @@ export default function PenPalForm({ penPal }) {
           message="The letters they have written stay in your diary."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => deletePenPal(store, penPal.id).then(closeForm, showWriteError)}
+          onConfirm={() => deletePenPal(store, penPal.id).then(closeForm, handleWriteError)}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}

@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import { useAreLettersSupported, useWritingPenPal } from "../../contexts/useLetters";
 import { setLettersEnabled } from "../../features/letters/letterActions";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
 
 export default function LettersSection() {
+  const handleWriteError = useWriteErrorHandler("setLettersEnabled");
   const { store } = useRuntime();
   const isSupported = useAreLettersSupported();
   const isEnabled = useSetting("lettersEnabled");
@@ -19,7 +20,7 @@ export default function LettersSection() {
           icon="email-outline"
           label="Letters"
           isOn={isEnabled}
-          onToggle={(value) => setLettersEnabled(store, value).catch(showWriteError)}
+          onToggle={(value) => setLettersEnabled(store, value).catch(handleWriteError)}
         />
       )}
       <SettingsRow

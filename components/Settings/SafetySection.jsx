@@ -4,8 +4,8 @@ import { useObservable, useRuntime, useSetting } from "../../contexts/RuntimeCon
 import { useTrashedEntries } from "../../contexts/useTrashedEntries";
 import { toDateKey } from "../../utils/dates";
 import { formatNumber } from "../../utils/text";
-import LockRows from "../Lock/LockRows";
 import { PHASE_LABELS } from "../Sync/syncMessages";
+import LockRows from "./LockRows";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
 

@@ -2,11 +2,12 @@ import { View } from "react-native";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import AppText from "../common/AppText";
 import SelectionRing from "../common/SelectionRing";
-import { showWriteError } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import Touchable from "../common/Touchable";
 
 /** Sets `settingName` to one key of `options`, whose values each have a `label`. */
 export default function SwatchPicker({ label, settingName, options, ringRadius, renderSwatch }) {
+  const handleWriteError = useWriteErrorHandler("selectSwatch");
   const { store } = useRuntime();
   const selectedName = useSetting(settingName);
   return (
@@ -21,7 +22,7 @@ export default function SwatchPicker({ label, settingName, options, ringRadius, 
           role="radio"
           aria-checked={name === selectedName}
           className="items-center"
-          onPress={() => store.updateSettings({ [settingName]: name }).catch(showWriteError)}
+          onPress={() => store.updateSettings({ [settingName]: name }).catch(handleWriteError)}
         >
           <SelectionRing isSelected={name === selectedName} borderRadius={ringRadius}>
             {renderSwatch(option)}

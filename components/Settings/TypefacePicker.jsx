@@ -4,7 +4,8 @@ import { TYPEFACES } from "../../constants/typefaces";
 import { useObservable, useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import Button from "../common/Button";
 import SegmentedControl from "../common/SegmentedControl";
-import { showErrorToast, showWriteError } from "../common/toast";
+import { showErrorToast } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const REJECTION_MESSAGES = {
   wrongExtension: "Choose a file whose name ends in .ttf or .otf.",
@@ -24,6 +25,7 @@ const BUILT_IN_OPTIONS = Object.entries(TYPEFACES).map(([value, typeface]) => ({
 }));
 
 export default function TypefacePicker() {
+  const handleWriteError = useWriteErrorHandler("changeTypeface");
   const { store, appLock, customFont, documentPicker } = useRuntime();
   const { loadedFont } = useObservable(customFont);
   const fontKind = useSetting("fontKind");
@@ -50,7 +52,7 @@ export default function TypefacePicker() {
         label="Typeface"
         options={[...BUILT_IN_OPTIONS, ...importedOptions]}
         value={fontKind === "custom" && !loadedFont ? "serif" : fontKind}
-        onChange={(value) => store.updateSettings({ fontKind: value }).catch(showWriteError)}
+        onChange={(value) => store.updateSettings({ fontKind: value }).catch(handleWriteError)}
       />
       <View className="flex-row flex-wrap justify-center pt-1">
         <Button
@@ -63,7 +65,7 @@ export default function TypefacePicker() {
           <Button
             label="Remove font"
             variant="dangerText"
-            onPress={() => customFont.removeFont().catch(showWriteError)}
+            onPress={() => customFont.removeFont().catch(handleWriteError)}
           />
         )}
       </View>

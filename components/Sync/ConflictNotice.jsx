@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from "react";
 import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
 import { useTrashedEntries } from "../../contexts/useTrashedEntries";
 import NoticeCard from "../common/NoticeCard";
-import { showToast, showWriteError } from "../common/toast";
+import { showToast } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const SEEN_IDS_NAME = "seenConflictIds";
 const TEXT = {
@@ -13,6 +14,7 @@ const TEXT = {
 
 /** Tells of conflict copies: with a card on Index, and with a toast when Index is not in front. */
 export default function ConflictNotice() {
+  const handleWriteError = useWriteErrorHandler("dismissConflictNotice");
   const { store } = useRuntime();
   const isFocused = useIsFocused();
   const seenIds = new Set(useStoreValue(() => store.getLocalValue(SEEN_IDS_NAME)));
@@ -28,7 +30,8 @@ export default function ConflictNotice() {
     if (hasUnseenConflict) announceConflict();
   }, [hasUnseenConflict]);
 
-  const markAsSeen = () => store.writeLocalValue(SEEN_IDS_NAME, conflictIds).catch(showWriteError);
+  const markAsSeen = () =>
+    store.writeLocalValue(SEEN_IDS_NAME, conflictIds).catch(handleWriteError);
 
   function openTrash() {
     markAsSeen();

@@ -6,7 +6,8 @@ import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import IconAction from "../common/IconAction";
-import { showToast, showWriteError } from "../common/toast";
+import { showToast } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import PurgeDialog from "./PurgeDialog";
 
 function describeRetention(entry, now) {
@@ -17,13 +18,14 @@ function describeRetention(entry, now) {
 
 /** How long a trashed `entry` is kept, with buttons to restore or purge it. */
 export default function TrashActions({ entry, onPurged }) {
+  const handleWriteError = useWriteErrorHandler("restoreEntry");
   const runtime = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleRestore() {
     restoreEntry(runtime, entry.id).then(
       () => showToast({ title: "Back in your diary" }),
-      showWriteError
+      handleWriteError
     );
   }
 

@@ -19,8 +19,3 @@ export function showToast({ title, message, action, isError = false }) {
 export function showErrorToast(title, message) {
   showToast({ title, message, isError: true });
 }
-
-/** The rejection handler for a store write that the user started. */
-export function showWriteError() {
-  showErrorToast("That couldn't be saved", "Nothing changed. Free some space, then try again.");
-}

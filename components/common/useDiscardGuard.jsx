@@ -3,13 +3,14 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import Dialog from "./Dialog";
-import { showWriteError } from "./toast";
+import { useWriteErrorHandler } from "./useWriteErrorHandler";
 
 /**
  * Asks "Discard?" when a button, Android Back or the iOS swipe leaves a screen that `hasChanges`.
  * Returns the `dialog` to render and `exitScreen(navigate)`, which leaves without asking.
  */
 export function useDiscardGuard({ hasChanges, onDiscard }) {
+  const handleWriteError = useWriteErrorHandler("discardChanges");
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const [exit, setExit] = useState(null);
@@ -36,7 +37,7 @@ export function useDiscardGuard({ hasChanges, onDiscard }) {
       cancelLabel="Keep writing"
       confirmLabel="Discard"
       isDestructive
-      onConfirm={() => discardAndExit().catch(showWriteError)}
+      onConfirm={() => discardAndExit().catch(handleWriteError)}
       onClose={() => setBlockedAction(null)}
     />
   );

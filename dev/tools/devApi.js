@@ -1,4 +1,4 @@
-import { listStoredDrafts } from "../../features/editor/draftStorage";
+import { listStoredDrafts } from "../../features/diary/draftStorage";
 import { listPenPals } from "../../features/letters/penPals";
 import { buildRecordSet } from "../../features/store/records";
 import { seedEntries } from "../../test/support/seedEntries";

@@ -1,7 +1,7 @@
 import { TRASH_RETENTION_DAYS } from "../../constants/limits";
 import { compareStrings } from "../../utils/collections";
 import { MS_PER_DAY } from "../../utils/dates";
-import { getDraftName } from "../editor/draftStorage";
+import { getDraftName } from "./draftStorage";
 import { requestLetter, transitionLetter } from "../letters/letterState";
 import { refreshMemoryOfEntry } from "../letters/memory";
 import { flattenRecordSet, hasContent, isLiveRecord } from "../store/records";

@@ -6,7 +6,7 @@ import { isLiveRecord } from "../store/records";
 import { commitDraft } from "./commitDraft";
 import { createDraftFromEntry, createNewDraft, isDraftChanged, validateDraftFields } from "./draft";
 import { appendPhoto } from "./draftPhotos";
-import { getDraftName } from "./draftStorage";
+import { getDraftName } from "../diary/draftStorage";
 
 const SAVE_FAILED_MESSAGE =
   "This page couldn't be saved. Your words are still here. Free some space, then try again.";

@@ -1,5 +1,5 @@
 import { createTaskQueue, ignoreError } from "../../utils/async";
-import { listStoredDrafts } from "../editor/draftStorage";
+import { listStoredDrafts } from "../diary/draftStorage";
 import { hasContent } from "../store/records";
 import { getPhotoFileName, getPhotoId } from "../store/schema";
 

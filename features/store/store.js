@@ -66,7 +66,7 @@ export function createStore({ storage, clock }) {
 
   function commitChange(applyChange) {
     return enqueueWrite(async () => {
-      const transaction = createTransaction(cache.queries, clock.getNow());
+      const transaction = createTransaction(cache.queries, clock);
       const result = applyChange(transaction);
       const rows = transaction.listStagedRows();
       if (rows.length === 0) return result;

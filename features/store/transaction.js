@@ -11,7 +11,8 @@ function buildTombstone({ id, revisionIds }) {
  * Collects the rows of one atomic change. Its queries see its own writes; those of `committed`,
  * the store's cache, do not.
  */
-export function createTransaction(committed, now) {
+export function createTransaction(committed, clock) {
+  const now = clock.getNow();
   const timestamp = now.toISOString();
   const stagedRows = Object.fromEntries(ROW_NAMESPACES.map((name) => [name, new Map()]));
   let timeline = null;
@@ -90,6 +91,7 @@ export function createTransaction(committed, now) {
   return {
     now,
     timestamp,
+    timeZone: clock.getTimeZone(),
     committed,
     getRecord,
     listRecords,

@@ -1,6 +1,6 @@
 /** Sharing as a browser download. */
 export const downloadSharing = {
-  async shareZipFile({ uri, fileName }) {
+  async shareFile({ uri, fileName }) {
     Object.assign(document.createElement("a"), { href: uri, download: fileName }).click();
   }
 };

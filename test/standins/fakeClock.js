@@ -2,8 +2,13 @@
 export function createFakeClock(initialInstant = "2027-01-07T20:00:00.000Z") {
   const timers = new Set();
   let nowMs = new Date(initialInstant).getTime();
+  let timeZone = "UTC";
   return {
     getNow: () => new Date(nowMs),
+    getTimeZone: () => timeZone,
+    setTimeZone(nextTimeZone) {
+      timeZone = nextTimeZone;
+    },
     startTimer(callback, delayMs) {
       const timer = { callback, dueAtMs: nowMs + delayMs };
       timers.add(timer);

@@ -1,7 +1,8 @@
-import { createHash } from "node:crypto";
+import { createErrorReporter } from "../../features/errors/errorReporter";
 import { createFakeBiometrics } from "../standins/fakeBiometrics";
 import { createFakeClock } from "../standins/fakeClock";
 import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
+import { createFakeImageProcessor } from "../standins/fakeImageProcessor";
 import { createFakeLetterWriter } from "../standins/fakeLetterWriter";
 import { createFakeNotifications } from "../standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../standins/fakePhotoPermissions";
@@ -9,40 +10,9 @@ import { createFakeScreenPrivacy } from "../standins/fakeScreenPrivacy";
 import { createFakeSecrets } from "../standins/fakeSecrets";
 import { createFakeStorage } from "../standins/fakeStorage";
 import { createFakeSystemSettings } from "../standins/fakeSystemSettings";
+import { createSeededCrypto } from "../standins/seededCrypto";
 
 let deviceCount = 0;
-
-function computeSha256(text) {
-  return createHash("sha256").update(text).digest("hex");
-}
-
-/** Deterministic for a given `seed`, so a failing property test can be replayed. */
-function createSeededCrypto(seed) {
-  let callCount = 0;
-  function createHex() {
-    callCount += 1;
-    return computeSha256(`${seed}/${callCount}`);
-  }
-  return {
-    createUuid: () => createHex().replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5"),
-    getRandomBytes: async (count) =>
-      Uint8Array.from(Buffer.from(createHex(), "hex")).slice(0, count),
-    computeSha256: async (text) => computeSha256(text)
-  };
-}
-
-/** Copies the source's bytes instead of resizing. A missing source counts as undecodable. */
-function createFakeImageProcessor(disk, crypto) {
-  return {
-    async resizeImage(sourceUri) {
-      const bytes = await disk.readUri(sourceUri);
-      if (!bytes) throw new Error(`Cannot decode sourceUri=${sourceUri}`);
-      const path = `cache/${crypto.createUuid()}`;
-      await disk.writeFile(path, bytes);
-      return { uri: await disk.resolveUri(path), width: 400, height: 300 };
-    }
-  };
-}
 
 async function doNothing() {}
 
@@ -52,6 +22,8 @@ export function createFakeServices({ seed, ...overrides } = {}) {
   const flags = {};
   const prompts = [];
   const disk = createMemoryDisk();
+  const files = createFakeFiles(disk);
+  const clock = overrides.clock ?? createFakeClock();
   const crypto = createSeededCrypto(seed ?? `device-${deviceCount}`);
   return {
     flags,
@@ -63,10 +35,11 @@ export function createFakeServices({ seed, ...overrides } = {}) {
       setBackgroundColor: doNothing
     },
     biometrics: createFakeBiometrics(flags),
-    clock: createFakeClock(),
+    clock,
     crypto,
     documentPicker: { pickDocument: async () => null },
-    files: createFakeFiles(disk),
+    errorReporter: createErrorReporter({ clock, files }),
+    files,
     fontLoader: { loadBundledFonts: doNothing, loadFontFile: doNothing },
     haptics: { playSelection: doNothing, playImpact: doNothing },
     imageProcessor: createFakeImageProcessor(disk, crypto),

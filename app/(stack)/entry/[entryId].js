@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { goBack } from "../../../components/common/navigation";
 import Screen from "../../../components/common/Screen";
-import EntryDetail from "../../../components/Entry/EntryDetail";
+import EntryDetail from "../../../components/Detail/EntryDetail";
 
 export default function EntryScreen() {
   const { entryId, section } = useLocalSearchParams();

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { goBack } from "../../../components/common/navigation";
 import Screen from "../../../components/common/Screen";
 import ScreenHeader from "../../../components/common/ScreenHeader";
-import { showWriteError } from "../../../components/common/toast";
+import { useWriteErrorHandler } from "../../../components/common/useWriteErrorHandler";
 import LockLayout from "../../../components/Lock/LockLayout";
 import OwnerCheck from "../../../components/Lock/OwnerCheck";
 import PasscodeSetup from "../../../components/Lock/PasscodeSetup";
@@ -12,13 +12,14 @@ import { useLockState } from "../../../contexts/useLockState";
 
 /** Sets or changes the passcode or, with `action=disable`, turns the lock off. */
 export default function PasscodeScreen() {
+  const handleWriteError = useWriteErrorHandler("disableLock");
   const { appLock } = useRuntime();
   const { isEnabled, isLocked } = useLockState();
   const isDisabling = useLocalSearchParams().action === "disable";
   const [isVerified, setIsVerified] = useState(!isEnabled);
 
   function handleVerified() {
-    if (isDisabling) appLock.disableLock().then(goBack, showWriteError);
+    if (isDisabling) appLock.disableLock().then(goBack, handleWriteError);
     else setIsVerified(true);
   }
 

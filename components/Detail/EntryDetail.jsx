@@ -7,8 +7,8 @@ import EntryLetter from "../Letter/EntryLetter";
 import PaperScrollView from "../Paper/PaperScrollView";
 import TrashActions from "../Trash/TrashActions";
 import EntryActions from "./EntryActions";
-import EntryPage from "./EntryPage";
-import MissingEntry from "./MissingEntry";
+import EntryPage from "../Entry/EntryPage";
+import MissingEntry from "../Entry/MissingEntry";
 
 // Leaves the end of the entry in view above its letter.
 const LETTER_TOP_MARGIN = 120;

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useSetting } from "../../contexts/RuntimeContext";
-import SettingsRow from "../Settings/SettingsRow";
+import SettingsRow from "./SettingsRow";
 
 export default function LockRows() {
   const isEnabled = useSetting("lockEnabled");

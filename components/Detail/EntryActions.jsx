@@ -6,10 +6,12 @@ import ActionMenu from "../common/ActionMenu";
 import Dialog from "../common/Dialog";
 import IconAction from "../common/IconAction";
 import { openEditor } from "../common/navigation";
-import { showToast, showWriteError } from "../common/toast";
+import { showToast } from "../common/toast";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import { useReplyAction } from "../Letter/useReplyAction";
 
 export default function EntryActions({ entry, onDeleted }) {
+  const handleWriteError = useWriteErrorHandler("changeTrashState");
   const runtime = useRuntime();
   const [openPopup, setOpenPopup] = useState(null);
   const replyAction = useReplyAction(entry.id);
@@ -17,7 +19,7 @@ export default function EntryActions({ entry, onDeleted }) {
 
   function handleDeleted() {
     onDeleted?.();
-    const undoDelete = () => restoreEntry(runtime, entry.id).catch(showWriteError);
+    const undoDelete = () => restoreEntry(runtime, entry.id).catch(handleWriteError);
     showToast({ title: "Page deleted", action: { label: "Undo", onPress: undoDelete } });
   }
 
@@ -49,7 +51,9 @@ export default function EntryActions({ entry, onDeleted }) {
           message={`It stays in Recently deleted for ${TRASH_RETENTION_DAYS} days.`}
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => deleteEntry(runtime.store, entry.id).then(handleDeleted, showWriteError)}
+          onConfirm={() =>
+            deleteEntry(runtime.store, entry.id).then(handleDeleted, handleWriteError)
+          }
           onClose={closePopup}
         />
       )}
