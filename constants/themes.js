@@ -1,4 +1,15 @@
-export const THEMES = {
+export const MOOD_TINTS = {
+  happy: "gold",
+  calm: "mint",
+  grateful: "apricot",
+  loved: "rose",
+  neutral: "stone",
+  tired: "lilac",
+  sad: "sky",
+  angry: "coral"
+};
+
+const PALETTES = {
   cream: {
     label: "Cream",
     isDark: false,
@@ -11,19 +22,20 @@ export const THEMES = {
       inkSoft: "#75604F",
       accent: "#A34455",
       onAccent: "#FFFCF5",
+      onTint: "#3A2C24",
       accentSoft: "#F6E0DF",
       danger: "#A93226",
       backdrop: "#3A2C2466"
     },
-    moodColors: {
-      happy: "#F7D974",
-      calm: "#9ADBC1",
-      grateful: "#F9B786",
-      loved: "#F6B5CD",
-      neutral: "#DCD7CD",
-      tired: "#BEAAD6",
-      sad: "#95C0E5",
-      angry: "#E88478"
+    tints: {
+      gold: "#F7D974",
+      mint: "#9ADBC1",
+      apricot: "#F9B786",
+      rose: "#F6B5CD",
+      stone: "#DCD7CD",
+      lilac: "#BEAAD6",
+      sky: "#95C0E5",
+      coral: "#E88478"
     }
   },
   blush: {
@@ -38,19 +50,20 @@ export const THEMES = {
       inkSoft: "#7A585C",
       accent: "#963F6B",
       onAccent: "#FFFAF7",
+      onTint: "#40272C",
       accentSoft: "#F5DCE6",
       danger: "#A93226",
       backdrop: "#40272C66"
     },
-    moodColors: {
-      happy: "#FCD87C",
-      calm: "#A1DBBF",
-      grateful: "#FAB88D",
-      loved: "#F3B8D2",
-      neutral: "#DDD8CF",
-      tired: "#BCADD7",
-      sad: "#96C2E3",
-      angry: "#E78781"
+    tints: {
+      gold: "#FCD87C",
+      mint: "#A1DBBF",
+      apricot: "#FAB88D",
+      rose: "#F3B8D2",
+      stone: "#DDD8CF",
+      lilac: "#BCADD7",
+      sky: "#96C2E3",
+      coral: "#E78781"
     }
   },
   sage: {
@@ -65,19 +78,20 @@ export const THEMES = {
       inkSoft: "#586551",
       accent: "#436B4B",
       onAccent: "#FCFCF3",
+      onTint: "#28322A",
       accentSoft: "#DBE8D4",
       danger: "#A93226",
       backdrop: "#28322A66"
     },
-    moodColors: {
-      happy: "#EFDA80",
-      calm: "#9DD8C3",
-      grateful: "#F1B98A",
-      loved: "#F1B6C9",
-      neutral: "#D9D6CD",
-      tired: "#BDAAD0",
-      sad: "#9ABEE0",
-      angry: "#E18878"
+    tints: {
+      gold: "#EFDA80",
+      mint: "#9DD8C3",
+      apricot: "#F1B98A",
+      rose: "#F1B6C9",
+      stone: "#D9D6CD",
+      lilac: "#BDAAD0",
+      sky: "#9ABEE0",
+      coral: "#E18878"
     }
   },
   kraft: {
@@ -92,19 +106,20 @@ export const THEMES = {
       inkSoft: "#68523A",
       accent: "#2F5276",
       onAccent: "#FAF1DE",
+      onTint: "#33261A",
       accentSoft: "#DADFDD",
       danger: "#9C2C20",
       backdrop: "#33261A66"
     },
-    moodColors: {
-      happy: "#F0D26E",
-      calm: "#94D4BB",
-      grateful: "#F2B17F",
-      loved: "#EFAFC7",
-      neutral: "#D5D0C7",
-      tired: "#B7A4D0",
-      sad: "#8FBADE",
-      angry: "#E17E72"
+    tints: {
+      gold: "#F0D26E",
+      mint: "#94D4BB",
+      apricot: "#F2B17F",
+      rose: "#EFAFC7",
+      stone: "#D5D0C7",
+      lilac: "#B7A4D0",
+      sky: "#8FBADE",
+      coral: "#E17E72"
     }
   },
   lamplight: {
@@ -119,22 +134,33 @@ export const THEMES = {
       inkSoft: "#BFAD97",
       accent: "#E8B06A",
       onAccent: "#241A10",
+      onTint: "#241A10",
       accentSoft: "#453321",
       danger: "#F29A8C",
       backdrop: "#000000A6"
     },
-    moodColors: {
-      happy: "#7D6909",
-      calm: "#2E6E58",
-      grateful: "#95521D",
-      loved: "#994B6C",
-      neutral: "#5B5851",
-      tired: "#594878",
-      sad: "#32658D",
-      angry: "#8D2523"
+    tints: {
+      gold: "#DDBF62",
+      mint: "#82BFA6",
+      apricot: "#DE9F70",
+      rose: "#D99CB3",
+      stone: "#B9B3A7",
+      lilac: "#A893C2",
+      sky: "#7FA8CC",
+      coral: "#D87A6E"
     }
   }
 };
+
+function createTheme(palette) {
+  const moodColors = Object.entries(MOOD_TINTS).map(([mood, tint]) => [mood, palette.tints[tint]]);
+  return { ...palette, moodColors: Object.fromEntries(moodColors) };
+}
+
+/** Text and icons on a tint or a mood's color use `colors.onTint`, which is dark in every theme. */
+export const THEMES = Object.fromEntries(
+  Object.entries(PALETTES).map(([name, palette]) => [name, createTheme(palette)])
+);
 
 export const THEME_NAMES = Object.keys(THEMES);
 

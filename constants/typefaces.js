@@ -2,7 +2,10 @@ const HANDWRITING = { fontFamily: "Caveat_500Medium" };
 
 export const SIGNATURE_FACE = { fontFamily: "HomemadeApple_400Regular" };
 
-/** `ascent` and `descent` are in em, from each font's hhea table. They locate the baseline. */
+/**
+ * `ascent` and `descent` are in em, from each font's hhea table. They locate the baseline.
+ * `sizeAdjust` multiplies the font size; it differs from 1 only for an imported font.
+ */
 export const TYPEFACES = {
   serif: {
     label: "Serif",
@@ -10,6 +13,8 @@ export const TYPEFACES = {
     semibold: { fontFamily: "Literata_600SemiBold" },
     italic: { fontFamily: "Literata_400Regular_Italic" },
     handwriting: HANDWRITING,
+    signature: SIGNATURE_FACE,
+    sizeAdjust: 1,
     ascent: 1.177,
     descent: 0.308
   },
@@ -19,6 +24,8 @@ export const TYPEFACES = {
     semibold: { fontFamily: "Nunito_700Bold" },
     italic: { fontFamily: "Nunito_400Regular_Italic" },
     handwriting: HANDWRITING,
+    signature: SIGNATURE_FACE,
+    sizeAdjust: 1,
     ascent: 1.011,
     descent: 0.353
   },
@@ -29,6 +36,8 @@ export const TYPEFACES = {
     italic: { fontFamily: "System", fontStyle: "italic" },
     // Smaller than the handwriting, whose letters are small for their size.
     handwriting: { fontFamily: "System", fontSize: 14 },
+    signature: SIGNATURE_FACE,
+    sizeAdjust: 1,
     // The mean of San Francisco and Roboto.
     ascent: 0.94,
     descent: 0.243

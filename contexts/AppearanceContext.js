@@ -1,38 +1,52 @@
 import { createContext, useContext, useMemo } from "react";
+import { useColorScheme } from "react-native";
 import { PAPERS } from "../constants/papers";
 import { THEMES } from "../constants/themes";
-import { TYPEFACES } from "../constants/typefaces";
+import { resolveControlTypeface, resolveDiaryTypeface } from "../features/fonts/typeface";
 import { useObservable, useRuntime, useSetting } from "./RuntimeContext";
 
 const AppearanceContext = createContext(null);
+// Apart from the colors, so that a change of theme does not render every text again.
+const TypefaceContext = createContext(null);
 
-function resolveTypeface(fontKind, loadedFont) {
-  if (fontKind !== "custom") return TYPEFACES[fontKind];
-  if (!loadedFont) return TYPEFACES.serif;
-  // An imported file has one face. Asking Android for another weight would select a system font.
-  const { fontFamily, ascent, descent } = loadedFont;
-  const face = { fontFamily };
-  return { ...TYPEFACES.serif, regular: face, semibold: face, italic: face, ascent, descent };
+/** Whether Lamplight is replacing the chosen theme because the device is dark. */
+export function useIsDarkOverride() {
+  const followsDarkMode = useSetting("followsDarkMode");
+  return useColorScheme() === "dark" && followsDarkMode;
 }
 
 export function AppearanceProvider({ children }) {
-  const themeName = useSetting("theme");
+  const chosenThemeName = useSetting("theme");
+  const themeName = useIsDarkOverride() ? "lamplight" : chosenThemeName;
   const paperName = useSetting("paper");
   const fontKind = useSetting("fontKind");
   const { loadedFont } = useObservable(useRuntime().customFont);
 
   const appearance = useMemo(
-    () => ({
-      ...THEMES[themeName],
-      paper: PAPERS[paperName],
-      typeface: resolveTypeface(fontKind, loadedFont)
-    }),
-    [themeName, paperName, fontKind, loadedFont]
+    () => ({ ...THEMES[themeName], paper: PAPERS[paperName] }),
+    [themeName, paperName]
   );
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  const typefaces = useMemo(
+    () => ({
+      control: resolveControlTypeface(fontKind),
+      diary: resolveDiaryTypeface(fontKind, loadedFont)
+    }),
+    [fontKind, loadedFont]
+  );
+  return (
+    <AppearanceContext value={appearance}>
+      <TypefaceContext value={typefaces}>{children}</TypefaceContext>
+    </AppearanceContext>
+  );
 }
 
-/** Returns `{ colors, moodColors, isDark, paper, typeface }`. */
+/** Returns `{ colors, tints, moodColors, isDark, paper }`. */
 export function useAppearance() {
   return useContext(AppearanceContext);
+}
+
+/** The typeface of controls or, if `isDiaryText`, of pages, titles and letters. */
+export function useTypeface({ isDiaryText }) {
+  const { control, diary } = useContext(TypefaceContext);
+  return isDiaryText ? diary : control;
 }

@@ -5,6 +5,7 @@ import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import DoubleTapBlocker from "../common/DoubleTapBlocker";
 
 /** Applies the theme to NativeWind's variables, the navigators, the status bar and the window. */
 export default function ThemeRoot({ children }) {
@@ -34,6 +35,7 @@ export default function ThemeRoot({ children }) {
       <StatusBar style={isDark ? "light" : "dark"} />
       <View className="flex-1" style={variables}>
         {children}
+        <DoubleTapBlocker />
       </View>
     </ThemeProvider>
   );

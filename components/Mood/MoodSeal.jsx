@@ -60,11 +60,11 @@ export default function MoodSeal({ mood, size = 46, hasRim = false }) {
         <Path
           d={face.stroke}
           fill="none"
-          stroke={colors.ink}
+          stroke={colors.onTint}
           strokeWidth={1.8}
           strokeLinecap="round"
         />
-        {face.fill && <Path d={face.fill} fill={colors.ink} />}
+        {face.fill && <Path d={face.fill} fill={colors.onTint} />}
       </Svg>
     </View>
   );

@@ -1,6 +1,6 @@
 import { Text } from "react-native";
-import { SIGNATURE_FACE } from "../../constants/typefaces";
-import { useAppearance } from "../../contexts/AppearanceContext";
+import { useTypeface } from "../../contexts/AppearanceContext";
+import { getFaceStyle } from "../../features/fonts/typeface";
 
 const VARIANTS = {
   coverTitle: { face: "semibold", color: "ink", size: { fontSize: 27, lineHeight: 35 } },
@@ -34,25 +34,33 @@ const COLOR_CLASSES = {
   inkSoft: "text-inkSoft",
   accent: "text-accent",
   onAccent: "text-onAccent",
+  onTint: "text-onTint",
   danger: "text-danger"
 };
 
-/** Text in the chosen typeface. `face` and `color` override the variant's own. */
+/**
+ * Text in the chosen typeface. `face` and `color` override the variant's own. `isDiaryText` marks
+ * a page, a title or a letter, which alone use an imported font.
+ */
 export default function AppText({
   variant = "body",
   face,
   color,
+  isDiaryText = false,
   className = "",
   style,
   ...props
 }) {
-  const { typeface } = useAppearance();
+  const typeface = useTypeface({ isDiaryText });
   const defaults = VARIANTS[variant];
-  const faceName = face ?? defaults.face;
   return (
     <Text
       className={`${COLOR_CLASSES[color ?? defaults.color]} ${className}`}
-      style={[defaults.size, faceName === "signature" ? SIGNATURE_FACE : typeface[faceName], style]}
+      style={[
+        defaults.size,
+        getFaceStyle(typeface, face ?? defaults.face, defaults.size.fontSize),
+        style
+      ]}
       {...props}
     />
   );

@@ -1,11 +1,18 @@
 import { Platform, TextInput } from "react-native";
-import { useAppearance } from "../../contexts/AppearanceContext";
+import { useAppearance, useTypeface } from "../../contexts/AppearanceContext";
 
 const SELECTION_ALPHA = "55";
 
-/** A TextInput whose caret, selection and keyboard follow the theme. */
-export default function AppTextInput({ face = "regular", className = "", style, ...props }) {
-  const { colors, isDark, typeface } = useAppearance();
+/** A TextInput whose caret, selection and keyboard follow the theme. See AppText for `isDiaryText`. */
+export default function AppTextInput({
+  face = "regular",
+  isDiaryText = false,
+  className = "",
+  style,
+  ...props
+}) {
+  const { colors, isDark } = useAppearance();
+  const typeface = useTypeface({ isDiaryText });
   return (
     <TextInput
       className={`text-ink ${className}`}

@@ -6,7 +6,8 @@ import Stamp from "./Stamp";
 /** A stamp, a line and an optional Button (`action`), for an empty or error state. */
 export default function InlineMessage({
   icon,
-  mood = "loved",
+  tint = "rose",
+  mood,
   title,
   message,
   action,
@@ -14,7 +15,7 @@ export default function InlineMessage({
 }) {
   return (
     <View className={`items-center gap-4 px-7 ${className}`}>
-      {icon && <Stamp icon={icon} mood={mood} width={56} rotation={-5} />}
+      {icon && <Stamp icon={icon} tint={tint} mood={mood} width={56} rotation={-5} />}
       <AppText role="heading" variant="lead" className="text-center">
         {title}
       </AppText>

@@ -1,8 +1,9 @@
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "../../constants/themes";
 import FadeInView from "./FadeInView";
 import Overlay from "./Overlay";
+import Touchable from "./Touchable";
 
 const CARD_FRAME = { width: "100%", maxWidth: 380, flexShrink: 1 };
 
@@ -16,7 +17,14 @@ export default function Popup({ label, placement = "center", onClose, children }
         style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
       >
         <FadeInView style={StyleSheet.absoluteFill}>
-          <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-backdrop" onPress={onClose} />
+          <Touchable
+            role="none"
+            aria-hidden
+            tabIndex={-1}
+            feedbackClassName=""
+            className="flex-1 bg-backdrop"
+            onPress={onClose}
+          />
         </FadeInView>
         <FadeInView offsetY={16} style={CARD_FRAME}>
           <View

@@ -27,9 +27,9 @@ const OUTLINE = [
   "z"
 ].join("");
 
-/** A perforated postage stamp in the color of `mood`. */
-export default function Stamp({ icon, mood, width = 48, rotation = 0 }) {
-  const { colors, moodColors } = useAppearance();
+/** A perforated postage stamp in the color `tint`, a key of the theme's `tints`. */
+export default function Stamp({ icon, tint, mood, width = 48, rotation = 0 }) {
+  const { colors, tints, moodColors } = useAppearance();
   const height = (width * HEIGHT) / WIDTH;
   return (
     <View
@@ -43,18 +43,18 @@ export default function Stamp({ icon, mood, width = 48, rotation = 0 }) {
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         style={StyleSheet.absoluteFill}
       >
-        <Path d={OUTLINE} fill={moodColors[mood]} />
+        <Path d={OUTLINE} fill={moodColors[mood] ?? tints[tint]} />
         <Rect
           x={5.5}
           y={5.5}
           width={WIDTH - 11}
           height={HEIGHT - 11}
           fill="none"
-          stroke={colors.ink}
+          stroke={colors.onTint}
           strokeOpacity={0.35}
         />
       </Svg>
-      <Icon name={icon} size={Math.round(width * 0.54)} color="ink" />
+      <Icon name={icon} size={Math.round(width * 0.54)} color="onTint" />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import AppText from "./AppText";
 import Stamp from "./Stamp";
 
-/** The content of a row: a small stamp (`{ icon, mood }`), then a title over a message. */
+/** The content of a row: a small stamp (`{ icon, tint }`), then a title over a message. */
 export default function StampedText({ stamp, title, message }) {
   return (
     <>

@@ -8,7 +8,7 @@ const ROUNDING_MARGIN = 0.01;
  * `linePitch` is a whole number of pixels, so text and ruling cannot drift apart on a long page.
  */
 export function computeLineMetrics({ typeface, fontScale, pixelRatio, platform }) {
-  const fontSize = ENTRY_FONT_SIZE * fontScale;
+  const fontSize = ENTRY_FONT_SIZE * fontScale * typeface.sizeAdjust;
   const linePitch = Math.round(ENTRY_LINE_HEIGHT * fontScale * pixelRatio) / pixelRatio;
   const halfLeading = (linePitch - (typeface.ascent + typeface.descent) * fontSize) / 2;
   // iOS puts all the leading above the glyphs. Text moves a positive leading back to the

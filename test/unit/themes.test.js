@@ -23,7 +23,7 @@ test.each(Object.values(THEMES))("every text color of $label reaches 4.5:1", (th
     ...TEXT_TOKENS.flatMap((text) =>
       BACKGROUND_TOKENS.map((token) => [colors[text], colors[token]])
     ),
-    ...MOODS.map((mood) => [colors.ink, moodColors[mood]]),
+    ...MOODS.map((mood) => [colors.onTint, moodColors[mood]]),
     [colors.onAccent, colors.accent],
     [colors.onAccent, colors.danger],
     [FIXED_COLORS.viewerForeground, FIXED_COLORS.viewerBackground]
