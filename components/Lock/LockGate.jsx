@@ -1,18 +1,20 @@
 import { useEffect, useLayoutEffect } from "react";
 import { AppState, View } from "react-native";
-import { useRuntime } from "../../contexts/RuntimeContext";
+import { useObservable, useRuntime } from "../../contexts/RuntimeContext";
 import { useAppStateChange } from "../../contexts/useAppStateChange";
 import { useLockState } from "../../contexts/useLockState";
-import { ignoreError } from "../../utils/async";
 import Screen from "../common/Screen";
 import LockLayer from "./LockLayer";
 import LockLayout from "./LockLayout";
+import OwnerConfirmation from "./OwnerConfirmation";
 import UnlockFlow from "./UnlockFlow";
 
 /** Hides `children` instead of unmounting them, so unlocking returns to the same state. */
 export default function LockGate({ children }) {
-  const { appLock, screenPrivacy } = useRuntime();
+  const { appLock, errorReporter, screenPrivacy } = useRuntime();
   const { isEnabled, isLocked, isConcealed, lockCount } = useLockState();
+  const confirmation = useObservable(appLock, (state) => state.confirmation);
+  const isCovered = isConcealed || confirmation !== null;
 
   useAppStateChange(appLock.handleAppState);
   useLayoutEffect(() => {
@@ -24,23 +26,25 @@ export default function LockGate({ children }) {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    screenPrivacy.setProtected(true).catch(ignoreError);
+    const handleError = errorReporter.createHandler("protectScreen");
+    screenPrivacy.setProtected(true).catch(handleError);
     return () => {
-      screenPrivacy.setProtected(false).catch(ignoreError);
+      screenPrivacy.setProtected(false).catch(handleError);
     };
-  }, [screenPrivacy, isEnabled]);
+  }, [errorReporter, screenPrivacy, isEnabled]);
 
   return (
     <>
       <View
         testID="diary-content"
         collapsable={false}
-        aria-hidden={isConcealed}
-        className={`flex-1 ${isConcealed ? "pointer-events-none invisible" : ""}`}
+        aria-hidden={isCovered}
+        className={`flex-1 ${isCovered ? "pointer-events-none invisible" : ""}`}
       >
         {children}
       </View>
-      {isConcealed && (
+      {confirmation && <OwnerConfirmation title={confirmation.title} />}
+      {isConcealed && !confirmation && (
         <LockLayer>
           <Screen>
             {/* The key restarts the flow, so a half-finished reset does not outlive a relock. */}

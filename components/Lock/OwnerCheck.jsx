@@ -17,13 +17,17 @@ const BIOMETRIC_KEYS = {
  * instead when the owner was verified without a passcode and needs a new one.
  */
 export default function OwnerCheck({ onVerified, onResetAllowed }) {
-  const { appLock, biometrics } = useRuntime();
+  const { appLock, biometrics, errorReporter } = useRuntime();
   const { status, reloadStatus, checkCode } = usePasscodeStatus();
   const [isRecovering, setIsRecovering] = useState(false);
   const [isRejected, setIsRejected] = useState(false);
+  const isLockedOut = status?.lockoutSeconds > 0;
+  // The lockout replaces the rejection, so the keypad starts afresh when it ends.
+  if (isLockedOut && isRejected) setIsRejected(false);
 
   async function runSystemCheck(verifyOwner, onSuccess) {
-    if (await appLock.runWithSystemUi(verifyOwner).catch(() => false)) onSuccess();
+    const verification = appLock.runWithSystemUi(verifyOwner);
+    if (await verification.catch(errorReporter.createHandler("verifyOwner"))) onSuccess();
   }
 
   // Prompts once per mount, so cancelling the prompt cannot bring it back.
@@ -88,7 +92,6 @@ export default function OwnerCheck({ onVerified, onResetAllowed }) {
     );
   }
 
-  const isLockedOut = status.lockoutSeconds > 0;
   const entryPrompt = isRejected ? "That isn't your passcode" : "Enter your passcode";
   return (
     <PasscodeInput

@@ -9,7 +9,7 @@ import Popup from "../common/Popup";
 // An imported typeface could make the code ambiguous.
 const CODE_STYLE = { ...TYPEFACES.serif.semibold, letterSpacing: 1.5 };
 
-/** Shows a new recovery code once. Only its button closes it. */
+/** Shows a new recovery code until it is acknowledged. Only its button closes it. */
 export default function RecoveryCodeDialog() {
   const { appLock } = useRuntime();
   const recoveryCode = useObservable(appLock, (state) => state.recoveryCode);
@@ -31,7 +31,7 @@ export default function RecoveryCodeDialog() {
         <Button
           label="I've written it down"
           className="mx-5"
-          onPress={appLock.dismissRecoveryCode}
+          onPress={appLock.acknowledgeRecoveryCode}
         />
       </View>
     </Popup>

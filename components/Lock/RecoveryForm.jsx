@@ -9,6 +9,8 @@ import LockoutCountdown from "./LockoutCountdown";
 export default function RecoveryForm({ lockoutSeconds, biometricAction, onSubmit, onCancel }) {
   const [code, setCode] = useState("");
   const [isRejected, setIsRejected] = useState(false);
+  // During a lockout even the right code is refused, so that refusal is not shown.
+  if (lockoutSeconds > 0 && isRejected) setIsRejected(false);
   const submitCode = async () => setIsRejected(!(await onSubmit(code)));
 
   return (

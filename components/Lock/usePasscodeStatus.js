@@ -1,20 +1,7 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useRuntime } from "../../contexts/RuntimeContext";
 
 const COUNTDOWN_INTERVAL_MS = 500;
-
-async function readStatus({ appLock, biometrics, clock }) {
-  try {
-    const { passcodeLength, lockoutEndMs } = await appLock.readPasscodeStatus();
-    return {
-      passcodeLength,
-      lockoutSeconds: Math.max(0, Math.ceil((lockoutEndMs - clock.getNow().getTime()) / 1000)),
-      biometricKind: await biometrics.getBiometricKind().catch(() => null)
-    };
-  } catch {
-    return { hasFailed: true };
-  }
-}
 
 /**
  * `status` is null while loading, `{ hasFailed }` when secure storage failed, and otherwise
@@ -22,27 +9,45 @@ async function readStatus({ appLock, biometrics, clock }) {
  * verification, updates `status`, and resolves to whether the code was correct.
  */
 export function usePasscodeStatus() {
-  const runtime = useRuntime();
+  const { appLock, biometrics, clock, errorReporter } = useRuntime();
   const [status, setStatus] = useState(null);
-  const reloadStatus = useCallback(() => readStatus(runtime).then(setStatus), [runtime]);
+
+  async function readStatus() {
+    const { passcodeLength, lockoutEndMs } = await appLock.readPasscodeStatus();
+    return {
+      passcodeLength,
+      lockoutSeconds: Math.max(0, Math.ceil((lockoutEndMs - clock.getNow().getTime()) / 1000)),
+      biometricKind: await biometrics
+        .getBiometricKind()
+        .catch(errorReporter.createHandler("getBiometricKind"))
+    };
+  }
+
+  function handleStorageError(error) {
+    errorReporter.reportError("checkPasscode", error);
+    setStatus({ hasFailed: true });
+  }
+
+  const reloadStatus = () => readStatus().then(setStatus, handleStorageError);
+  const pollStatus = useEffectEvent(reloadStatus);
 
   useEffect(() => {
-    reloadStatus();
-  }, [reloadStatus]);
+    pollStatus();
+  }, []);
 
   const isLockedOut = status?.lockoutSeconds > 0;
   useEffect(() => {
     if (!isLockedOut) return undefined;
-    const intervalId = setInterval(reloadStatus, COUNTDOWN_INTERVAL_MS);
+    const intervalId = setInterval(() => pollStatus(), COUNTDOWN_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [isLockedOut, reloadStatus]);
+  }, [isLockedOut]);
 
   async function checkCode(verification) {
     try {
       if (await verification) return true;
       await reloadStatus();
-    } catch {
-      setStatus({ hasFailed: true });
+    } catch (error) {
+      handleStorageError(error);
     }
     return false;
   }

@@ -1,4 +1,3 @@
-import { ignoreError } from "../../utils/async";
 import { createObservableState } from "../../utils/observable";
 import { createPasscodes } from "./passcodes";
 
@@ -6,28 +5,47 @@ const SYSTEM_UI_GRACE_PERIOD_MS = 60000;
 
 /**
  * When the diary is locked. The state applies only while the `lockEnabled` setting is on.
- * `lockCount` rises each time the app locks; `recoveryCode` is set until the user has seen it.
+ * `lockCount` rises each time the app locks, `recoveryCode` is set until the user acknowledges it,
+ * and `confirmation` is set while an action waits for the owner to be verified.
  */
-export function createAppLock(services) {
-  const { store, clock } = services;
-  const passcodes = createPasscodes(services);
+export function createAppLock({ store, clock, crypto, secrets, errorReporter }) {
+  const passcodes = createPasscodes({ clock, crypto, secrets });
   const { getState, updateState, subscribe } = createObservableState({
     isUnlocked: false,
     isForeground: false,
     lockCount: 0,
-    recoveryCode: null
+    recoveryCode: null,
+    confirmation: null
   });
   let systemUiCount = 0;
   let gracePeriodStartMs = null;
 
+  function settleConfirmation(isConfirmed) {
+    getState().confirmation?.resolve(isConfirmed);
+    updateState({ confirmation: null });
+  }
+
+  /** Resolves to whether the owner was verified. `title` names the action that is waiting. */
+  async function confirmOwner(title) {
+    if (!store.getSettings().lockEnabled) return true;
+    if (!getState().isUnlocked || getState().confirmation) return false;
+    return new Promise((resolve) => updateState({ confirmation: { title, resolve } }));
+  }
+
   function lockDiary() {
+    settleConfirmation(false);
     updateState({ isUnlocked: false, lockCount: getState().lockCount + 1 });
   }
 
-  function unlockDiary() {
+  async function showPendingRecoveryCode() {
+    updateState({ recoveryCode: await passcodes.readPendingRecoveryCode() });
+  }
+
+  async function unlockDiary() {
     // An authentication screen that outlasted the grace period must not lock the app again.
     if (gracePeriodStartMs !== null) gracePeriodStartMs = clock.getNow().getTime();
     updateState({ isUnlocked: true });
+    await showPendingRecoveryCode().catch(errorReporter.createHandler("readRecoveryCode"));
   }
 
   // "inactive" only hides the diary: iOS reports it for the biometric prompt itself.
@@ -57,15 +75,22 @@ export function createAppLock(services) {
 
   /** Sets or replaces the passcode. The hash is stored before the setting that depends on it. */
   async function enableLock(passcode) {
-    const recoveryCode = await passcodes.savePasscode(passcode);
-    unlockDiary();
+    await passcodes.savePasscode(passcode);
+    // Turning the setting on must not show the lock screen.
+    updateState({ isUnlocked: true });
     if (!store.getSettings().lockEnabled) await store.updateSettings({ lockEnabled: true });
-    updateState({ recoveryCode });
+    await unlockDiary();
+  }
+
+  /** If the write fails, both codes stay valid and the next unlock shows the new one again. */
+  function acknowledgeRecoveryCode() {
+    updateState({ recoveryCode: null });
+    return passcodes.commitRecoveryCode().catch(errorReporter.createHandler("commitRecoveryCode"));
   }
 
   async function disableLock() {
     await store.updateSettings({ lockEnabled: false });
-    await passcodes.deletePasscode().catch(ignoreError);
+    await passcodes.deletePasscode().catch(errorReporter.createHandler("deletePasscode"));
   }
 
   return {
@@ -79,6 +104,8 @@ export function createAppLock(services) {
     unlockDiary,
     enableLock,
     disableLock,
-    dismissRecoveryCode: () => updateState({ recoveryCode: null })
+    acknowledgeRecoveryCode,
+    confirmOwner,
+    settleConfirmation
   };
 }

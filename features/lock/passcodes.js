@@ -23,6 +23,13 @@ export function createPasscodes({ secrets, crypto, clock }) {
   const enqueueVerification = createTaskQueue();
   const hashCode = (salt, code) => crypto.computeSha256(`${salt}:${code}`);
   const writeFailures = (failures) => secrets.writeSecret(SECRET_NAMES.passcodeFailures, failures);
+  const writeHashes = (hashes) => secrets.writeSecret(SECRET_NAMES.passcodeHashes, hashes);
+
+  async function readHashes() {
+    const hashes = await secrets.readSecret(SECRET_NAMES.passcodeHashes);
+    // Version 1.0 used `salt` for both hashes.
+    return hashes && { recoverySalt: hashes.salt, ...hashes };
+  }
 
   async function readFailures() {
     const failures = (await secrets.readSecret(SECRET_NAMES.passcodeFailures)) ?? NO_FAILURES;
@@ -36,29 +43,56 @@ export function createPasscodes({ secrets, crypto, clock }) {
 
   /** `{ passcodeLength, lockoutEndMs }`; `passcodeLength` is null when no hash is stored. */
   async function readStatus() {
-    const hashes = await secrets.readSecret(SECRET_NAMES.passcodeHashes);
+    const hashes = await readHashes();
     const { lockoutEndMs } = await readFailures();
     return { passcodeLength: hashes?.passcodeLength ?? null, lockoutEndMs };
   }
 
-  /** Resolves to the new recovery code, which is not stored in readable form. */
-  async function savePasscode(passcode) {
+  async function createRecoveryCode() {
     const randomBytes = await crypto.getRandomBytes(RECOVERY_CODE_LENGTH);
-    const recoveryCode = [...randomBytes]
+    return [...randomBytes]
       .map((byte) => RECOVERY_ALPHABET[byte % RECOVERY_ALPHABET.length])
       .join("");
+  }
+
+  /** Also issues a recovery code. The previous one stays valid until `commitRecoveryCode`. */
+  async function savePasscode(passcode) {
+    const hashes = await readHashes();
     const salt = crypto.createUuid();
     await writeFailures(NO_FAILURES);
-    await secrets.writeSecret(SECRET_NAMES.passcodeHashes, {
+    await writeHashes({
+      ...hashes,
       salt,
       passcodeLength: passcode.length,
       passcodeHash: await hashCode(salt, passcode),
-      recoveryHash: await hashCode(salt, recoveryCode)
+      pendingRecoveryCode: hashes?.pendingRecoveryCode ?? (await createRecoveryCode())
     });
-    return recoveryCode.match(/.{4}/g).join("-");
   }
 
-  function verifyCode(hashName, code) {
+  /** Resolves to the code in groups of four, or to null when none awaits acknowledgement. */
+  async function readPendingRecoveryCode() {
+    return (await readHashes())?.pendingRecoveryCode?.match(/.{4}/g).join("-") ?? null;
+  }
+
+  /** Makes the pending code the only valid one, and stores its hash in its place. */
+  async function commitRecoveryCode() {
+    const { pendingRecoveryCode, ...hashes } = await readHashes();
+    if (!pendingRecoveryCode) return;
+    const recoverySalt = crypto.createUuid();
+    const recoveryHash = await hashCode(recoverySalt, pendingRecoveryCode);
+    await writeHashes({ ...hashes, recoverySalt, recoveryHash });
+  }
+
+  async function matchesPasscode(hashes, passcode) {
+    return hashes.passcodeHash === (await hashCode(hashes.salt, passcode));
+  }
+
+  async function matchesRecoveryCode(hashes, code) {
+    if (code === hashes.pendingRecoveryCode) return true;
+    return hashes.recoveryHash === (await hashCode(hashes.recoverySalt, code));
+  }
+
+  function verifyCode(matchesCode, code) {
     return enqueueVerification(async () => {
       const { failureCount, lockoutEndMs } = await readFailures();
       const nowMs = clock.getNow().getTime();
@@ -70,8 +104,7 @@ export function createPasscodes({ secrets, crypto, clock }) {
           ? { failureCount: failureCount + 1, lockoutEndMs: 0 }
           : { failureCount: 0, lockoutEndMs: nowMs + LOCKOUT_DURATION_MS }
       );
-      const hashes = await secrets.readSecret(SECRET_NAMES.passcodeHashes);
-      const isCorrect = hashes[hashName] === (await hashCode(hashes.salt, code));
+      const isCorrect = await matchesCode(await readHashes(), code);
       if (isCorrect) await writeFailures(NO_FAILURES);
       return isCorrect;
     });
@@ -80,8 +113,10 @@ export function createPasscodes({ secrets, crypto, clock }) {
   return {
     readStatus,
     savePasscode,
-    verifyPasscode: (passcode) => verifyCode("passcodeHash", passcode),
-    verifyRecoveryCode: (code) => verifyCode("recoveryHash", normalizeRecoveryCode(code)),
+    readPendingRecoveryCode,
+    commitRecoveryCode,
+    verifyPasscode: (passcode) => verifyCode(matchesPasscode, passcode),
+    verifyRecoveryCode: (code) => verifyCode(matchesRecoveryCode, normalizeRecoveryCode(code)),
     deletePasscode: () => secrets.deleteSecret(SECRET_NAMES.passcodeHashes)
   };
 }

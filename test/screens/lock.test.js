@@ -9,6 +9,7 @@ beforeEach(async () => {
   services = await launchRuntime();
   await writeEntry(services, { title: "Secret", body: "text" });
   await services.appLock.enableLock(PASSCODE);
+  await services.appLock.acknowledgeRecoveryCode();
 });
 
 const queryEntryRow = () => screen.queryByRole("button", { name: /^Secret/ });

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { OTHER_PASSCODE, PASSCODE } from "../../dev/testLogins.cjs";
 import { createRange } from "../../utils/collections";
 import { createFakeServices } from "../support/fakeServices";
@@ -63,12 +64,121 @@ describe("the recovery code", () => {
     expect(await appLock.verifyRecoveryCode(typedCode)).toBe(true);
   });
 
-  test("stops working once the passcode is replaced", async () => {
-    const { recoveryCode } = appLock.getState();
+  test("is shown again after an unlock while it is unacknowledged", async () => {
+    const relaunchedLock = (await launchRuntime(runtime)).appLock;
 
+    await relaunchedLock.unlockDiary();
+
+    expect(relaunchedLock.getState().recoveryCode).toBe(appLock.getState().recoveryCode);
+  });
+
+  test("is not shown again once it is acknowledged", async () => {
+    await appLock.acknowledgeRecoveryCode();
+
+    await appLock.unlockDiary();
+
+    expect(appLock.getState().recoveryCode).toBeNull();
+  });
+
+  test("is stored only as a hash once it is acknowledged", async () => {
+    const code = appLock.getState().recoveryCode.replaceAll("-", "");
+
+    await appLock.acknowledgeRecoveryCode();
+
+    expect([...runtime.secrets.values.values()].join()).not.toContain(code);
+  });
+});
+
+describe("after a change of passcode", () => {
+  let oldCode;
+  let newCode;
+
+  beforeEach(async () => {
+    oldCode = appLock.getState().recoveryCode;
+    await appLock.acknowledgeRecoveryCode();
+    await appLock.enableLock(OTHER_PASSCODE);
+    newCode = appLock.getState().recoveryCode;
+  });
+
+  async function verifyCodesAfterRelaunch() {
+    const { verifyRecoveryCode } = (await launchRuntime(runtime)).appLock;
+    return { old: await verifyRecoveryCode(oldCode), new: await verifyRecoveryCode(newCode) };
+  }
+
+  test("both recovery codes work if the app ends before the acknowledgement", async () => {
+    expect(await verifyCodesAfterRelaunch()).toEqual({ old: true, new: true });
+  });
+
+  test("only the new recovery code works after the acknowledgement", async () => {
+    await appLock.acknowledgeRecoveryCode();
+
+    expect(await verifyCodesAfterRelaunch()).toEqual({ old: false, new: true });
+  });
+
+  test("both recovery codes work if the acknowledgement cannot be stored", async () => {
+    runtime.flags.failsSecrets = true;
+    await appLock.acknowledgeRecoveryCode();
+    runtime.flags.failsSecrets = false;
+
+    expect(await verifyCodesAfterRelaunch()).toEqual({ old: true, new: true });
+  });
+});
+
+describe("hashes stored by version 1.0", () => {
+  const RECOVERY_CODE = "0123ABCD4567";
+  const hashCode = (code) => createHash("sha256").update(`salt:${code}`).digest("hex");
+
+  beforeEach(() =>
+    runtime.secrets.writeSecret("passcodeHashes", {
+      salt: "salt",
+      passcodeLength: PASSCODE.length,
+      passcodeHash: hashCode(PASSCODE),
+      recoveryHash: hashCode(RECOVERY_CODE)
+    })
+  );
+
+  test("verify the passcode", async () => {
+    expect(await appLock.verifyPasscode(PASSCODE)).toBe(true);
+  });
+
+  test("verify the recovery code", async () => {
+    expect(await appLock.verifyRecoveryCode(RECOVERY_CODE)).toBe(true);
+  });
+
+  test("keep the recovery code through an unacknowledged change of passcode", async () => {
     await appLock.enableLock(OTHER_PASSCODE);
 
-    expect(await appLock.verifyRecoveryCode(recoveryCode)).toBe(false);
+    expect(await appLock.verifyRecoveryCode(RECOVERY_CODE)).toBe(true);
+  });
+});
+
+describe("owner confirmation", () => {
+  test("passes at once with the lock off", async () => {
+    await appLock.disableLock();
+
+    expect(await appLock.confirmOwner("Export")).toBe(true);
+  });
+
+  test.each([true, false])("resolves to the result %s of the check", async (isConfirmed) => {
+    const confirmation = appLock.confirmOwner("Export");
+
+    appLock.settleConfirmation(isConfirmed);
+
+    expect(await confirmation).toBe(isConfirmed);
+  });
+
+  test("is refused when the app locks first", async () => {
+    const confirmation = appLock.confirmOwner("Export");
+
+    appLock.handleAppState("background");
+
+    expect(await confirmation).toBe(false);
+  });
+
+  test("is refused while another one is open", async () => {
+    appLock.confirmOwner("Export");
+
+    expect(await appLock.confirmOwner("Export")).toBe(false);
   });
 });
 
