@@ -15,6 +15,7 @@ export default function Keypad({ isDisabled = false, extraKey, onDigit, onDelete
   const renderDigit = (digit) => (
     <Touchable
       key={digit}
+      allowsRepeat
       disabled={isDisabled}
       className={`items-center justify-center rounded-full border border-line bg-sheet ${isDisabled ? "opacity-40" : ""}`}
       style={[keyStyle, { boxShadow: SHADOWS.sheet }]}
@@ -28,6 +29,7 @@ export default function Keypad({ isDisabled = false, extraKey, onDigit, onDelete
 
   const renderIconKey = ({ icon, label, color, onPress }) => (
     <Touchable
+      allowsRepeat
       aria-label={label}
       className="items-center justify-center"
       style={keyStyle}

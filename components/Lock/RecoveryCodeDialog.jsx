@@ -19,7 +19,7 @@ export default function RecoveryCodeDialog() {
       <View className="gap-4 pb-5 pt-8">
         <InlineMessage
           icon="key-variant"
-          mood="happy"
+          tint="gold"
           title="Your recovery code"
           message="Write it down and keep it away from this device. If you forget your passcode, it lets you choose a new one. It is shown only now."
         />
