@@ -15,6 +15,7 @@ import { imageProcessor } from "./device/imageProcessor";
 import { notifications } from "./device/notifications";
 import { photoPermissions } from "./device/photoPermissions";
 import { photoPicker } from "./device/photoPicker";
+import { scheduler } from "./device/scheduler";
 import { screenPrivacy } from "./device/screenPrivacy";
 import { secrets } from "./device/secrets";
 import { sharing } from "./device/sharing";
@@ -37,6 +38,7 @@ const { letterDelivery } = launch({
   notifications,
   photoPermissions,
   photoPicker,
+  scheduler,
   screenPrivacy,
   secrets,
   sharing,

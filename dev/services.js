@@ -6,6 +6,7 @@ import { fontLoader } from "../device/fontLoader";
 import { haptics } from "../device/haptics";
 import { imageProcessor } from "../device/imageProcessor";
 import { photoPicker } from "../device/photoPicker";
+import { scheduler } from "../device/scheduler";
 import { storage } from "../device/storage";
 import { createErrorReporter } from "../features/errors/errorReporter";
 import { createBrowserDisk } from "../test/standins/browserDisk";
@@ -19,6 +20,7 @@ import { createFakeScreenPrivacy } from "../test/standins/fakeScreenPrivacy";
 import { createFakeSecrets } from "../test/standins/fakeSecrets";
 import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
 import { createFaultyStorage } from "../test/standins/faultyStorage";
+import { addStorageLimits } from "../test/standins/storageLimits";
 import { createSyncServices } from "./syncServices";
 import { clearFlags, flags } from "./tools/flags";
 import { clearPrompts, recordPrompt } from "./tools/promptLog";
@@ -48,10 +50,11 @@ const deviceServices = {
   notifications: createFakeNotifications(flags),
   photoPermissions: createFakePhotoPermissions(flags),
   photoPicker,
+  scheduler,
   screenPrivacy: createFakeScreenPrivacy(),
   secrets: createFakeSecrets(flags, secretValues),
   sharing: downloadSharing,
-  storage: createFaultyStorage(storage, flags),
+  storage: createFaultyStorage(addStorageLimits(storage), flags),
   systemSettings: createFakeSystemSettings()
 };
 

@@ -1,12 +1,8 @@
 import { useEffect, useState } from "react";
 import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
 import { useAppStateChange } from "../../contexts/useAppStateChange";
-import { ignoreError } from "../../utils/async";
 import MessageSheet from "../common/MessageSheet";
 import Screen from "../common/Screen";
-
-// The longest that the full load waits for the first screen to finish drawing.
-const IDLE_TIMEOUT_MS = 500;
 
 function selectLoadFailure(store) {
   const status = store.getLoadStatus();
@@ -21,8 +17,11 @@ export default function LaunchGate({ children }) {
 
   useEffect(() => {
     if (isPrepared) return;
-    const tasks = [runtime.fontLoader.loadBundledFonts(), runtime.prepareFirstScreen()];
-    Promise.allSettled(tasks).then(() => setIsPrepared(true));
+    const { fontLoader, prepareFirstScreen, errorReporter } = runtime;
+    Promise.all([
+      fontLoader.loadBundledFonts().catch(errorReporter.createHandler("loadBundledFonts")),
+      prepareFirstScreen().catch(errorReporter.createHandler("prepareFirstScreen"))
+    ]).then(() => setIsPrepared(true));
   }, [runtime, isPrepared]);
 
   useEffect(() => {
@@ -31,10 +30,11 @@ export default function LaunchGate({ children }) {
 
   const isOpen = isPrepared && !loadFailure;
   useEffect(() => {
-    if (!isOpen) return undefined;
-    const completeLaunch = () => runtime.completeLaunch().catch(ignoreError);
-    const callbackId = requestIdleCallback(completeLaunch, { timeout: IDLE_TIMEOUT_MS });
-    return () => cancelIdleCallback(callbackId);
+    if (!isOpen) return;
+    runtime.scheduler
+      .waitForIdle()
+      .then(runtime.completeLaunch)
+      .catch(runtime.errorReporter.createHandler("completeLaunch"));
   }, [runtime, isOpen]);
 
   useAppStateChange((appState) => {

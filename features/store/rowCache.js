@@ -85,5 +85,23 @@ export function createRowCache() {
     return changedRows;
   }
 
-  return { queries, applyRows, hasRow: ({ namespace, id }) => valuesById[namespace].has(id) };
+  function hasRow({ namespace, id }) {
+    return valuesById[namespace].has(id);
+  }
+
+  function getRow(namespace, id) {
+    return { namespace, id, value: valuesById[namespace].get(id) };
+  }
+
+  function listRows(namespace) {
+    return [...valuesById[namespace].keys()].map((id) => getRow(namespace, id));
+  }
+
+  /** The rows of an entry, its letter and its photos. */
+  function listEntryRows(entryId) {
+    const photoRows = getEntryPhotos(entryId).map((photo) => getRow("photos", photo.id));
+    return [getRow("entries", entryId), getRow("letters", entryId), ...photoRows].filter(hasRow);
+  }
+
+  return { queries, applyRows, hasRow, listRows, listEntryRows };
 }

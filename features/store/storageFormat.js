@@ -4,10 +4,15 @@ import { parseRecord, TABLE_NAMES } from "./schema";
 export const STORE_FORMAT_VERSION = 1;
 
 export const FORMAT_VERSION_KEY = "meta/formatVersion";
-export const LAUNCH_KEYS_KEY = "meta/launchKeys";
+export const LAUNCH_INDEX_KEY = "meta/launchKeys";
+export const UNDO_STATE_KEY = "meta/undoLog";
+export const UNDO_NAMESPACE = "undo";
 export const LOCAL_NAMESPACE = "local";
 export const QUARANTINE_NAMESPACE = "quarantine";
 export const ROW_NAMESPACES = [...TABLE_NAMES, LOCAL_NAMESPACE];
+
+// AsyncStorage binds one SQL variable a key, and SQLite allows 999 before Android 12.
+export const MAX_KEYS_PER_CALL = 998;
 
 export class UnsupportedStoreFormatError extends Error {
   constructor(formatVersion) {
@@ -31,8 +36,18 @@ export function isRowKey(key) {
 }
 
 /** A row is `{ namespace, id, value, isUnsent }`; `value` is a record or a local value. */
-export function encodeRow({ value, isUnsent }) {
+function encodeRow({ value, isUnsent }) {
   return JSON.stringify({ value, isUnsent });
+}
+
+/** The texts that one commit writes, by key. */
+export function encodeBatch(rows, launchIndex) {
+  const batch = {
+    [FORMAT_VERSION_KEY]: String(STORE_FORMAT_VERSION),
+    [LAUNCH_INDEX_KEY]: JSON.stringify(launchIndex)
+  };
+  for (const row of rows) batch[buildKey(row.namespace, row.id)] = encodeRow(row);
+  return batch;
 }
 
 /** Throws when `text` is not a valid row for `key`. */

@@ -1,18 +1,19 @@
-import { ignoreError, yieldToEventLoop } from "../../utils/async";
 import { splitIntoChunks } from "../../utils/collections";
 import { EPOCH_TIMESTAMP } from "../../utils/dates";
+import { parseLaunchIndex } from "./launchIndex";
 import {
   buildKey,
   decodeRow,
   FORMAT_VERSION_KEY,
   isRowKey,
-  LAUNCH_KEYS_KEY,
-  QUARANTINE_NAMESPACE,
+  LAUNCH_INDEX_KEY,
+  MAX_KEYS_PER_CALL,
   STORE_FORMAT_VERSION,
   UnsupportedStoreFormatError
 } from "./storageFormat";
 
-const READ_BATCH_SIZE = 500;
+// Small enough that decoding one batch does not delay a tap.
+const BACKGROUND_BATCH_SIZE = 100;
 
 // An unreadable lock setting must fail closed instead of falling back to its default.
 const LOCK_SETTING_KEY = buildKey("settings", "lockEnabled");
@@ -23,58 +24,51 @@ const LOCKED_ROW = {
   isUnsent: false
 };
 
-async function readRows(storage, keys) {
+/** Resolves to `{ rows, corruptTexts }`, awaiting `waitForTurn()` between the `keyBatches`. */
+async function readRows(storage, keyBatches, waitForTurn) {
   const rows = [];
   const corruptTexts = new Map();
-  for (const [key, text] of Object.entries(await storage.getMany(keys))) {
-    if (text === null) continue;
-    try {
-      rows.push(decodeRow(key, text));
-    } catch {
-      corruptTexts.set(key, text);
-      if (key === LOCK_SETTING_KEY) rows.push(LOCKED_ROW);
+  for (const [index, keys] of keyBatches.entries()) {
+    if (index > 0) await waitForTurn?.();
+    for (const [key, text] of Object.entries(await storage.getMany(keys))) {
+      if (text === null) continue;
+      try {
+        rows.push(decodeRow(key, text));
+      } catch {
+        corruptTexts.set(key, text);
+        if (key === LOCK_SETTING_KEY) rows.push(LOCKED_ROW);
+      }
     }
   }
   return { rows, corruptTexts };
 }
 
-function parseLaunchKeys(text) {
-  try {
-    return JSON.parse(text).filter(isRowKey);
-  } catch {
-    return null;
-  }
-}
-
-/**
- * Checks the format version and reads the rows that the first screen needs.
- * Returns null when the store has no usable launch index.
- */
-export async function readLaunchRows(storage) {
-  const meta = await storage.getMany([FORMAT_VERSION_KEY, LAUNCH_KEYS_KEY]);
-  const formatVersion = Number(meta[FORMAT_VERSION_KEY]);
+/** Resolves to the stored format version, or to null for an empty store. Rejects on a newer one. */
+export async function readFormatVersion(storage) {
+  const formatVersion = Number(await storage.getItem(FORMAT_VERSION_KEY));
   if (formatVersion > STORE_FORMAT_VERSION) throw new UnsupportedStoreFormatError(formatVersion);
-
-  const launchKeys = parseLaunchKeys(meta[LAUNCH_KEYS_KEY]);
-  return launchKeys ? (await readRows(storage, launchKeys)).rows : null;
+  return formatVersion || null;
 }
 
-/** Reads every row. A corrupt row is copied to the quarantine, where no later write reaches it. */
-export async function readAllRows(storage) {
-  const rows = [];
-  const quarantinedTexts = {};
-  const rowKeys = (await storage.getAllKeys()).filter(isRowKey);
-  for (const keys of splitIntoChunks(rowKeys, READ_BATCH_SIZE)) {
-    if (rows.length > 0) await yieldToEventLoop();
-    const batch = await readRows(storage, keys);
-    rows.push(...batch.rows);
-    for (const [key, text] of batch.corruptTexts) {
-      quarantinedTexts[buildKey(QUARANTINE_NAMESPACE, key)] = text;
-    }
-  }
+/** Resolves to `{ rows, liveEntryCount }`, or to null when the launch index cannot be relied on. */
+export async function readLaunchRows(storage) {
+  const launchIndex = parseLaunchIndex(await storage.getItem(LAUNCH_INDEX_KEY));
+  if (!launchIndex) return null;
+  const keyBatches = splitIntoChunks(launchIndex.keys, MAX_KEYS_PER_CALL);
+  const { rows, corruptTexts } = await readRows(storage, keyBatches);
+  return corruptTexts.size > 0 ? null : { rows, liveEntryCount: launchIndex.liveEntryCount };
+}
 
-  const corruptRowCount = Object.keys(quarantinedTexts).length;
-  // The original stays in place, so a failed copy (disk full) is retried at the next launch.
-  if (corruptRowCount > 0) await storage.setMany(quarantinedTexts).catch(ignoreError);
-  return { rows, corruptRowCount };
+/** Resolves to `{ keys, rows, corruptTexts }` for the whole storage. */
+export async function readAllRows(storage, waitForTurn) {
+  const keys = await storage.getAllKeys();
+  const keyBatches = splitIntoChunks(keys.filter(isRowKey), BACKGROUND_BATCH_SIZE);
+  return { keys, ...(await readRows(storage, keyBatches, waitForTurn)) };
+}
+
+export async function areKeysAbsent(storage, keys) {
+  for (const keyBatch of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
+    if (Object.values(await storage.getMany(keyBatch)).some((text) => text !== null)) return false;
+  }
+  return true;
 }

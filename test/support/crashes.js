@@ -21,7 +21,11 @@ export function createCrashableServices(services) {
   const { disk, storage } = services;
   return {
     ...services,
-    storage: { ...storage, setMany: guardWrite(storage.setMany) },
+    storage: {
+      ...storage,
+      setMany: guardWrite(storage.setMany),
+      removeMany: guardWrite(storage.removeMany)
+    },
     files: createFakeFiles({
       ...disk,
       writeFile: guardWrite(disk.writeFile),

@@ -47,6 +47,7 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     notifications: createFakeNotifications(flags),
     photoPermissions: createFakePhotoPermissions(flags),
     photoPicker: { takePendingResult: async () => [] },
+    scheduler: { waitForIdle: doNothing },
     screenPrivacy: createFakeScreenPrivacy(),
     secrets: createFakeSecrets(flags),
     storage: createFakeStorage(),
