@@ -1,4 +1,5 @@
 import { hasContent } from "../store/records";
+import { buildDueFields, computeDueDate, getDueAt, getDueDate } from "./dueTime";
 import { resolvePenPal } from "./penPals";
 
 // A letter has the id of its entry, so an entry can never have two.
@@ -29,6 +30,17 @@ export function isDelivered(letter) {
   return getLetterState(letter) === "delivered";
 }
 
+/** True for a letter that is pending, being written or failed. */
+export function isWaiting(letter) {
+  return canTransition(letter, "cancel");
+}
+
+/** False once the letter of `entry` is cancelled, whatever its `wantsReply` still says. */
+export function isReplyRequested(reader, entry) {
+  const letter = reader.getRecord("letters", entry.id);
+  return entry.wantsReply && (isWaiting(letter) || isDelivered(letter));
+}
+
 export function hasExhaustedAttempts(letter) {
   return letter.state === "failed" && letter.attempts >= MAX_AUTOMATIC_ATTEMPTS;
 }
@@ -49,14 +61,23 @@ export function computeDueAt(now) {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, DUE_HOUR).toISOString();
 }
 
+/** The due date of a request made now, or the earlier one that the letter has yet to reach. */
+function selectDueDate(transaction, entryId) {
+  const { now, timestamp, timeZone } = transaction;
+  const letter = transaction.getRecord("letters", entryId);
+  const dueDate = computeDueDate(
+    transaction.getRecord("entries", entryId).entryDate,
+    now,
+    timeZone
+  );
+  const isUpcoming = hasContent(letter) && timestamp < getDueAt(letter, timeZone);
+  return isUpcoming ? [dueDate, getDueDate(letter, timeZone)].sort()[0] : dueDate;
+}
+
 /** Makes the active pal's letter for `entryId` pending, unless it is on its way or delivered. */
 export function requestLetter(transaction, entryId) {
   if (!transaction.getSetting("lettersEnabled")) return;
   const penPal = resolvePenPal(transaction, transaction.getSetting("activePenPalId"));
-  const previousDueAt = transaction.getRecord("letters", entryId)?.dueAt ?? "";
-  const nextDueAt = computeDueAt(transaction.now);
-  // A letter that is cancelled and requested again before it was due keeps its time.
-  const keepsDueAt = transaction.timestamp < previousDueAt && previousDueAt < nextDueAt;
   transitionLetter(transaction, entryId, "request", {
     id: entryId,
     entryId,
@@ -64,15 +85,29 @@ export function requestLetter(transaction, entryId) {
     penPalName: penPal.name,
     body: "",
     note: "",
-    dueAt: keepsDueAt ? previousDueAt : nextDueAt,
+    ...buildDueFields(selectDueDate(transaction, entryId), transaction.timeZone),
     deliveredAt: null,
     readAt: null,
     attempts: 0
   });
 }
 
-/** Requests or cancels the letter of `entry`, as its `wantsReply` says. */
-export function applyReplyChoice(transaction, entry) {
-  if (entry.wantsReply) requestLetter(transaction, entry.id);
-  else transitionLetter(transaction, entry.id, "cancel");
+/** Brings a waiting letter forward if it is due later than one requested now would be. */
+export function capDueDate(transaction, entry) {
+  const { now, timeZone } = transaction;
+  const letter = transaction.getRecord("letters", entry.id);
+  if (!isWaiting(letter)) return;
+  const dueDate = computeDueDate(entry.entryDate, now, timeZone);
+  if (dueDate >= getDueDate(letter, timeZone)) return;
+  transaction.putRecord("letters", { ...letter, ...buildDueFields(dueDate, timeZone) });
+}
+
+/**
+ * Updates the letter of a saved `entry`. Only `isNewChoice` can order one: the entry is new, or
+ * the user has just switched its reply on.
+ */
+export function applyReplyChoice(transaction, entry, { isNewChoice = true } = {}) {
+  if (!entry.wantsReply) transitionLetter(transaction, entry.id, "cancel");
+  else if (isReplyRequested(transaction, entry)) capDueDate(transaction, entry);
+  else if (isNewChoice) requestLetter(transaction, entry.id);
 }

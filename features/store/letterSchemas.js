@@ -6,6 +6,7 @@ import {
   MAX_PEN_PAL_NAME_LENGTH
 } from "../../constants/limits";
 import { TONE_NAMES } from "../../constants/penPals";
+import { isValidDateKey } from "../../utils/dates";
 import { count, defineRecord, defineText, timestamp, uuid } from "./fieldSchemas";
 
 export const PEN_PAL_SCHEMA = defineRecord({
@@ -26,7 +27,18 @@ export const LETTER_SCHEMA = defineRecord({
   dueAt: timestamp,
   deliveredAt: v.nullable(timestamp),
   readAt: v.nullable(timestamp),
-  attempts: count
+  attempts: count,
+  // Format 1 has none of the fields below.
+  dueDate: v.optional(v.pipe(v.string(), v.check(isValidDateKey))),
+  source: v.optional(
+    v.object({
+      textLength: count,
+      textHash: count,
+      borrowedTerms: v.array(defineText(MAX_MEMORY_LENGTH))
+    })
+  ),
+  noteMark: v.nullish(v.picklist(["kept", "forgotten"])),
+  noteMarkedAt: v.optional(timestamp)
 });
 
 export const MEMORY_SCHEMA = defineRecord({

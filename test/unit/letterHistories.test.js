@@ -44,6 +44,7 @@ const STEPS = {
 /** Resolves to the final store and to every stored version of each letter, with its time. */
 async function runHistory(startInstant, steps) {
   const services = createFakeServices({ seed: "letters", clock: createFakeClock(startInstant) });
+  services.clock.setTimeZone("America/New_York");
   const versions = [];
 
   const launchProcess = () => launchRuntime(createCrashableServices(services));
