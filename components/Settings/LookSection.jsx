@@ -5,8 +5,10 @@ import { useDates } from "../../contexts/DateContext";
 import EntryPage from "../Entry/EntryPage";
 import PaperTexture from "../Paper/PaperTexture";
 import Ruling from "../Paper/Ruling";
+import DarkModeRow from "./DarkModeRow";
 import SettingsSection from "./SettingsSection";
 import SwatchPicker from "./SwatchPicker";
+import TextSizePicker from "./TextSizePicker";
 import TypefacePicker from "./TypefacePicker";
 
 const SAMPLE_ENTRY = {
@@ -19,7 +21,7 @@ const NO_PHOTOS = [];
 function renderThemeSwatch({ colors }) {
   return (
     <View
-      className="h-11 w-11 items-center justify-center rounded-full border"
+      className="h-10 w-10 items-center justify-center rounded-full border"
       style={{ backgroundColor: colors.page, borderColor: colors.line }}
     >
       <View className="h-4 w-4 rounded-full" style={{ backgroundColor: colors.accent }} />
@@ -29,7 +31,7 @@ function renderThemeSwatch({ colors }) {
 
 function renderPaperSwatch({ ruling, texture }) {
   return (
-    <View className="h-[54px] w-11 overflow-hidden rounded-[10px] border border-line bg-sheet">
+    <View className="h-[52px] w-10 overflow-hidden rounded-[10px] border border-line bg-sheet">
       <PaperTexture texture={texture} />
       {ruling && <Ruling ruling={ruling} linePitch={14} ruleOffset={11.5} lineCount={4} />}
     </View>
@@ -49,6 +51,7 @@ export default function LookSection() {
             options={THEMES}
             renderSwatch={renderThemeSwatch}
           />
+          <DarkModeRow />
           <SwatchPicker
             label="Paper"
             settingName="paper"
@@ -56,6 +59,7 @@ export default function LookSection() {
             ringRadius={14}
             renderSwatch={renderPaperSwatch}
           />
+          <TextSizePicker />
           <TypefacePicker />
         </View>
       </SettingsSection>

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import AppText from "../common/AppText";
+import BalancedRow from "../common/BalancedRow";
 import SelectionRing from "../common/SelectionRing";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import Touchable from "../common/Touchable";
@@ -11,27 +11,21 @@ export default function SwatchPicker({ label, settingName, options, ringRadius, 
   const { store } = useRuntime();
   const selectedName = useSetting(settingName);
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="-mx-2 flex-row flex-wrap justify-evenly gap-y-2"
-    >
+    <BalancedRow role="radiogroup" aria-label={label} className="-mx-2.5 gap-y-2">
       {Object.entries(options).map(([name, option]) => (
         <Touchable
           key={name}
           role="radio"
           aria-checked={name === selectedName}
-          className="items-center"
+          className="grow items-center"
           onPress={() => store.updateSettings({ [settingName]: name }).catch(handleWriteError)}
         >
           <SelectionRing isSelected={name === selectedName} borderRadius={ringRadius}>
             {renderSwatch(option)}
           </SelectionRing>
-          <AppText variant="label" className="px-0.5">
-            {option.label}
-          </AppText>
+          <AppText variant="label">{option.label}</AppText>
         </Touchable>
       ))}
-    </View>
+    </BalancedRow>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { TYPEFACES } from "../../constants/typefaces";
 import { useObservable, useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { getRecoveryAdvice } from "../../features/errors/failures";
 import Button from "../common/Button";
 import SegmentedControl from "../common/SegmentedControl";
 import { showErrorToast } from "../common/toast";
@@ -16,23 +17,26 @@ const REJECTION_MESSAGES = {
   truncated: "The file is cut off. Try downloading it again.",
   corrupt: "The file is damaged."
 };
-const COPY_FAILED_MESSAGE = "The file couldn't be copied. Free some space, then try again.";
 
-const BUILT_IN_OPTIONS = Object.entries(TYPEFACES).map(([value, typeface]) => ({
-  value,
-  label: typeface.label,
-  textStyle: typeface.regular
-}));
+/** Each built-in name is set in its typeface. An imported font may have no letters to set one in. */
+function listOptions(selectedKind, hasImportedFont) {
+  const builtInOptions = Object.entries(TYPEFACES).map(([value, typeface]) => ({
+    value,
+    label: typeface.label,
+    textStyle: value === selectedKind ? typeface.semibold : typeface.regular
+  }));
+  return hasImportedFont
+    ? [...builtInOptions, { value: "custom", label: "Yours" }]
+    : builtInOptions;
+}
 
 export default function TypefacePicker() {
   const handleWriteError = useWriteErrorHandler("changeTypeface");
-  const { store, appLock, customFont, documentPicker } = useRuntime();
+  const { store, appLock, customFont, documentPicker, errorReporter } = useRuntime();
   const { loadedFont } = useObservable(customFont);
   const fontKind = useSetting("fontKind");
   const [isImporting, setIsImporting] = useState(false);
-  const importedOptions = loadedFont
-    ? [{ value: "custom", label: "Yours", textStyle: { fontFamily: loadedFont.fontFamily } }]
-    : [];
+  const selectedKind = fontKind === "custom" && !loadedFont ? "serif" : fontKind;
 
   async function importFont() {
     try {
@@ -40,8 +44,9 @@ export default function TypefacePicker() {
       setIsImporting(true);
       if (document) await customFont.importFont(document);
     } catch (error) {
-      const reason = REJECTION_MESSAGES[error.reason] ?? COPY_FAILED_MESSAGE;
-      showErrorToast("This font couldn't be loaded", reason);
+      const rejectionMessage = REJECTION_MESSAGES[error.reason];
+      if (!rejectionMessage) errorReporter.reportError("importFont", error);
+      showErrorToast("This font couldn't be loaded", rejectionMessage ?? getRecoveryAdvice(error));
     }
     setIsImporting(false);
   }
@@ -50,8 +55,8 @@ export default function TypefacePicker() {
     <View>
       <SegmentedControl
         label="Typeface"
-        options={[...BUILT_IN_OPTIONS, ...importedOptions]}
-        value={fontKind === "custom" && !loadedFont ? "serif" : fontKind}
+        options={listOptions(selectedKind, Boolean(loadedFont))}
+        value={selectedKind}
         onChange={(value) => store.updateSettings({ fontKind: value }).catch(handleWriteError)}
       />
       <View className="flex-row flex-wrap justify-center pt-1">

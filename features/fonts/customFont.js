@@ -1,6 +1,5 @@
 import { MAX_FONT_BYTES } from "../../constants/limits";
 import { TEMP_DIRECTORY } from "../../constants/paths";
-import { ignoreError } from "../../utils/async";
 import { createObservableState } from "../../utils/observable";
 import { FontError, parseFontMetrics } from "./fontFile";
 
@@ -10,9 +9,10 @@ export function getFontPath(fileName) {
   return `${FONT_DIRECTORY}/${fileName}`;
 }
 
-/** The imported font. `loadedFont` is `{ fontFamily, ascent, descent }`, or null without one. */
-export function createCustomFont({ store, files, fontLoader, crypto }) {
+/** The imported font. `loadedFont` is its `fontFamily`, `uri` and metrics, or null without one. */
+export function createCustomFont({ store, files, fontLoader, crypto, errorReporter }) {
   const { getState, updateState, subscribe } = createObservableState({ loadedFont: null });
+  const handleCleanupError = errorReporter.createHandler("deleteFontFiles");
 
   async function readFontBytes(path) {
     const reader = await files.openReader(path);
@@ -31,7 +31,7 @@ export function createCustomFont({ store, files, fontLoader, crypto }) {
     await fontLoader.loadFontFile(fontFamily, uri).catch((error) => {
       throw new FontError("corrupt", error);
     });
-    return { fontFamily, ...metrics };
+    return { fontFamily, uri, ...metrics };
   }
 
   async function deleteUnusedFiles() {
@@ -48,7 +48,8 @@ export function createCustomFont({ store, files, fontLoader, crypto }) {
     try {
       const metrics = fileName && parseFontMetrics(await readFontBytes(getFontPath(fileName)));
       updateState({ loadedFont: metrics && (await registerFont(fileName, metrics)) });
-    } catch {
+    } catch (error) {
+      errorReporter.reportError("loadStoredFont", error);
       updateState({ loadedFont: null });
     }
   }
@@ -69,7 +70,7 @@ export function createCustomFont({ store, files, fontLoader, crypto }) {
       await store.updateSettings({ fontKind: "custom", customFontFile: fileName });
       updateState({ loadedFont });
     } finally {
-      await files.deleteFile(stagingPath).then(deleteUnusedFiles).catch(ignoreError);
+      await files.deleteFile(stagingPath).then(deleteUnusedFiles).catch(handleCleanupError);
     }
   }
 
@@ -80,7 +81,7 @@ export function createCustomFont({ store, files, fontLoader, crypto }) {
       customFontFile: null
     });
     updateState({ loadedFont: null });
-    await deleteUnusedFiles().catch(ignoreError);
+    await deleteUnusedFiles().catch(handleCleanupError);
   }
 
   return { getState, subscribe, loadStoredFont, importFont, removeFont };

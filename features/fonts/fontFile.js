@@ -1,3 +1,5 @@
+import { readXHeight } from "./xHeight";
+
 const SFNT_SIGNATURES = ["\u0000\u0001\u0000\u0000", "true", "OTTO"];
 const WOFF_SIGNATURES = ["wOFF", "wOF2"];
 const HEADER_BYTES = 12;
@@ -18,23 +20,30 @@ function readTag(bytes, offset) {
   return String.fromCharCode(...bytes.subarray(offset, offset + 4));
 }
 
-function readTableDirectory(bytes, view) {
+/** Returns `{ [tag]: DataView }`. */
+function readTables(bytes) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   if (bytes.length < HEADER_BYTES) throw new FontError("truncated");
   const directoryEnd = HEADER_BYTES + view.getUint16(4) * TABLE_RECORD_BYTES;
   if (directoryEnd > bytes.length) throw new FontError("truncated");
 
-  const tables = new Map();
+  const tables = {};
   for (let position = HEADER_BYTES; position < directoryEnd; position += TABLE_RECORD_BYTES) {
-    const table = { offset: view.getUint32(position + 8), length: view.getUint32(position + 12) };
-    if (table.offset + table.length > bytes.length) throw new FontError("truncated");
-    tables.set(readTag(bytes, position), table);
+    const offset = view.getUint32(position + 8);
+    const length = view.getUint32(position + 12);
+    if (offset + length > bytes.length) throw new FontError("truncated");
+    tables[readTag(bytes, position)] = new DataView(
+      bytes.buffer,
+      bytes.byteOffset + offset,
+      length
+    );
   }
   return tables;
 }
 
 /**
  * Validates the header and table directory of a TrueType or OpenType file, because Android's
- * loader accepts any file. Returns `{ ascent, descent }` in em, or throws FontError.
+ * loader accepts any file. Returns `{ ascent, descent, xHeight }` in em, or throws FontError.
  */
 export function parseFontMetrics(bytes) {
   if (bytes.length === 0) throw new FontError("empty");
@@ -42,21 +51,20 @@ export function parseFontMetrics(bytes) {
   if (WOFF_SIGNATURES.includes(signature)) throw new FontError("webFont");
   if (!SFNT_SIGNATURES.includes(signature)) throw new FontError("notAFont");
 
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const tables = readTableDirectory(bytes, view);
+  const tables = readTables(bytes);
   const hasRequiredTables =
-    Object.entries(MIN_TABLE_BYTES).every(([tag, length]) => tables.get(tag)?.length >= length) &&
-    OUTLINE_TABLES.some((tag) => tables.has(tag));
+    Object.entries(MIN_TABLE_BYTES).every(([tag, length]) => tables[tag]?.byteLength >= length) &&
+    OUTLINE_TABLES.some((tag) => tag in tables);
   if (!hasRequiredTables) throw new FontError("corrupt");
 
-  const headOffset = tables.get("head").offset;
-  const unitsPerEm = view.getUint16(headOffset + 18);
-  if (view.getUint32(headOffset + 12) !== HEAD_MAGIC_NUMBER || unitsPerEm === 0) {
+  const { head, hhea } = tables;
+  const unitsPerEm = head.getUint16(18);
+  if (head.getUint32(12) !== HEAD_MAGIC_NUMBER || unitsPerEm === 0) {
     throw new FontError("corrupt");
   }
-  const hheaOffset = tables.get("hhea").offset;
   return {
-    ascent: view.getInt16(hheaOffset + 4) / unitsPerEm,
-    descent: Math.abs(view.getInt16(hheaOffset + 6)) / unitsPerEm
+    ascent: hhea.getInt16(4) / unitsPerEm,
+    descent: Math.abs(hhea.getInt16(6)) / unitsPerEm,
+    xHeight: readXHeight(tables) / unitsPerEm
   };
 }

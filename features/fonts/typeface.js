@@ -1,4 +1,16 @@
-import { TYPEFACES } from "../../constants/typefaces";
+import { ENTRY_FONT_SIZE, ENTRY_LINE_HEIGHT, TYPEFACES } from "../../constants/typefaces";
+
+// In em, between that of Literata (0.507) and that of Nunito (0.484).
+const TARGET_X_HEIGHT = 0.49;
+const MIN_SIZE_ADJUST = 0.8;
+const MAX_SIZE_ADJUST = 1.5;
+
+/** The factor that matches a font's lowercase letters to the built-in ones, if its lines allow. */
+function computeSizeAdjust({ ascent, descent, xHeight }) {
+  const matchingAdjust = xHeight ? TARGET_X_HEIGHT / xHeight : 1;
+  const fittingAdjust = ENTRY_LINE_HEIGHT / ENTRY_FONT_SIZE / (ascent + descent);
+  return Math.max(MIN_SIZE_ADJUST, Math.min(matchingAdjust, fittingAdjust, MAX_SIZE_ADJUST));
+}
 
 /** The typeface of controls. An imported font may hold only symbols, so they never use it. */
 export function resolveControlTypeface(fontKind) {
@@ -8,10 +20,18 @@ export function resolveControlTypeface(fontKind) {
 /** The typeface of pages, titles and letters. */
 export function resolveDiaryTypeface(fontKind, loadedFont) {
   if (fontKind !== "custom" || !loadedFont) return resolveControlTypeface(fontKind);
-  const { fontFamily, ...metrics } = loadedFont;
+  const { fontFamily, ascent, descent } = loadedFont;
   // An imported file has one face. Asking Android for another weight would select a system font.
   const face = { fontFamily };
-  return { ...TYPEFACES.serif, regular: face, semibold: face, italic: face, ...metrics };
+  return {
+    ...TYPEFACES.serif,
+    regular: face,
+    semibold: face,
+    italic: face,
+    ascent,
+    descent,
+    sizeAdjust: computeSizeAdjust(loadedFont)
+  };
 }
 
 /** The style of one face, sized to look as large as the built-in typefaces do at `fontSize`. */

@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { THEMES } from "../../constants/themes";
+import { useIsDarkOverride } from "../../contexts/AppearanceContext";
+import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import AppText from "../common/AppText";
+import SwitchRow from "../common/SwitchRow";
+import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
+
+const LABEL = "Lamplight when the device is dark";
+
+/** The switch, and why choosing a light theme changes nothing while it is in effect. */
+export default function DarkModeRow() {
+  const handleWriteError = useWriteErrorHandler("changeDarkMode");
+  const { store } = useRuntime();
+  const followsDarkMode = useSetting("followsDarkMode");
+  const chosenTheme = THEMES[useSetting("theme")];
+  const isThemeReplaced = useIsDarkOverride() && !chosenTheme.isDark;
+  return (
+    <View className="border-b border-line pb-1">
+      <SwitchRow
+        label={LABEL}
+        value={followsDarkMode}
+        className="min-h-11"
+        onChange={(isOn) => store.updateSettings({ followsDarkMode: isOn }).catch(handleWriteError)}
+      >
+        <AppText variant="secondary" color="ink" className="flex-1">
+          {LABEL.replace("is dark", "is\u00A0dark")}
+        </AppText>
+      </SwitchRow>
+      {isThemeReplaced && (
+        <AppText variant="secondary" face="italic" className="pb-2">
+          Your device is dark now. {chosenTheme.label} comes back when it is&nbsp;light.
+        </AppText>
+      )}
+    </View>
+  );
+}
