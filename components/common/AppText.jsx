@@ -38,29 +38,32 @@ const COLOR_CLASSES = {
   danger: "text-danger"
 };
 
+function scaleSize(size, scale) {
+  if (scale === 1) return size;
+  return { ...size, fontSize: size.fontSize * scale, lineHeight: size.lineHeight * scale };
+}
+
 /**
  * Text in the chosen typeface. `face` and `color` override the variant's own. `isDiaryText` marks
- * a page, a title or a letter, which alone use an imported font.
+ * a page, a title or a letter, which alone use an imported font. `scale` multiplies the size.
  */
 export default function AppText({
   variant = "body",
   face,
   color,
   isDiaryText = false,
+  scale = 1,
   className = "",
   style,
   ...props
 }) {
   const typeface = useTypeface({ isDiaryText });
   const defaults = VARIANTS[variant];
+  const size = scaleSize(defaults.size, scale);
   return (
     <Text
       className={`${COLOR_CLASSES[color ?? defaults.color]} ${className}`}
-      style={[
-        defaults.size,
-        getFaceStyle(typeface, face ?? defaults.face, defaults.size.fontSize),
-        style
-      ]}
+      style={[size, getFaceStyle(typeface, face ?? defaults.face, size.fontSize), style]}
       {...props}
     />
   );
