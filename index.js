@@ -15,6 +15,7 @@ import { imageProcessor } from "./device/imageProcessor";
 import { notifications } from "./device/notifications";
 import { photoPermissions } from "./device/photoPermissions";
 import { photoPicker } from "./device/photoPicker";
+import { printer } from "./device/printer";
 import { scheduler } from "./device/scheduler";
 import { screenPrivacy } from "./device/screenPrivacy";
 import { secrets } from "./device/secrets";
@@ -38,6 +39,7 @@ const { letterDelivery } = launch({
   notifications,
   photoPermissions,
   photoPicker,
+  printer,
   scheduler,
   screenPrivacy,
   secrets,

@@ -7,7 +7,7 @@ export default function NotFoundScreen() {
     <Screen>
       <MessageSheet
         icon="map-marker-question-outline"
-        mood="tired"
+        tint="lilac"
         title="There is no page at this address."
         action={{ label: "Open my diary", onPress: () => router.dismissTo("/") }}
       />

@@ -16,6 +16,7 @@ import { createFakeFiles } from "../test/standins/fakeFiles";
 import { createFakeLetterWriter } from "../test/standins/fakeLetterWriter";
 import { createFakeNotifications } from "../test/standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../test/standins/fakePhotoPermissions";
+import { createFakePrinter } from "../test/standins/fakePrinter";
 import { createFakeScreenPrivacy } from "../test/standins/fakeScreenPrivacy";
 import { createFakeSecrets } from "../test/standins/fakeSecrets";
 import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
@@ -50,6 +51,7 @@ const deviceServices = {
   notifications: createFakeNotifications(flags),
   photoPermissions: createFakePhotoPermissions(flags),
   photoPicker,
+  printer: createFakePrinter(files),
   scheduler,
   screenPrivacy: createFakeScreenPrivacy(),
   secrets: createFakeSecrets(flags, secretValues),

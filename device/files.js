@@ -73,7 +73,13 @@ export const files = {
     const directory = new Directory(Paths.document, path);
     return directory.exists ? directory.list().map((child) => child.name) : [];
   },
+  /** The files that a module keeps in its own directory of the cache. */
+  async listCacheUris(directoryName) {
+    const directory = new Directory(Paths.cache, directoryName);
+    return directory.exists ? directory.list().map((child) => child.uri) : [];
+  },
   readBytes: async (path) => getFile(path).bytes(),
+  readUriAsBase64: async (uri) => new File(uri).base64(),
   writeBytes,
   openReader,
   openWriter,

@@ -9,6 +9,7 @@ import { createAppLock } from "./lock/appLock";
 import { clearSecretsOnFreshInstall } from "./lock/freshInstall";
 import { createPhotoCleaner } from "./photos/photoCleaner";
 import { createPhotoStorage } from "./photos/photoStorage";
+import { assertRequiredServices } from "./services";
 import { createStore } from "./store/store";
 import { createSyncEngine } from "./sync/syncEngine";
 
@@ -17,6 +18,8 @@ const SYNC_WAIT_TIMEOUT_MS = 3000;
 
 /** The composition root: `services` from an entry point, plus the features built on them. */
 export function createRuntime(services) {
+  assertRequiredServices(services);
+  const { errorReporter, files, printer } = services;
   const store = createStore(services);
   const photoStorage = createPhotoStorage(services);
   const photoCleaner = createPhotoCleaner({ store, photoStorage });
@@ -29,11 +32,13 @@ export function createRuntime(services) {
 
   /** Loads what the first screen needs. A failure is reported by `store.getLoadStatus()`. */
   async function prepareFirstScreen() {
-    await services.files.deleteDirectory(TEMP_DIRECTORY).catch(ignoreError);
+    await files
+      .deleteDirectory(TEMP_DIRECTORY)
+      .catch(errorReporter.createHandler("deleteTempFiles"));
     const hasLaunchIndex = await store.loadLaunchRecords();
     if (!hasLaunchIndex) await store.loadAllRecords();
     await customFont.loadStoredFont();
-    await clearSecretsOnFreshInstall(core).catch(ignoreError);
+    await clearSecretsOnFreshInstall(core).catch(errorReporter.createHandler("clearSecrets"));
   }
 
   async function deliverLettersAfter(syncRun) {
@@ -55,9 +60,12 @@ export function createRuntime(services) {
 
   /** Loads the remaining records. A failed load rejects before any cleanup can start. */
   async function completeLaunch() {
+    printer.deleteOutputFiles().catch(errorReporter.createHandler("deletePrintOutput"));
     await letterDelivery.refreshSupport();
     await store.loadAllRecords();
-    await photoCleaner.deleteOrphanedFiles().catch(ignoreError);
+    await photoCleaner
+      .deleteOrphanedFiles()
+      .catch(errorReporter.createHandler("deleteOrphanedFiles"));
     await runDueTasks();
   }
 

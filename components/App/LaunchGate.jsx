@@ -48,14 +48,14 @@ export default function LaunchGate({ children }) {
       {loadFailure === "unsupported" ? (
         <MessageSheet
           icon="update"
-          mood="sad"
+          tint="sky"
           title="This diary needs a newer Dear Morrow."
           message="Update the app to open it. Nothing has been changed."
         />
       ) : (
         <MessageSheet
           icon="book-alert-outline"
-          mood="sad"
+          tint="sky"
           title="Your diary couldn't be opened just now."
           message="Nothing has been changed or erased."
           action={{ label: "Try again", isBusy: !isPrepared, onPress: () => setIsPrepared(false) }}

@@ -30,19 +30,21 @@ function listFramePositions(error) {
 /** Records failures in a bounded log on the device. Nothing is sent anywhere. */
 export function createErrorReporter({ files, clock }) {
   const enqueueTask = createTaskQueue();
-  // Holds what a full disk has refused, so the log is complete for as long as the app runs.
-  const unwrittenLines = [];
+  // Also holds what a full disk has refused, for as long as the app runs.
+  let lines = null;
 
-  async function listLines() {
-    const hasLog = await files.hasFile(LOG_PATH);
-    const storedLines = hasLog ? decodeText(await files.readBytes(LOG_PATH)).split("\n") : [];
-    return [...storedLines, ...unwrittenLines].slice(-MAX_LINE_COUNT);
+  async function loadLines() {
+    // A missing or unreadable log starts empty.
+    lines ??= await files
+      .readBytes(LOG_PATH)
+      .then((bytes) => decodeText(bytes).split("\n"))
+      .catch(() => []);
+    return lines;
   }
 
   async function appendLine(line) {
-    if (unwrittenLines.push(line) > MAX_LINE_COUNT) unwrittenLines.shift();
-    await files.writeBytes(LOG_PATH, encodeText((await listLines()).join("\n")));
-    unwrittenLines.length = 0;
+    lines = [...(await loadLines()), line].slice(-MAX_LINE_COUNT);
+    await files.writeBytes(LOG_PATH, encodeText(lines.join("\n")));
   }
 
   /** `operation` is a string literal that names what failed, such as "saveEntry". Never throws. */
@@ -61,6 +63,6 @@ export function createErrorReporter({ files, clock }) {
     reportError,
     /** A rejection handler for best-effort work. */
     createHandler: (operation) => (error) => reportError(operation, error),
-    readLogLines: () => enqueueTask(listLines)
+    readLogLines: () => enqueueTask(loadLines)
   };
 }

@@ -1,3 +1,4 @@
+import { fromByteArray } from "base64-js";
 import { concatBytes } from "../../utils/bytes";
 
 const MEMORY_SCHEME = "memory://";
@@ -34,7 +35,12 @@ export function createFakeFiles(disk = createMemoryDisk()) {
     resolveUri: (path) => disk.resolveUri(path),
     listFileNames: async (directory) =>
       (await listPathsUnder(directory)).map((path) => path.slice(directory.length + 1)),
+    listCacheUris: async (directoryName) =>
+      Promise.all(
+        (await listPathsUnder(`cache/${directoryName}`)).map((path) => disk.resolveUri(path))
+      ),
     readBytes,
+    readUriAsBase64: async (uri) => fromByteArray(await disk.readUri(uri)),
     writeBytes: (path, bytes) => disk.writeFile(path, bytes),
     async openReader(path) {
       const bytes = await readBytes(path);

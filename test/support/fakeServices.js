@@ -1,4 +1,5 @@
 import { createErrorReporter } from "../../features/errors/errorReporter";
+import { encodeText } from "../../utils/bytes";
 import { createFakeBiometrics } from "../standins/fakeBiometrics";
 import { createFakeClock } from "../standins/fakeClock";
 import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
@@ -6,6 +7,7 @@ import { createFakeImageProcessor } from "../standins/fakeImageProcessor";
 import { createFakeLetterWriter } from "../standins/fakeLetterWriter";
 import { createFakeNotifications } from "../standins/fakeNotifications";
 import { createFakePhotoPermissions } from "../standins/fakePhotoPermissions";
+import { createFakePrinter } from "../standins/fakePrinter";
 import { createFakeScreenPrivacy } from "../standins/fakeScreenPrivacy";
 import { createFakeSecrets } from "../standins/fakeSecrets";
 import { createFakeStorage } from "../standins/fakeStorage";
@@ -40,16 +42,26 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     documentPicker: { pickDocument: async () => null },
     errorReporter: createErrorReporter({ clock, files }),
     files,
-    fontLoader: { loadBundledFonts: doNothing, loadFontFile: doNothing },
+    fontLoader: {
+      loadBundledFonts: doNothing,
+      loadFontFile: doNothing,
+      async resolveBundledFontUri(fontFamily) {
+        const path = `bundle/${fontFamily}.ttf`;
+        await disk.writeFile(path, encodeText(fontFamily));
+        return disk.resolveUri(path);
+      }
+    },
     haptics: { playSelection: doNothing, playImpact: doNothing },
     imageProcessor: createFakeImageProcessor(disk, crypto),
     letterWriter: createFakeLetterWriter(flags, (prompt) => prompts.push(prompt)),
     notifications: createFakeNotifications(flags),
     photoPermissions: createFakePhotoPermissions(flags),
     photoPicker: { takePendingResult: async () => [] },
+    printer: createFakePrinter(files),
     scheduler: { waitForIdle: doNothing },
     screenPrivacy: createFakeScreenPrivacy(),
     secrets: createFakeSecrets(flags),
+    sharing: { shareFile: doNothing },
     storage: createFakeStorage(),
     systemSettings: createFakeSystemSettings(),
     ...overrides

@@ -1,17 +1,19 @@
 import Constants from "expo-constants";
+import { router } from "expo-router";
 import { View } from "react-native";
 import AppText from "../../../components/common/AppText";
 import ScrollScreen from "../../../components/common/ScrollScreen";
 import Stamp from "../../../components/common/Stamp";
 import Wordmark from "../../../components/common/Wordmark";
 import InfoRow from "../../../components/Settings/InfoRow";
+import SettingsRow from "../../../components/Settings/SettingsRow";
 import SettingsSection from "../../../components/Settings/SettingsSection";
 
 const PRIVACY_STATEMENTS = [
   {
     icon: "cellphone-lock",
     title: "Your diary stays with you",
-    text: "Pages and photos live on this device. They leave it only in a backup, or for your own cloud if you set up sync."
+    text: "Pages and photos live on this device. They leave it only when you share them, or sealed for your own cloud if you set up sync."
   },
   {
     icon: "eye-off-outline",
@@ -40,7 +42,7 @@ export default function AboutScreen() {
   return (
     <ScrollScreen title="About">
       <View className="items-center py-4">
-        <Stamp icon="weather-sunset" mood="grateful" width={56} rotation={-5} />
+        <Stamp icon="weather-sunset" tint="apricot" width={56} rotation={-5} />
         <Wordmark fontSize={28} />
         <AppText variant="secondary">Version {Constants.expoConfig?.version}</AppText>
       </View>
@@ -48,6 +50,13 @@ export default function AboutScreen() {
         {PRIVACY_STATEMENTS.map((statement) => (
           <InfoRow key={statement.title} {...statement} />
         ))}
+      </SettingsSection>
+      <SettingsSection>
+        <SettingsRow
+          icon="clipboard-text-outline"
+          label="Problem report"
+          onPress={() => router.navigate("/settings/report")}
+        />
       </SettingsSection>
       <SettingsSection
         title="The lettering"

@@ -3,6 +3,13 @@ async function tourSettings(app, visitScreen) {
   await visitScreen("settings");
   await app.tapControl(/^About/);
   await visitScreen("about");
+  await app.tapControl("Problem report");
+  await visitScreen("report-empty");
+  await app.tapButtons("Back", "Back");
+  await app.callDev("setFlags", { isDiskFull: true });
+  await app.tapControl("Sage", "radio");
+  await app.tapButtons(/^About/, "Problem report");
+  await visitScreen("report");
 }
 
 async function tourEmptyStates(app, visitScreen) {
