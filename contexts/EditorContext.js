@@ -7,9 +7,9 @@ import { useAppStateChange } from "./useAppStateChange";
 const EditorContext = createContext(null);
 
 /** Owns one editor session and stores its draft on an interval and whenever the app leaves. */
-export function EditorProvider({ entryId, entryDate, children }) {
+export function EditorProvider({ target, children }) {
   const runtime = useRuntime();
-  const [session] = useState(() => createEditorSession(runtime, { entryId, entryDate }));
+  const [session] = useState(() => createEditorSession(runtime, target));
 
   useEffect(() => {
     const intervalId = setInterval(session.storeDraft, DRAFT_AUTOSAVE_INTERVAL_MS);

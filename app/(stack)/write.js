@@ -3,13 +3,15 @@ import { useState } from "react";
 import Screen from "../../components/common/Screen";
 import Editor from "../../components/Editor/Editor";
 import MissingEntry from "../../components/Entry/MissingEntry";
+import { useDates } from "../../contexts/DateContext";
 import { EditorProvider } from "../../contexts/EditorContext";
 import { useStoreValue } from "../../contexts/RuntimeContext";
-import { canOpenEditor } from "../../features/editor/editorSession";
+import { canOpenDraft } from "../../features/editor/openDraft";
 
 export default function EditorScreen() {
-  const { entryId, entryDate } = useLocalSearchParams();
-  const canOpen = useStoreValue((store) => canOpenEditor(store, entryId));
+  const target = useLocalSearchParams();
+  const { todayKey } = useDates();
+  const canOpen = useStoreValue((store) => canOpenDraft(store, target, todayKey));
   // Once open, the Editor stays open even if sync deletes its entry.
   const [hasOpened, setHasOpened] = useState(canOpen);
   if (canOpen && !hasOpened) setHasOpened(true);
@@ -17,7 +19,7 @@ export default function EditorScreen() {
   return (
     <Screen>
       {hasOpened ? (
-        <EditorProvider entryId={entryId} entryDate={entryDate}>
+        <EditorProvider target={target}>
           <Editor />
         </EditorProvider>
       ) : (

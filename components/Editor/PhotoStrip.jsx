@@ -22,7 +22,7 @@ export default function PhotoStrip({ photoSources, selectedPhotoId, onSelectPhot
   const countText = photos.length > 0 ? `${photos.length} of ${MAX_PHOTOS_PER_ENTRY}` : "Photos";
 
   function reorderPhoto(fromIndex, toIndex) {
-    session.updateFields(movePhoto(session.getFields(), fromIndex, toIndex));
+    session.updateFields(movePhoto(session.getFields(), photos[fromIndex].id, photos[toIndex]?.id));
   }
 
   function makeCover(photoId) {

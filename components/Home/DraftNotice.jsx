@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useDates } from "../../contexts/DateContext";
 import { useStoreValue } from "../../contexts/RuntimeContext";
 import { getDisplayTitle } from "../../features/diary/entrySummary";
-import { listStoredDrafts } from "../../features/diary/draftStorage";
+import { listOfferedDrafts } from "../../features/diary/draftStorage";
 import { openEditor } from "../common/navigation";
 import NoticeCard from "../common/NoticeCard";
 
@@ -11,14 +11,14 @@ export default function DraftNotice() {
   const dates = useDates();
   const isFocused = useIsFocused();
   // While the Editor covers Index, its own autosaves must not render this list again.
-  const draft = useStoreValue((store) => (isFocused ? listStoredDrafts(store)[0] : undefined));
+  const draft = useStoreValue((store) => (isFocused ? listOfferedDrafts(store)[0] : undefined));
   if (!draft) return null;
   return (
     <NoticeCard
       stamp={{ icon: "fountain-pen-tip", mood: "grateful" }}
       title="An unfinished page"
       message={`Carry on with “${getDisplayTitle(draft.fields, dates)}”`}
-      onPress={() => openEditor(draft.isNew ? undefined : { entryId: draft.entryId })}
+      onPress={() => openEditor({ entryId: draft.entryId })}
     />
   );
 }

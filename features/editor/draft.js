@@ -3,7 +3,8 @@ import { describeExcess } from "../../utils/text";
 import { findCoverPhoto } from "../diary/entrySummary";
 
 // A draft is `{ entryId, isNew, baseRevisionIds, initialFields, fields }`. `initialFields` is the
-// entry as it was when editing began, which makes a three-way merge possible on save.
+// entry as it was when editing began, which makes a three-way merge possible on save. Two optional
+// flags say why a draft was stored: `isPostponed` ("Finish later") and `isAwaitingPicker`.
 
 const PHOTO_FIELD_NAMES = ["id", "fileName", "width", "height", "size", "position"];
 
@@ -14,6 +15,7 @@ export function createNewDraft({ entryId, entryDate }) {
     body: "",
     mood: null,
     wantsReply: true,
+    answeredLetterId: null,
     coverPhotoId: null,
     photos: []
   };
@@ -27,6 +29,7 @@ export function createDraftFromEntry(entry, photos) {
     body: entry.body,
     mood: entry.mood,
     wantsReply: entry.wantsReply,
+    answeredLetterId: entry.answeredLetterId,
     coverPhotoId: findCoverPhoto(entry, photos)?.id ?? null,
     photos: photos.map((photo) =>
       Object.fromEntries(PHOTO_FIELD_NAMES.map((name) => [name, photo[name]]))
@@ -37,17 +40,27 @@ export function createDraftFromEntry(entry, photos) {
 }
 
 export function isFieldChanged({ fields, initialFields }, fieldName) {
-  if (fieldName !== "photos") return fields[fieldName] !== initialFields[fieldName];
-  return JSON.stringify(fields.photos) !== JSON.stringify(initialFields.photos);
+  const [value, initialValue] = [fields[fieldName], initialFields[fieldName]];
+  if (value === initialValue) return false;
+  if (fieldName === "photos") return JSON.stringify(value) !== JSON.stringify(initialValue);
+  // A new paragraph that stays empty is no change.
+  return fieldName !== "body" || value.trimEnd() !== initialValue.trimEnd();
 }
 
+/** "Write back" sets `answeredLetterId` before the user has done anything, so it does not count. */
 export function isDraftChanged(draft) {
-  return Object.keys(draft.fields).some((fieldName) => isFieldChanged(draft, fieldName));
+  return Object.keys(draft.fields).some(
+    (fieldName) => fieldName !== "answeredLetterId" && isFieldChanged(draft, fieldName)
+  );
 }
 
 /** The message that explains why `fields` cannot be saved, or null when they can. */
 export function validateDraftFields({ title, body, photos }) {
-  if (body.trim() === "" && photos.length === 0) return "Write a few words or add a photo first.";
+  if (body.trim() === "" && photos.length === 0) {
+    return title.trim() === ""
+      ? "Write a few words or add a photo first."
+      : "A title needs a page. Write a few words under “Dear future me,” or add a photo.";
+  }
   return (
     describeExcess("The title", title, MAX_TITLE_LENGTH) ??
     describeExcess("This page", body, MAX_BODY_LENGTH)

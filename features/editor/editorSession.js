@@ -1,63 +1,57 @@
-import { MAX_DRAFT_FIELD_LENGTH, MAX_PHOTOS_PER_ENTRY } from "../../constants/limits";
-import { createTaskQueue, ignoreError } from "../../utils/async";
-import { isValidDateKey, toDateKey } from "../../utils/dates";
+import { MAX_DRAFT_FIELD_LENGTH } from "../../constants/limits";
+import { createTaskQueue } from "../../utils/async";
+import { shiftDateKey } from "../../utils/dates";
+import { isLateNight } from "../../utils/lateNight";
+import { getTodayKey } from "../../utils/localTime";
 import { createObservableState } from "../../utils/observable";
-import { isLiveRecord } from "../store/records";
+import { resolveDraftName } from "../diary/draftStorage";
+import { getRecoveryAdvice } from "../errors/failures";
 import { commitDraft } from "./commitDraft";
-import { createDraftFromEntry, createNewDraft, isDraftChanged, validateDraftFields } from "./draft";
-import { appendPhoto } from "./draftPhotos";
-import { getDraftName } from "../diary/draftStorage";
+import { isDraftChanged, validateDraftFields } from "./draft";
+import { openDraft } from "./openDraft";
+import { createPhotoActions, INITIAL_PHOTO_STATE } from "./photoActions";
 
-const SAVE_FAILED_MESSAGE =
-  "This page couldn't be saved. Your words are still here. Free some space, then try again.";
-const AUTOSAVE_FAILED_MESSAGE =
-  "Your draft couldn't be kept. Free some space before you leave this page.";
-
-export function canOpenEditor(store, entryId) {
-  if (!entryId || store.getLocalValue(getDraftName(entryId))) return true;
-  // The launch rows hold only the cover photo of an entry.
-  return store.getLoadStatus() === "complete" && isLiveRecord(store.getRecord("entries", entryId));
-}
-
-function createInitialDraft({ store, clock, crypto }, { entryId, entryDate }) {
-  if (entryId) {
-    return createDraftFromEntry(store.getRecord("entries", entryId), store.getEntryPhotos(entryId));
-  }
-  return createNewDraft({
-    entryId: crypto.createUuid(),
-    entryDate: isValidDateKey(entryDate) ? entryDate : toDateKey(clock.getNow())
-  });
+/** Yesterday, for a new page of today that is opened late at night. Otherwise null. */
+function suggestEntryDate(clock, { isNew, fields }) {
+  if (!isNew || !isLateNight(clock.getNow(), clock.getTimeZone())) return null;
+  return fields.entryDate === getTodayKey(clock) ? shiftDateKey(fields.entryDate, -1) : null;
 }
 
 /**
- * The state of one open Editor, for `target.entryId` or for a new entry on `target.entryDate`.
- * A stored draft takes precedence over both. `phase` is "editing", "saving" or "closed".
+ * The state of one open Editor; openDraft.js describes `target`.
+ * `phase` is "editing", "saving" or "closed".
  */
-export function createEditorSession(runtime, target = {}) {
-  const { store, crypto, photoStorage, photoCleaner, letterDelivery } = runtime;
-  const draftName = getDraftName(target.entryId);
-  const recoveredDraft = store.getLocalValue(draftName);
+export function createEditorSession(
+  { store, clock, crypto, photoStorage, photoCleaner, letterDelivery, errorReporter },
+  target = {}
+) {
+  const opened = openDraft({ store, clock, crypto }, target);
+  const draftName = resolveDraftName(store, opened.draft.entryId);
   const { getState, updateState, subscribe } = createObservableState({
-    draft: recoveredDraft ?? createInitialDraft(runtime, target),
-    storedDraft: recoveredDraft,
+    ...opened,
+    ...INITIAL_PHOTO_STATE,
+    suggestedDate: suggestEntryDate(clock, opened.draft),
     phase: "editing",
-    errorMessage: null,
-    photoProgress: null
+    errorMessage: null
   });
   // Keeps a late autosave from writing the draft back after a save or discard has removed it.
   const enqueueWrite = createTaskQueue();
-  const usedFileNames = getState().draft.fields.photos.map((photo) => photo.fileName);
+  const { deleteUnusedFiles, ...photoActions } = createPhotoActions(
+    { photoStorage, photoCleaner, errorReporter },
+    { getState, updateState, getFields, updateFields, storeDraft }
+  );
+  let photoImport = null;
 
   function getFields() {
     return getState().draft.fields;
   }
 
+  function updateDraft(changes) {
+    updateState({ draft: { ...getState().draft, ...changes }, errorMessage: null });
+  }
+
   function updateFields(changes) {
-    const { draft } = getState();
-    updateState({
-      draft: { ...draft, fields: { ...draft.fields, ...changes } },
-      errorMessage: null
-    });
+    updateDraft({ fields: { ...getFields(), ...changes }, isPostponed: false });
   }
 
   function updateText(fieldName, text) {
@@ -68,51 +62,44 @@ export function createEditorSession(runtime, target = {}) {
     }
   }
 
-  function countFreePhotoSlots() {
-    return Math.max(0, MAX_PHOTOS_PER_ENTRY - getFields().photos.length);
+  function setEntryDate(entryDate) {
+    updateFields({ entryDate });
+    updateState({ suggestedDate: null });
   }
 
+  /** Resolves to false, with the reason in `errorMessage`, when the write fails. */
   function storeDraft() {
     return enqueueWrite(async () => {
       const { draft, storedDraft, phase } = getState();
-      const nextStoredDraft = isDraftChanged(draft) ? draft : null;
-      if (phase === "closed" || nextStoredDraft === storedDraft) return;
+      const nextStoredDraft = isDraftChanged(draft) || draft.isAwaitingPicker ? draft : null;
+      if (phase === "closed" || nextStoredDraft === storedDraft) return true;
       try {
         await store.writeLocalValue(draftName, nextStoredDraft);
         updateState({ storedDraft: nextStoredDraft });
-      } catch {
-        updateState({ errorMessage: getState().errorMessage ?? AUTOSAVE_FAILED_MESSAGE });
+        return true;
+      } catch (error) {
+        errorReporter.reportError("storeDraft", error);
+        const message = `Your draft couldn't be kept. ${getRecoveryAdvice(error)}`;
+        updateState({ errorMessage: getState().errorMessage ?? message });
+        return false;
       }
     });
   }
 
-  /** Imports `sourceUris` in order. One failure does not stop the others. */
-  async function importPhotos(sourceUris) {
-    const errors = [];
-    let skippedCount = 0;
-    for (const [index, sourceUri] of sourceUris.entries()) {
-      updateState({ photoProgress: { completedCount: index, totalCount: sourceUris.length } });
-      if (getState().phase === "closed" || countFreePhotoSlots() === 0) {
-        skippedCount += 1;
-      } else {
-        await importPhoto(sourceUri).catch((error) => errors.push(error));
-      }
-      await photoStorage.discardSource(sourceUri);
-    }
-    updateState({ photoProgress: null });
-    return { errors, skippedCount };
+  /** Marks this draft as the target of an open picker, for recoverPickedPhotos. */
+  function setAwaitingPicker(isAwaitingPicker) {
+    updateDraft({ isAwaitingPicker });
+    return storeDraft();
   }
 
-  async function importPhoto(sourceUri) {
-    const photoFile = await photoStorage.importPhoto(sourceUri);
-    usedFileNames.push(photoFile.fileName);
-    updateFields(appendPhoto(getFields(), photoFile));
-    await storeDraft();
+  function importPhotos(sourceUris) {
+    photoImport = photoActions.importPhotos(sourceUris);
+    return photoImport;
   }
 
   function closeSession() {
-    updateState({ phase: "closed", storedDraft: null });
-    photoCleaner.deleteUnreferencedFiles(usedFileNames);
+    updateState({ phase: "closed" });
+    deleteUnusedFiles();
   }
 
   /** Resolves to the saved entry, or to null with the reason in `errorMessage`. */
@@ -133,32 +120,52 @@ export function createEditorSession(runtime, target = {}) {
         closeSession();
         return entry;
       });
-    } catch {
-      updateState({ phase: "editing", errorMessage: SAVE_FAILED_MESSAGE });
+    } catch (error) {
+      errorReporter.reportError("saveEntry", error);
+      updateState({
+        phase: "editing",
+        errorMessage: `This page couldn't be saved. Your words are still here. ${getRecoveryAdvice(error)}`
+      });
       await storeDraft();
       return null;
     }
   }
 
+  /** "Finish later". Resolves to false, and stays open, when the draft cannot be stored. */
+  async function postponeDraft() {
+    await photoImport;
+    updateDraft({ isPostponed: true });
+    const isStored = await storeDraft();
+    if (isStored) closeSession();
+    return isStored;
+  }
+
   function discardDraft() {
     return enqueueWrite(async () => {
-      // A full disk must not keep the Editor open. The draft is then offered again.
-      if (getState().storedDraft) await store.writeLocalValue(draftName, null).catch(ignoreError);
+      if (getState().storedDraft) {
+        // A full disk must not keep the Editor open. The draft is then offered again.
+        await store
+          .writeLocalValue(draftName, null)
+          .catch(errorReporter.createHandler("discardDraft"));
+      }
       closeSession();
     });
   }
 
   return {
+    ...photoActions,
     subscribe,
     getState,
     getFields,
-    isRecovered: recoveredDraft !== null,
+    isRecovered: opened.storedDraft !== null,
     updateFields,
     updateText,
-    countFreePhotoSlots,
+    setEntryDate,
+    setAwaitingPicker,
     importPhotos,
     storeDraft,
     saveEntry,
+    postponeDraft,
     discardDraft
   };
 }

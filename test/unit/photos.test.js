@@ -1,6 +1,5 @@
 import { appendPhoto, movePhoto, removePhoto } from "../../features/editor/draftPhotos";
 import { createEditorSession } from "../../features/editor/editorSession";
-import { listPhotoRows } from "../../features/photos/photoLayout";
 import {
   addPhotos,
   createCachedFile,
@@ -27,15 +26,87 @@ describe("draft photos", () => {
     expect(removePhoto({ photos, coverPhotoId }, removedId).coverPhotoId).toBe(expectedId);
   });
 
-  test("movePhoto reorders the photos", () => {
-    expect(movePhoto({ photos }, 0, 2).photos.map((photo) => photo.id)).toEqual(["b", "c", "a"]);
+  test.each([
+    { photoId: "a", targetId: "c", expected: ["c above", "a above", "b below"] },
+    { photoId: "a", targetId: "b", expected: ["c above", "b below", "a below"] },
+    { photoId: "b", targetId: "a", expected: ["b above", "a above", "c above"] }
+  ])("moving $photoId onto $targetId gives $expected", ({ photoId, targetId, expected }) => {
+    const fields = {
+      photos: [
+        { id: "a", position: "above" },
+        { id: "b", position: "below" },
+        { id: "c", position: "above" }
+      ]
+    };
+
+    const moved = movePhoto(fields, photoId, targetId).photos;
+
+    expect(moved.map(({ id, position }) => `${id} ${position}`)).toEqual(expected);
+  });
+});
+
+describe("photos in a session", () => {
+  let runtime;
+
+  beforeEach(async () => {
+    runtime = await launchRuntime();
   });
 
-  test("consecutive small photos share a row in pairs", () => {
-    const sizes = ["small", "small", "small", "large", "small"];
-    const sizedPhotos = sizes.map((size) => ({ size, position: "above" }));
+  async function editEntryWithPhotos(photoContents) {
+    const entry = await writeEntry(runtime, { body: "text", photoContents });
+    return { entry, session: createEditorSession(runtime, { entryId: entry.id }) };
+  }
 
-    expect(listPhotoRows(sizedPhotos, "above").map((row) => row.length)).toEqual([2, 1, 1, 1]);
+  test.each([
+    { contents: ["a"], expectedSizes: ["large"] },
+    { contents: ["a", "b"], expectedSizes: ["small", "small"] },
+    { contents: ["a", "b", "c"], expectedSizes: ["large", "small", "small"] }
+  ])("$contents start as $expectedSizes", async ({ contents, expectedSizes }) => {
+    const { session } = await editEntryWithPhotos(contents);
+
+    expect(session.getFields().photos.map(({ size }) => size)).toEqual(expectedSizes);
+  });
+
+  test("removing after a sixth photo is added removes the sixth", async () => {
+    const { entry, session } = await editEntryWithPhotos([..."abcde"]);
+    await addPhotos(runtime, session, ["f"]);
+
+    session.removeSelectedPhoto();
+    await session.saveEntry();
+
+    expect(listPhotoContents(runtime, entry.id)).toEqual([..."abcde"]);
+  });
+
+  test("a second removal without a new selection removes nothing", async () => {
+    const { entry, session } = await editEntryWithPhotos([..."abc"]);
+    session.selectPhoto(entry.coverPhotoId);
+
+    session.removeSelectedPhoto();
+    session.removeSelectedPhoto();
+
+    expect(session.getFields().photos).toHaveLength(2);
+  });
+
+  test("undoing a removal restores the order and the cover", async () => {
+    const { entry, session } = await editEntryWithPhotos([..."abc"]);
+    const fieldsBefore = session.getFields();
+    session.selectPhoto(entry.coverPhotoId);
+    session.removeSelectedPhoto();
+
+    session.undoPhotoRemoval();
+
+    expect(session.getFields()).toEqual(fieldsBefore);
+  });
+
+  test("a removal cannot be undone once another photo has taken the tenth slot", async () => {
+    const { entry, session } = await editEntryWithPhotos([..."abcdefghij"]);
+    session.selectPhoto(entry.coverPhotoId);
+    session.removeSelectedPhoto();
+    await addPhotos(runtime, session, ["k"]);
+
+    session.undoPhotoRemoval();
+
+    expect(session.getFields().photos).toHaveLength(10);
   });
 });
 
@@ -84,6 +155,28 @@ describe("photo files", () => {
     await session.discardDraft();
 
     expect(await listPaths()).toEqual([]);
+  });
+
+  describe("discarding during an import", () => {
+    let importResult;
+
+    beforeEach(async () => {
+      const sourceUris = await Promise.all(
+        [..."abc"].map((text) => createCachedFile(runtime, text))
+      );
+      [importResult] = await Promise.all([
+        session.importPhotos(sourceUris),
+        session.discardDraft()
+      ]);
+    });
+
+    test("reports no skipped photos", () => {
+      expect(importResult).toEqual({ errors: [], skippedCount: 0 });
+    });
+
+    test("leaves no files", async () => {
+      expect(await listPaths()).toEqual([]);
+    });
   });
 
   test("discarding an edit keeps a photo that the draft removed", async () => {
