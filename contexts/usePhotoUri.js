@@ -1,10 +1,9 @@
 import { useEffect, useState } from "react";
-import { ignoreError } from "../utils/async";
 import { useRuntime } from "./RuntimeContext";
 
 /** The URI of a photo file: undefined while it resolves, null while it is not on this device. */
 export function usePhotoUri(fileName, isThumbnail) {
-  const { photoStorage } = useRuntime();
+  const { photoStorage, errorReporter } = useRuntime();
   const [resolved, setResolved] = useState(null);
 
   useEffect(() => {
@@ -13,7 +12,10 @@ export function usePhotoUri(fileName, isThumbnail) {
       ? photoStorage.resolveThumbnailUri
       : photoStorage.resolvePhotoUri;
     function refreshUri() {
-      resolveUri(fileName).then((uri) => isCurrent && setResolved({ fileName, uri }), ignoreError);
+      resolveUri(fileName).then(
+        (uri) => isCurrent && setResolved({ fileName, uri }),
+        errorReporter.createHandler("resolvePhotoUri")
+      );
     }
     refreshUri();
     const unsubscribe = photoStorage.subscribe((addedFileName) => {
@@ -23,7 +25,7 @@ export function usePhotoUri(fileName, isThumbnail) {
       isCurrent = false;
       unsubscribe();
     };
-  }, [photoStorage, fileName, isThumbnail]);
+  }, [photoStorage, errorReporter, fileName, isThumbnail]);
 
   // A recycled list row still holds the result for its previous photo.
   return resolved?.fileName === fileName ? resolved.uri : undefined;

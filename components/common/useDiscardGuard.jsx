@@ -1,16 +1,49 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { Keyboard } from "react-native";
-import Dialog from "./Dialog";
+import { Keyboard, View } from "react-native";
+import AppText from "./AppText";
+import Button from "./Button";
+import Popup from "./Popup";
 import { useWriteErrorHandler } from "./useWriteErrorHandler";
+
+/** "Discard?", with the choice that loses work as its quietest button. */
+function DiscardDialog({ cancelLabel, onFinishLater, onDiscard, onClose }) {
+  return (
+    <Popup label="Discard?" onClose={onClose}>
+      <View className="gap-2 px-6 pb-3 pt-7">
+        <AppText role="heading" variant="title" className="text-center">
+          Discard?
+        </AppText>
+        <AppText color="inkSoft" className="pb-3 text-center">
+          {onFinishLater
+            ? "This page isn't saved yet. It can wait for you on Index."
+            : "Your changes haven't been saved."}
+        </AppText>
+        {onFinishLater && <Button label="Finish later" onPress={onFinishLater} />}
+        <Button
+          label={cancelLabel}
+          variant={onFinishLater ? "secondary" : "primary"}
+          onPress={onClose}
+        />
+        <Button label="Discard" variant="dangerText" onPress={onDiscard} />
+      </View>
+    </Popup>
+  );
+}
 
 /**
  * Asks "Discard?" when a button, Android Back or the iOS swipe leaves a screen that `hasChanges`.
+ * `onFinishLater` adds that choice, and resolves to whether the changes were kept.
  * Returns the `dialog` to render and `exitScreen(navigate)`, which leaves without asking.
  */
-export function useDiscardGuard({ hasChanges, onDiscard }) {
-  const handleWriteError = useWriteErrorHandler("discardChanges");
+export function useDiscardGuard({
+  hasChanges,
+  cancelLabel = "Keep writing",
+  onDiscard,
+  onFinishLater
+}) {
+  const handleWriteError = useWriteErrorHandler("leaveScreen");
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const [exit, setExit] = useState(null);
@@ -25,20 +58,26 @@ export function useDiscardGuard({ hasChanges, onDiscard }) {
     exit.navigate();
   }, [exit]);
 
+  const closeDialog = () => setBlockedAction(null);
+  const resumeBlockedAction = () => exitScreen(() => navigation.dispatch(blockedAction));
+
   async function discardAndExit() {
+    closeDialog();
     await onDiscard?.();
-    exitScreen(() => navigation.dispatch(blockedAction));
+    resumeBlockedAction();
+  }
+
+  async function keepAndExit() {
+    closeDialog();
+    if (await onFinishLater()) resumeBlockedAction();
   }
 
   const dialog = blockedAction && (
-    <Dialog
-      title="Discard?"
-      message="Your changes haven't been saved."
-      cancelLabel="Keep writing"
-      confirmLabel="Discard"
-      isDestructive
-      onConfirm={() => discardAndExit().catch(handleWriteError)}
-      onClose={() => setBlockedAction(null)}
+    <DiscardDialog
+      cancelLabel={cancelLabel}
+      onFinishLater={onFinishLater && (() => keepAndExit().catch(handleWriteError))}
+      onDiscard={() => discardAndExit().catch(handleWriteError)}
+      onClose={closeDialog}
     />
   );
   return { dialog, exitScreen };

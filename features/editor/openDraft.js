@@ -3,6 +3,7 @@ import { isValidDateKey } from "../../utils/dates";
 import { getTodayKey } from "../../utils/localTime";
 import { exceedsLength } from "../../utils/text";
 import { listOfferedDrafts } from "../diary/draftStorage";
+import { isReplyRequested } from "../letters/letterState";
 import { isLiveRecord } from "../store/records";
 import { createDraftFromEntry, createNewDraft } from "./draft";
 
@@ -34,6 +35,13 @@ function findInterruptedDraft(store, entryDate) {
   );
 }
 
+function createEditDraft(store, entryId) {
+  const entry = store.getRecord("entries", entryId);
+  // A reply that was cancelled shows as off.
+  const wantsReply = isReplyRequested(store, entry);
+  return createDraftFromEntry({ ...entry, wantsReply }, store.getEntryPhotos(entryId));
+}
+
 function appendEmptyParagraph(body) {
   const extendedBody = body.trimEnd() + PARAGRAPH_SEPARATOR;
   return body.trim() === "" || exceedsLength(extendedBody, MAX_BODY_LENGTH) ? body : extendedBody;
@@ -60,7 +68,7 @@ export function openDraft({ store, clock, crypto }, target) {
   const draft =
     storedDraft ??
     (entryId
-      ? createDraftFromEntry(store.getRecord("entries", entryId), store.getEntryPhotos(entryId))
+      ? createEditDraft(store, entryId)
       : createNewDraft({ entryId: crypto.createUuid(), entryDate }));
   if (!target.continuesToday) return { draft, storedDraft };
 

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_EDGE_PX, MAX_THUMBNAIL_EDGE_PX } from "../../constants/limits";
-import { createTaskQueue, ignoreError } from "../../utils/async";
+import { createTaskQueue } from "../../utils/async";
 import { createEmitter } from "../../utils/observable";
 import { getPhotoFileName } from "../store/schema";
 
@@ -22,7 +22,7 @@ export function getThumbnailPath(fileName) {
 }
 
 /** Photo files and their thumbnails. Subscribers receive the name of each file that arrives. */
-export function createPhotoStorage({ files, imageProcessor, crypto }) {
+export function createPhotoStorage({ files, imageProcessor, crypto, errorReporter }) {
   const emitter = createEmitter();
   const enqueueThumbnail = createTaskQueue();
   // A file is written before the record that names it, so it can look orphaned in between.
@@ -49,6 +49,14 @@ export function createPhotoStorage({ files, imageProcessor, crypto }) {
     return { id, fileName, width: image.width, height: image.height };
   }
 
+  /** Calls `writeFile(path)`, which overwrites a damaged photo, and drops the old thumbnail. */
+  async function replacePhotoFile(fileName, writeFile) {
+    retainedFileNames.add(fileName);
+    await writeFile(getPhotoPath(fileName));
+    await files.deleteFile(getThumbnailPath(fileName));
+    emitter.emitEvent(fileName);
+  }
+
   /** Calls `writeFile(path)` unless the photo is already stored. Used by sync and restore. */
   async function addPhotoFile(fileName, writeFile) {
     retainedFileNames.add(fileName);
@@ -67,7 +75,9 @@ export function createPhotoStorage({ files, imageProcessor, crypto }) {
     const path = getThumbnailPath(fileName);
     const storedUri = await files.resolveUri(path);
     if (storedUri) return storedUri;
-    await enqueueThumbnail(() => createThumbnail(fileName)).catch(ignoreError);
+    await enqueueThumbnail(() => createThumbnail(fileName)).catch(
+      errorReporter.createHandler("createThumbnail")
+    );
     return (await files.resolveUri(path)) ?? resolvePhotoUri(fileName);
   }
 
@@ -80,8 +90,10 @@ export function createPhotoStorage({ files, imageProcessor, crypto }) {
     subscribe: emitter.subscribe,
     importPhoto,
     /** Deletes the picker's cached copy, which still holds the location data. */
-    discardSource: (sourceUri) => files.deleteUri(sourceUri).catch(ignoreError),
+    discardSource: (sourceUri) =>
+      files.deleteUri(sourceUri).catch(errorReporter.createHandler("discardPhotoSource")),
     addPhotoFile,
+    replacePhotoFile,
     resolvePhotoUri,
     resolveThumbnailUri,
     deletePhotoFile,
