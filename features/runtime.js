@@ -5,6 +5,7 @@ import { purgeExpiredEntries } from "./diary/trash";
 import { createCustomFont } from "./fonts/customFont";
 import { createLetterDelivery } from "./letters/letterDelivery";
 import { createLetterNotifier } from "./letters/letterNotifications";
+import { createMailbox } from "./letters/mailbox";
 import { createAppLock } from "./lock/appLock";
 import { clearSecretsOnFreshInstall } from "./lock/freshInstall";
 import { createPhotoCleaner } from "./photos/photoCleaner";
@@ -73,6 +74,7 @@ export function createRuntime(services) {
     ...core,
     customFont,
     letterDelivery,
+    mailbox: createMailbox({ store }),
     syncEngine,
     appLock: createAppLock(core),
     subscribeToResume: resumeEvents.subscribe,

@@ -29,6 +29,7 @@ test("3. Photo layout @tablet", async ({ app, page }) => {
   const photos = await createJpegFiles(page, ["red", "green", "blue"]);
   await app.startEntry({ title: "Ridge", body: "The body text", photos });
 
+  await app.tapControl("Photo 2");
   await app.tapControl("Star photo 2 as the cover", "radio");
   await app.tapControl("Small", "radio");
   await app.tapControl("Below", "radio");

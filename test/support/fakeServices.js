@@ -1,5 +1,6 @@
 import { createErrorReporter } from "../../features/errors/errorReporter";
 import { encodeText } from "../../utils/bytes";
+import { createFakeAppState } from "../standins/fakeAppState";
 import { createFakeBiometrics } from "../standins/fakeBiometrics";
 import { createFakeClock } from "../standins/fakeClock";
 import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
@@ -31,6 +32,7 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     flags,
     disk,
     prompts,
+    appState: createFakeAppState(),
     appWindow: {
       holdSplashScreen: doNothing,
       hideSplashScreen: doNothing,
@@ -54,6 +56,7 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     haptics: { playSelection: doNothing, playImpact: doNothing },
     imageProcessor: createFakeImageProcessor(disk, crypto),
     letterWriter: createFakeLetterWriter(flags, (prompt) => prompts.push(prompt)),
+    locale: { getLanguageCode: () => "en" },
     notifications: createFakeNotifications(flags),
     photoPermissions: createFakePhotoPermissions(flags),
     photoPicker: { takePendingResult: async () => [] },

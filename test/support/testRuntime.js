@@ -1,7 +1,8 @@
 import { createEditorSession } from "../../features/editor/editorSession";
-import { computeDueAt } from "../../features/letters/letterState";
 import { createRuntime } from "../../features/runtime";
 import { decodeText, encodeText } from "../../utils/bytes";
+import { shiftDateKey } from "../../utils/dates";
+import { getTodayKey, toTimestamp } from "../../utils/localTime";
 import { createFakeServices } from "./fakeServices";
 
 /** Launches the app without screens. Pass an earlier runtime to relaunch on the same device. */
@@ -35,9 +36,9 @@ export async function writeEntry(runtime, { entryId, photoContents = [], ...fiel
   return entry;
 }
 
-export function skipToNextMorning(runtime) {
-  runtime.clock.setNow(computeDueAt(runtime.clock.getNow()));
-  return runtime.runDueTasks();
+export function skipToNextMorning({ clock, runDueTasks }) {
+  clock.setNow(toTimestamp(shiftDateKey(getTodayKey(clock), 1), "08:00", clock.getTimeZone()));
+  return runDueTasks();
 }
 
 export function listBodies({ store }) {
