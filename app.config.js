@@ -58,6 +58,10 @@ module.exports = {
       backgroundColor: ACCENT
     },
     blockedPermissions: [
+      // The system's photo picker needs none of these, and Google Play rejects them for such use.
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "com.google.android.c2dm.permission.RECEIVE"
     ]
@@ -65,9 +69,13 @@ module.exports = {
   plugins: [
     // Plugins change the native files in reverse order, so these come first in order to run last.
     "./plugins/withAndroidBackupRules",
-    "./plugins/withAndroidPhotoAccess",
+    "./plugins/withAndroidCamera",
+    "./plugins/withIosDatabaseBackup",
     "./plugins/withoutPushNotifications",
+    "./plugins/withoutUrlCache",
     "expo-background-task",
+    // Built with Xcode 27, an app without a scene manifest stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-image-picker",
       {
@@ -84,7 +92,7 @@ module.exports = {
       {
         photosPermission: PHOTOS_TEXT,
         savePhotosPermission: false,
-        granularPermissions: ["photo"],
+        granularPermissions: [],
         preventAutomaticLimitedAccessAlert: true
       }
     ],

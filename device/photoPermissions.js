@@ -1,13 +1,12 @@
 import * as Device from "expo-device";
 import { requestCameraPermissionsAsync } from "expo-image-picker";
-import { getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
+import { requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
 
 async function requestLibraryAccess() {
-  const isWriteOnly = false;
-  // Android prompts on every request while access is limited to some photos.
-  if ((await getPermissionsAsync(isWriteOnly, ["photo"])).granted) return true;
-  return (await requestPermissionsAsync(isWriteOnly, ["photo"])).granted;
+  // Android's photo picker needs no permission, and the app declares none.
+  if (Platform.OS === "android") return true;
+  return (await requestPermissionsAsync()).granted;
 }
 
 async function hasCamera() {
