@@ -8,6 +8,7 @@ import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular";
 import { Nunito_400Regular_Italic } from "@expo-google-fonts/nunito/400Regular_Italic";
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold";
 import MaterialDesignIcons from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
+import { Asset } from "expo-asset";
 import * as Font from "expo-font";
 
 const BUNDLED_FONTS = {
@@ -24,5 +25,8 @@ const BUNDLED_FONTS = {
 
 export const fontLoader = {
   loadBundledFonts: () => Font.loadAsync(BUNDLED_FONTS),
-  loadFontFile: async (fontFamily, uri) => Font.loadAsync(fontFamily, uri)
+  loadFontFile: async (fontFamily, uri) => Font.loadAsync(fontFamily, uri),
+  async resolveBundledFontUri(fontFamily) {
+    return (await Asset.fromModule(BUNDLED_FONTS[fontFamily]).downloadAsync()).localUri;
+  }
 };
