@@ -1,5 +1,3 @@
-import { useEffect } from "react";
-import { Keyboard } from "react-native";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { useAndroidBack } from "../../contexts/useAndroidBack";
 import Screen from "../common/Screen";
@@ -15,7 +13,6 @@ export default function OwnerConfirmation({ title }) {
   const cancelAction = () => appLock.settleConfirmation(false);
 
   useAndroidBack(cancelAction);
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <LockLayer>

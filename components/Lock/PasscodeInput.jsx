@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { createRange } from "../../utils/collections";
 import { formatCount } from "../../utils/text";
@@ -21,6 +21,13 @@ export default function PasscodeInput({
   const [digits, setDigits] = useState("");
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(prompt), [prompt]);
+
+  // A link can open the Editor behind the lock, and a keyboard can read the field that has focus.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => Keyboard.dismiss());
+    Keyboard.dismiss();
+    return () => subscription.remove();
+  }, []);
 
   function submitDigits(passcode) {
     setDigits("");

@@ -1,16 +1,40 @@
-import { createEmitter } from "../../utils/observable";
+// iOS silently drops the rest.
+const MAX_PENDING_COUNT = 64;
 
-/** Reads `flags.deniesNotifications` on each request. */
+/** Reads `flags.deniesNotifications`, and `flags.needsNotificationPrompt`, which a request clears. */
 export function createFakeNotifications(flags) {
-  const openEvents = createEmitter();
+  const isAllowed = () => !flags.needsNotificationPrompt && !flags.deniesNotifications;
   let schedule = [];
+  let listener = null;
+  let lastTap = null;
+
+  // Like the library's last response, a tap waits until there is a subscriber.
+  function deliverLastTap() {
+    if (!listener || !lastTap) return;
+    const { entryId } = lastTap;
+    lastTap = null;
+    listener(entryId);
+  }
+
   return {
-    requestPermission: async () => !flags.deniesNotifications,
-    async replaceSchedule(nextSchedule) {
-      schedule = nextSchedule;
+    hasPermission: async () => isAllowed(),
+    async requestPermission() {
+      flags.needsNotificationPrompt = false;
     },
-    subscribeToOpen: openEvents.subscribe,
+    async replaceSchedule(nextSchedule) {
+      schedule = isAllowed() ? nextSchedule.slice(0, MAX_PENDING_COUNT) : [];
+    },
+    subscribeToOpen(onOpen) {
+      listener = onOpen;
+      deliverLastTap();
+      return () => {
+        listener = null;
+      };
+    },
     getSchedule: () => schedule,
-    openNotification: openEvents.emitEvent
+    openNotification(entryId = null) {
+      lastTap = { entryId };
+      deliverLastTap();
+    }
   };
 }
