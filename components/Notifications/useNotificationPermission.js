@@ -8,10 +8,13 @@ export function useNotificationPermission() {
   const [isDenied, setIsDenied] = useState(false);
   const handleError = errorReporter.createHandler("checkNotificationPermission");
 
-  async function readPermission() {
-    const isGranted = await notifications.hasPermission().catch(handleError);
+  function recordPermission(isGranted = false) {
     setIsDenied(!isGranted);
-    return Boolean(isGranted);
+    return isGranted;
+  }
+
+  function readPermission() {
+    return notifications.hasPermission().catch(handleError).then(recordPermission);
   }
 
   /** Resolves to whether notifications are allowed afterwards. */
