@@ -2,6 +2,7 @@ import { launch } from "./launch";
 import { appleLetterWriter } from "./adapters/appleLetterWriter";
 import WebDavSetup from "./adapters/webdav/WebDavSetup";
 import { createWebDavSyncStore } from "./adapters/webdav/webdavSyncStore";
+import { appState } from "./device/appState";
 import { appWindow } from "./device/appWindow";
 import { defineBackgroundTask, registerBackgroundTask } from "./device/backgroundTask";
 import { biometrics } from "./device/biometrics";
@@ -11,7 +12,8 @@ import { documentPicker } from "./device/documentPicker";
 import { files } from "./device/files";
 import { fontLoader } from "./device/fontLoader";
 import { haptics } from "./device/haptics";
-import { imageProcessor } from "./device/imageProcessor";
+import { createImageProcessor } from "./device/imageProcessor";
+import { locale } from "./device/locale";
 import { notifications } from "./device/notifications";
 import { photoPermissions } from "./device/photoPermissions";
 import { photoPicker } from "./device/photoPicker";
@@ -24,18 +26,22 @@ import { storage } from "./device/storage";
 import { systemSettings } from "./device/systemSettings";
 import { createErrorReporter } from "./features/errors/errorReporter";
 
+const errorReporter = createErrorReporter({ clock, files });
+
 const { letterDelivery } = launch({
+  appState,
   appWindow,
   biometrics,
   clock,
   crypto,
   documentPicker,
-  errorReporter: createErrorReporter({ clock, files }),
+  errorReporter,
   files,
   fontLoader,
   haptics,
-  imageProcessor,
+  imageProcessor: createImageProcessor({ files }),
   letterWriter: appleLetterWriter,
+  locale,
   notifications,
   photoPermissions,
   photoPicker,
@@ -50,6 +56,11 @@ const { letterDelivery } = launch({
   systemSettings
 });
 
-defineBackgroundTask(letterDelivery.deliverDueLetters);
+defineBackgroundTask(
+  letterDelivery.deliverDueLetters,
+  errorReporter.createHandler("runBackgroundTask")
+);
 // A device that cannot write letters is never woken for them.
-letterDelivery.subscribe(({ isSupported }) => isSupported && registerBackgroundTask());
+letterDelivery.subscribe(({ isSupported }) => {
+  if (isSupported) registerBackgroundTask().catch(errorReporter.createHandler("registerTask"));
+});

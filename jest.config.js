@@ -6,12 +6,13 @@ function defineScreenProject(platform) {
   const nativePreset = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = nativePreset.transform[SOURCE_PATTERN];
   const plugins = [require.resolve("./test/support/requireContextPlugin.cjs")];
+  const caller = { ...babelOptions.caller, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/screens"],
     testMatch: ["**/*.test.js"],
-    transform: { [SOURCE_PATTERN]: [transformer, { ...babelOptions, plugins }] },
+    transform: { [SOURCE_PATTERN]: [transformer, { ...babelOptions, caller, plugins }] },
     globalSetup: "<rootDir>/test/support/compileNativeStyles.cjs",
     setupFilesAfterEnv: ["<rootDir>/test/support/nativeSetup.js"],
     moduleNameMapper: {

@@ -3,9 +3,9 @@ import { useReducedMotion } from "react-native-reanimated";
 import ErrorScreen from "../components/App/ErrorScreen";
 import LaunchGate from "../components/App/LaunchGate";
 import ToastHost from "../components/common/ToastHost";
-import NotificationRouter from "../components/Letter/NotificationRouter";
 import LockGate from "../components/Lock/LockGate";
 import RecoveryCodeDialog from "../components/Lock/RecoveryCodeDialog";
+import NotificationRouter from "../components/Notifications/NotificationRouter";
 import { OverlayProvider } from "../contexts/OverlayContext";
 
 // Puts Home under a screen that a link opens, so Back has somewhere to go.

@@ -1,10 +1,12 @@
+import { appState } from "../device/appState";
 import { appWindow } from "../device/appWindow";
 import { clock } from "../device/clock";
 import { crypto } from "../device/crypto";
 import { documentPicker } from "../device/documentPicker";
 import { fontLoader } from "../device/fontLoader";
 import { haptics } from "../device/haptics";
-import { imageProcessor } from "../device/imageProcessor";
+import { createImageProcessor } from "../device/imageProcessor";
+import { locale } from "../device/locale";
 import { photoPicker } from "../device/photoPicker";
 import { scheduler } from "../device/scheduler";
 import { storage } from "../device/storage";
@@ -37,6 +39,7 @@ const secretValues = {
 
 /** The real service wherever it runs in a browser, and a stand-in for the rest. */
 const deviceServices = {
+  appState,
   appWindow,
   biometrics: createFakeBiometrics(flags),
   clock: offsetClock,
@@ -46,8 +49,9 @@ const deviceServices = {
   files,
   fontLoader,
   haptics,
-  imageProcessor,
+  imageProcessor: createImageProcessor({ files }),
   letterWriter: createFakeLetterWriter(flags, recordPrompt),
+  locale,
   notifications: createFakeNotifications(flags),
   photoPermissions: createFakePhotoPermissions(flags),
   photoPicker,

@@ -4,10 +4,10 @@ import { createEmitter } from "../utils/observable";
 import { purgeExpiredEntries } from "./diary/trash";
 import { createCustomFont } from "./fonts/customFont";
 import { createLetterDelivery } from "./letters/letterDelivery";
-import { createLetterNotifier } from "./letters/letterNotifications";
 import { createMailbox } from "./letters/mailbox";
 import { createAppLock } from "./lock/appLock";
 import { clearSecretsOnFreshInstall } from "./lock/freshInstall";
+import { createNotificationScheduler } from "./notifications/notificationScheduler";
 import { createPhotoCleaner } from "./photos/photoCleaner";
 import { createPhotoStorage } from "./photos/photoStorage";
 import { assertRequiredServices } from "./services";
@@ -27,7 +27,7 @@ export function createRuntime(services) {
   const core = { ...services, store, photoStorage, photoCleaner };
   const customFont = createCustomFont(core);
   const letterDelivery = createLetterDelivery(core);
-  const letterNotifier = createLetterNotifier({ ...core, letterDelivery });
+  const notificationScheduler = createNotificationScheduler({ ...core, letterDelivery });
   const syncEngine = createSyncEngine(core);
   const resumeEvents = createEmitter();
 
@@ -45,7 +45,7 @@ export function createRuntime(services) {
   async function deliverLettersAfter(syncRun) {
     await runWithTimeout(syncRun, SYNC_WAIT_TIMEOUT_MS).catch(ignoreError);
     await letterDelivery.deliverDueLetters();
-    await letterNotifier.updateSchedule();
+    await notificationScheduler.updateSchedule();
   }
 
   /** The work of each launch and resume. A task that fails is tried again on the next call. */
@@ -53,6 +53,8 @@ export function createRuntime(services) {
     resumeEvents.emitEvent();
     const syncRun = syncEngine.syncNow();
     await Promise.allSettled([
+      // A change of time zone must not wait for sync or a letter.
+      notificationScheduler.updateSchedule(),
       deliverLettersAfter(syncRun),
       // Purging before a successful sync could erase an entry that another device has restored.
       syncRun.then(() => syncEngine.getState().phase !== "paused" && purgeExpiredEntries(store))

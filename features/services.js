@@ -1,5 +1,6 @@
 // `letterWriter` and `syncStore` are optional: without them the app hides letters or sync.
 const REQUIRED_SERVICE_NAMES = [
+  "appState",
   "appWindow",
   "biometrics",
   "clock",
@@ -10,6 +11,7 @@ const REQUIRED_SERVICE_NAMES = [
   "fontLoader",
   "haptics",
   "imageProcessor",
+  "locale",
   "notifications",
   "photoPermissions",
   "photoPicker",
