@@ -4,8 +4,7 @@ const PICKER_OPTIONS = {
   // Providers report fonts and zips under many MIME types, so the content is checked instead.
   type: "*/*",
   // Android would copy on the UI thread, and iOS would leave its own first copy behind.
-  copyToCacheDirectory: false,
-  base64: false
+  copyToCacheDirectory: false
 };
 
 /** Resolves to `{ uri, name }` for `files.importFile`, or to null when cancelled. */

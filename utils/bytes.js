@@ -1,3 +1,5 @@
+import CRC32 from "crc-32";
+
 export function concatBytes(chunks) {
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
   let offset = 0;
@@ -6,6 +8,11 @@ export function concatBytes(chunks) {
     offset += chunk.length;
   }
   return bytes;
+}
+
+/** The unsigned checksum, as a zip header holds it. */
+export function computeCrc32(bytes) {
+  return CRC32.buf(bytes) >>> 0;
 }
 
 export function encodeText(text) {

@@ -1,5 +1,5 @@
 import JSZip from "jszip";
-import { concatBytes } from "../../utils/bytes";
+import { computeCrc32, concatBytes } from "../../utils/bytes";
 import { BackupError } from "./backupError";
 import {
   CENTRAL_HEADER,
@@ -19,8 +19,10 @@ import {
 const MAX_DIRECTORY_BYTES = 64 * 1024 * 1024;
 const MAX_TAIL_BYTES = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_UINT16;
 const ENCRYPTED_FLAG = 1;
-// Stored and deflated.
-const SUPPORTED_METHODS = [0, 8];
+const STORED_METHOD = 0;
+const DEFLATED_METHOD = 8;
+// A multiple of the 16 KB chunks in which JSZip emits inflated data.
+export const HEAD_BYTE_COUNT = 32 * 1024;
 
 async function readExactRange(fileReader, offset, length) {
   if (offset + length > fileReader.byteCount) throw new BackupError("corrupt");
@@ -85,33 +87,75 @@ export async function listZipEntries(fileReader) {
   return zipEntries;
 }
 
-/** Wraps one entry's data as an archive of its own, which JSZip unpacks and checks. */
-export async function readZipEntry(fileReader, zipEntry) {
-  const { flags, method, crc32, compressedSize, size, offset } = zipEntry;
-  if (flags & ENCRYPTED_FLAG) throw new BackupError("encrypted");
-  if (!SUPPORTED_METHODS.includes(method)) throw new BackupError("unsupportedCompression");
-  const { nameLength, extraLength } = await readRecord(fileReader, LOCAL_HEADER, offset);
-  const dataOffset = offset + LOCAL_HEADER.byteCount + nameLength + extraLength;
-
+/** Wraps one entry's deflated `data` as an archive of its own, which JSZip can load. */
+function wrapInArchive(data, size) {
   const name = Uint8Array.of("f".charCodeAt(0));
-  const header = { method, crc32, compressedSize, size, nameLength: name.length };
-  const archive = concatBytes([
+  const header = {
+    method: DEFLATED_METHOD,
+    compressedSize: data.length,
+    size,
+    nameLength: name.length
+  };
+  return concatBytes([
     encodeRecord(LOCAL_HEADER, header),
     name,
-    await readExactRange(fileReader, dataOffset, compressedSize),
+    data,
     encodeRecord(CENTRAL_HEADER, header),
     name,
     encodeRecord(END_RECORD, {
       fileCount: 1,
       directorySize: CENTRAL_HEADER.byteCount + name.length,
-      directoryOffset: LOCAL_HEADER.byteCount + name.length + compressedSize
+      directoryOffset: LOCAL_HEADER.byteCount + name.length + data.length
     })
   ]);
+}
 
-  try {
-    const zip = await JSZip.loadAsync(archive, { checkCRC32: true });
-    return await zip.file("f").async("uint8array");
-  } catch (error) {
-    throw new BackupError("corrupt", error);
+/** Stops after `byteCount` bytes, so data that is larger than its header says cannot fill memory. */
+async function inflateData(data, size, byteCount) {
+  const zip = await JSZip.loadAsync(wrapInArchive(data, size));
+  const stream = zip.file("f").internalStream("uint8array");
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  return new Promise((resolve, reject) => {
+    stream.on("data", (chunk) => {
+      const keptChunk = chunk.subarray(0, byteCount - offset);
+      bytes.set(keptChunk, offset);
+      offset += keptChunk.length;
+      if (offset < byteCount) return;
+      stream.pause();
+      resolve(bytes);
+    });
+    stream.on("end", () => resolve(bytes));
+    stream.on("error", reject);
+    stream.resume();
+  });
+}
+
+/** Unpacks the first `byteCount` bytes of `zipEntry` from at most `maxDataBytes` of its data. */
+async function unpackBytes(fileReader, zipEntry, byteCount, maxDataBytes) {
+  const { flags, method, compressedSize, size, offset } = zipEntry;
+  if (flags & ENCRYPTED_FLAG) throw new BackupError("encrypted");
+  if (method !== STORED_METHOD && method !== DEFLATED_METHOD) {
+    throw new BackupError("unsupportedCompression");
   }
+  const { nameLength, extraLength } = await readRecord(fileReader, LOCAL_HEADER, offset);
+  const dataOffset = offset + LOCAL_HEADER.byteCount + nameLength + extraLength;
+  const data = await readExactRange(fileReader, dataOffset, Math.min(compressedSize, maxDataBytes));
+  if (method === STORED_METHOD) return data.length > byteCount ? data.slice(0, byteCount) : data;
+  return inflateData(data, size, byteCount).catch((error) => {
+    throw new BackupError("corrupt", error);
+  });
+}
+
+/** The bytes of `zipEntry`, verified by one CRC-32 pass. */
+export async function readZipEntry(fileReader, zipEntry) {
+  const bytes = await unpackBytes(fileReader, zipEntry, zipEntry.size, zipEntry.compressedSize);
+  if (computeCrc32(bytes) !== zipEntry.crc32) throw new BackupError("corrupt");
+  return bytes;
+}
+
+/** Up to HEAD_BYTE_COUNT unverified bytes from the start of `zipEntry`. */
+export function readZipEntryHead(fileReader, zipEntry) {
+  const byteCount = Math.min(zipEntry.size, HEAD_BYTE_COUNT);
+  return unpackBytes(fileReader, zipEntry, byteCount, 2 * HEAD_BYTE_COUNT);
 }
