@@ -18,7 +18,7 @@ export const PRESET_PEN_PALS = [
       "matters, in short, bright sentences. Never pretends that a hard day was easy.",
     trait: "Cheerful",
     tagline: "Finds the bright corner of any day.",
-    stamp: { icon: "white-balance-sunny", mood: "happy" }
+    stamp: { icon: "white-balance-sunny", tint: "gold" }
   },
   {
     id: "00000000-0000-4000-8000-000000000002",
@@ -29,7 +29,7 @@ export const PRESET_PEN_PALS = [
       "Writes quiet, simple sentences and keeps company instead of fixing things.",
     trait: "Gentle",
     tagline: "Listens first, never hurries.",
-    stamp: { icon: "leaf", mood: "calm" }
+    stamp: { icon: "leaf", tint: "mint" }
   },
   {
     id: "00000000-0000-4000-8000-000000000003",
@@ -40,7 +40,7 @@ export const PRESET_PEN_PALS = [
       "changed. Writes measured, exact sentences and ends on one question worth keeping.",
     trait: "Thoughtful",
     tagline: "Notices patterns, asks one question.",
-    stamp: { icon: "owl", mood: "sad" }
+    stamp: { icon: "owl", tint: "sky" }
   },
   {
     id: "00000000-0000-4000-8000-000000000004",
@@ -51,8 +51,8 @@ export const PRESET_PEN_PALS = [
       "into a letter, never at the writer’s expense. Puts the jokes away on a hard day.",
     trait: "Playful",
     tagline: "Brings a small joke in every envelope.",
-    stamp: { icon: "kite", mood: "loved" }
+    stamp: { icon: "kite", tint: "rose" }
   }
 ];
 
-export const CUSTOM_PEN_PAL_STAMP = { icon: "feather", mood: "tired" };
+export const CUSTOM_PEN_PAL_STAMP = { icon: "feather", tint: "lilac" };

@@ -1,14 +1,6 @@
-import { useMemo } from "react";
-import { filterReadableLetters } from "../features/letters/exchanges";
-import { canTransition, isDelivered } from "../features/letters/letterState";
+import { isDelivered, isWaiting } from "../features/letters/letterState";
 import { resolvePenPal } from "../features/letters/penPals";
-import {
-  useObservable,
-  useRuntime,
-  useSetting,
-  useStoreValue,
-  useTimeline
-} from "./RuntimeContext";
+import { useObservable, useRuntime, useSetting, useStoreValue } from "./RuntimeContext";
 
 export function useAreLettersSupported() {
   return useObservable(useRuntime().letterDelivery).isSupported;
@@ -22,8 +14,13 @@ export function useCanRequestLetters() {
 /** The letter to show for `entryId`, or null. Where none can be written, only a delivered one. */
 export function useLetter(entryId) {
   const letter = useStoreValue((store) => store.getRecord("letters", entryId));
-  const isOnItsWay = useCanRequestLetters() && canTransition(letter, "cancel");
+  const isOnItsWay = useCanRequestLetters() && isWaiting(letter);
   return isDelivered(letter) || isOnItsWay ? letter : null;
+}
+
+/** Whether a reply can still be requested or cancelled for the entry of `letter`, if any. */
+export function useOffersReply(letter) {
+  return useCanRequestLetters() && !isDelivered(letter);
 }
 
 /** The pal who will write `letter` or, without one, the active pal. */
@@ -33,15 +30,16 @@ export function useWritingPenPal(letter) {
   );
 }
 
-/** The delivered letters of live entries. With `isUnreadOnly`, those that have not been opened. */
-export function useReadableLetters({ isUnreadOnly = false } = {}) {
-  const { store } = useRuntime();
-  const letters = useStoreValue(() => store.listRecords("letters"));
-  const candidates = useMemo(
-    () => (isUnreadOnly ? letters.filter((letter) => letter.readAt === null) : letters),
-    [letters, isUnreadOnly]
-  );
-  // Subscribes to deleted and restored entries, which change the result but not the letters.
-  useTimeline();
-  return filterReadableLetters(store, candidates);
+/** The delivered letters of live entries, newest first. */
+export function useReadableLetters() {
+  const { mailbox } = useRuntime();
+  return useObservable(mailbox, mailbox.listLetters);
+}
+
+export function useMailbox(selectValue) {
+  return useObservable(useRuntime().mailbox, selectValue);
+}
+
+export function useHasUnreadLetter() {
+  return useMailbox((state) => state.unreadLetters.length > 0);
 }

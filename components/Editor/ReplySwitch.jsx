@@ -1,11 +1,15 @@
+import { useState } from "react";
+import { View } from "react-native";
 import { useDraftField, useEditorSession, useEditorState } from "../../contexts/EditorContext";
-import { useCanRequestLetters, useLetter, useWritingPenPal } from "../../contexts/useLetters";
-import { isDelivered } from "../../features/letters/letterState";
+import { useLetter, useOffersReply, useWritingPenPal } from "../../contexts/useLetters";
 import { getPenPalStamp } from "../../features/letters/penPals";
+import AppText from "../common/AppText";
 import Card from "../common/Card";
-import StampedText from "../common/StampedText";
+import Stamp from "../common/Stamp";
 import SwitchRow from "../common/SwitchRow";
-import { useArrivalText } from "../Letter/useArrivalText";
+import Touchable from "../common/Touchable";
+import { useArrival } from "../Letter/useArrival";
+import PenPalPopup from "../PenPal/PenPalPopup";
 
 const LABEL = "Receive a reply";
 
@@ -14,23 +18,36 @@ export default function ReplySwitch() {
   const wantsReply = useDraftField("wantsReply");
   const letter = useLetter(useEditorState((state) => state.draft.entryId));
   const penPal = useWritingPenPal(letter);
-  const arrivalText = useArrivalText(letter);
-  if (!useCanRequestLetters() || isDelivered(letter)) return null;
+  const arrival = useArrival(letter, useDraftField("entryDate"));
+  const [isChoosing, setIsChoosing] = useState(false);
+  if (!useOffersReply(letter)) return null;
 
+  const arrivalText = arrival ? `${arrival.day} ${arrival.time}` : "soon";
   return (
-    <Card className="mx-5 mt-1">
+    <Card className="flex-row">
+      <Touchable
+        aria-label={`Choose a pen pal, now ${penPal.name}`}
+        className="w-12 items-center justify-center pl-1"
+        onPress={() => setIsChoosing(true)}
+      >
+        <Stamp {...getPenPalStamp(penPal.id)} width={28} />
+      </Touchable>
       <SwitchRow
         label={LABEL}
         value={wantsReply}
-        className="px-4 py-2.5"
+        className="min-h-14 flex-1 py-1.5 pr-3"
         onChange={(value) => session.updateFields({ wantsReply: value })}
       >
-        <StampedText
-          stamp={getPenPalStamp(penPal.id)}
-          title={LABEL}
-          message={wantsReply ? arrivalText : "This page is just for you"}
-        />
+        <View className="-mr-2 flex-1">
+          <AppText variant="secondary" face="semibold" color="ink">
+            {LABEL}
+          </AppText>
+          <AppText variant="label">
+            {wantsReply ? `${penPal.name}, ${arrivalText}` : "Just for you"}
+          </AppText>
+        </View>
       </SwitchRow>
+      {isChoosing && <PenPalPopup letter={letter} onClose={() => setIsChoosing(false)} />}
     </Card>
   );
 }

@@ -15,12 +15,12 @@ function buildStripes(offset) {
 }
 
 export default function AirmailEdge() {
-  const { colors, moodColors } = useAppearance();
+  const { colors, tints } = useAppearance();
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT}>
         <Path d={buildStripes(0)} fill={colors.accent} fillOpacity={0.8} />
-        <Path d={buildStripes(PAIR_WIDTH / 2)} fill={moodColors.sad} />
+        <Path d={buildStripes(PAIR_WIDTH / 2)} fill={tints.sky} />
       </Svg>
     </View>
   );

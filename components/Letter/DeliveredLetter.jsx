@@ -1,28 +1,28 @@
 import { useIsFocused } from "expo-router";
-import { useCallback, useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { useLockState } from "../../contexts/useLockState";
 import { markLetterRead } from "../../features/letters/letterActions";
-import { ignoreError } from "../../utils/async";
 import FadeInView from "../common/FadeInView";
-import { useIsInView } from "../Paper/useIsInView";
 import Envelope from "./Envelope";
 import LetterSheet from "./LetterSheet";
+import { useIsFullyVisible } from "./useIsFullyVisible";
 
 /** An unread letter stays in its envelope until the reader can see it open. */
 export default function DeliveredLetter({ letter }) {
-  const { store } = useRuntime();
+  const { store, errorReporter } = useRuntime();
   const isFocused = useIsFocused();
   const { isConcealed } = useLockState();
-  const [isInView, viewProps] = useIsInView();
+  const envelopeRef = useRef(null);
+  const isVisible = useIsFullyVisible(envelopeRef, !letter.readAt && isFocused && !isConcealed);
   const [wasOpenedHere, setWasOpenedHere] = useState(false);
 
-  const handleOpened = useCallback(() => {
+  function handleOpened() {
     setWasOpenedHere(true);
     // If this write fails, the letter only appears as new once more.
-    markLetterRead(store, letter.id).catch(ignoreError);
-  }, [store, letter.id]);
+    markLetterRead(store, letter.id).catch(errorReporter.createHandler("markLetterRead"));
+  }
 
   if (wasOpenedHere) {
     return (
@@ -33,12 +33,8 @@ export default function DeliveredLetter({ letter }) {
   }
   if (letter.readAt) return <LetterSheet letter={letter} />;
   return (
-    <View {...viewProps}>
-      <Envelope
-        letter={letter}
-        isOpening={isInView && isFocused && !isConcealed}
-        onOpened={handleOpened}
-      />
+    <View ref={envelopeRef} collapsable={false}>
+      <Envelope letter={letter} isOpening={isVisible} onOpened={handleOpened} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -7,7 +7,6 @@ import Animated, {
   withTiming
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { scheduleOnRN } from "react-native-worklets";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { getPenPalStamp } from "../../features/letters/penPals";
 import AppText from "../common/AppText";
@@ -25,19 +24,22 @@ const OPEN_TIMING = { duration: 300 };
 const FLAP_STYLE = { position: "absolute", top: 0, left: 0, right: 0, transformOrigin: "top" };
 const STRETCHED_VIEW_BOX = { viewBox: "0 0 340 100", preserveAspectRatio: "none" };
 
-/** A sealed envelope. Once `isOpening` is set, its flap lifts and `onOpened` is called. */
+/** A sealed envelope. If `isOpening` stays set, its flap lifts and `onOpened` is called. */
 export default function Envelope({ letter, isOpening, onOpened }) {
   const { colors } = useAppearance();
   const flapScale = useSharedValue(1);
   const flapStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: flapScale.get() }] }));
+  const handleOpened = useEffectEvent(onOpened);
 
   useEffect(() => {
-    if (!isOpening) return;
-    const lift = withTiming(0.01, OPEN_TIMING, (isFinished) => {
-      if (isFinished) scheduleOnRN(onOpened);
-    });
-    flapScale.set(withDelay(OPEN_DELAY_MS, lift));
-  }, [isOpening, flapScale, onOpened]);
+    if (!isOpening) return undefined;
+    flapScale.set(withDelay(OPEN_DELAY_MS, withTiming(0.01, OPEN_TIMING)));
+    const timerId = setTimeout(() => handleOpened(), OPEN_DELAY_MS + OPEN_TIMING.duration);
+    return () => {
+      clearTimeout(timerId);
+      flapScale.set(1);
+    };
+  }, [isOpening, flapScale]);
 
   return (
     <Touchable aria-label={`Open the letter from ${letter.penPalName}`} onPress={onOpened}>

@@ -1,23 +1,26 @@
 import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
+import { useSetting } from "../../contexts/RuntimeContext";
 import { getPenPalStamp } from "../../features/letters/penPals";
-import { toDateKey } from "../../utils/dates";
+import { toLocalTime } from "../../utils/localTime";
 import AppText from "../common/AppText";
 import Paragraphs from "../common/Paragraphs";
 import Stamp from "../common/Stamp";
 import Sheet from "../Paper/Sheet";
 import AirmailEdge from "./AirmailEdge";
+import WriteBackButton from "./WriteBackButton";
 
-const BODY_STYLE = { lineHeight: 27 };
+const BODY_LINE_HEIGHT = 27;
 
-function getPartOfDay(date) {
-  if (date.getHours() < 12) return "morning";
-  return date.getHours() < 18 ? "afternoon" : "evening";
+function getPartOfDay(localTime) {
+  if (localTime < "12:00") return "morning";
+  return localTime < "18:00" ? "afternoon" : "evening";
 }
 
 export default function LetterSheet({ letter }) {
-  const { formatShortDate } = useDates();
-  const deliveredAt = new Date(letter.deliveredAt);
+  const { formatShortDate, timeZone, toDateKey } = useDates();
+  const textScale = useSetting("textScale");
+  const partOfDay = getPartOfDay(toLocalTime(letter.deliveredAt, timeZone));
   return (
     <Sheet texture="laid">
       <AirmailEdge />
@@ -28,15 +31,24 @@ export default function LetterSheet({ letter }) {
               A letter from {letter.penPalName}
             </AppText>
             <AppText variant="smallHandwriting" className="-ml-0.5">
-              {formatShortDate(toDateKey(deliveredAt))}, in the {getPartOfDay(deliveredAt)}
+              {formatShortDate(toDateKey(letter.deliveredAt))}, in the {partOfDay}
             </AppText>
           </View>
           <Stamp {...getPenPalStamp(letter.penPalId)} width={42} rotation={5} />
         </View>
-        <Paragraphs text={letter.body} style={BODY_STYLE} />
-        <AppText variant="signature" className="mt-2 text-right">
-          {letter.penPalName}
-        </AppText>
+        <Paragraphs
+          isDiaryText
+          text={letter.body}
+          scale={textScale}
+          style={{ lineHeight: BODY_LINE_HEIGHT * textScale }}
+        />
+        {/* Reversed, so that the signature stays first when the row wraps. */}
+        <View className="mt-3 flex-row-reverse flex-wrap items-center justify-between gap-x-3">
+          <AppText variant="signature" className="shrink text-right">
+            {letter.penPalName}
+          </AppText>
+          <WriteBackButton letterId={letter.id} />
+        </View>
       </View>
     </Sheet>
   );

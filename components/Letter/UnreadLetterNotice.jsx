@@ -1,5 +1,4 @@
-import { useReadableLetters } from "../../contexts/useLetters";
-import { sortByNewestDelivery } from "../../features/letters/exchanges";
+import { useMailbox } from "../../contexts/useLetters";
 import { getPenPalStamp } from "../../features/letters/penPals";
 import { openLetter } from "../common/navigation";
 import NoticeCard from "../common/NoticeCard";
@@ -7,7 +6,7 @@ import { useReplySubject } from "./useReplySubject";
 
 /** Announces the newest unread letter. */
 export default function UnreadLetterNotice() {
-  const [letter] = sortByNewestDelivery(useReadableLetters({ isUnreadOnly: true }));
+  const letter = useMailbox((state) => state.unreadLetters[0]);
   const subject = useReplySubject(letter);
   if (!letter) return null;
   return (

@@ -8,16 +8,23 @@ import { getPenPalStamp } from "../../features/letters/penPals";
 import Button from "../common/Button";
 import StampedText from "../common/StampedText";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
-import { useArrivalText } from "./useArrivalText";
+import { useArrival } from "./useArrival";
 
-function describeLetter(letter, penPalName, arrivalText) {
+function describeLetter(letter, penPalName, arrival) {
   if (letter.state === "generating") {
     return { title: `${penPalName} is writing`, message: "It will be here in a moment." };
   }
   if (hasExhaustedAttempts(letter)) {
-    return { title: "This letter couldn't be written", message: "Your page is safe, as it was." };
+    return {
+      title: "This letter couldn't be written",
+      message: "You wrote nothing wrong. Your page matters, and it is safe here."
+    };
   }
-  const message = letter.state === "failed" ? "It is taking longer than usual." : arrivalText;
+  const arrivalText = arrival ? `${arrival.day} at ${arrival.time}` : "soon";
+  const message =
+    letter.state === "failed"
+      ? "It is taking longer than usual."
+      : `From ${penPalName}, ${arrivalText}`;
   return { title: "A letter is on its way", message };
 }
 
@@ -27,13 +34,13 @@ export default function WaitingLetter({ letter }) {
   const { store } = useRuntime();
   const { colors } = useAppearance();
   const penPal = useWritingPenPal(letter);
-  const arrivalText = useArrivalText(letter);
+  const arrival = useArrival(letter);
   return (
     <View className="gap-3 rounded-sheet border border-dashed border-inkSoft px-5 py-4">
       <View className="flex-row items-center gap-3">
         <StampedText
           stamp={getPenPalStamp(penPal.id)}
-          {...describeLetter(letter, penPal.name, arrivalText)}
+          {...describeLetter(letter, penPal.name, arrival)}
         />
         {letter.state === "generating" && <ActivityIndicator aria-hidden color={colors.accent} />}
       </View>

@@ -1,7 +1,6 @@
 import { useRuntime } from "../../contexts/RuntimeContext";
-import { useCanRequestLetters, useLetter } from "../../contexts/useLetters";
+import { useLetter, useOffersReply } from "../../contexts/useLetters";
 import { setWantsReply } from "../../features/letters/letterActions";
-import { isDelivered } from "../../features/letters/letterState";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 /** The ActionMenu item that requests or cancels a reply, or null when neither is possible. */
@@ -9,7 +8,7 @@ export function useReplyAction(entryId) {
   const handleWriteError = useWriteErrorHandler("setWantsReply");
   const { store } = useRuntime();
   const letter = useLetter(entryId);
-  if (!useCanRequestLetters() || isDelivered(letter)) return null;
+  if (!useOffersReply(letter)) return null;
   return {
     icon: letter ? "email-off-outline" : "email-plus-outline",
     label: letter ? "Cancel the reply" : "Request a reply",

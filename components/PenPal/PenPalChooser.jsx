@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
 import { useWritingPenPal } from "../../contexts/useLetters";
+import { selectPenPal } from "../../features/letters/letterActions";
 import { listPenPals } from "../../features/letters/penPals";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -10,11 +11,17 @@ import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import Touchable from "../common/Touchable";
 import PenPalSummary from "./PenPalSummary";
 
-export default function PenPalChooser() {
+/** Chooses the active pal and, when given a waiting `letter`, its writer. */
+export default function PenPalChooser({ letter, onDone }) {
   const handleWriteError = useWriteErrorHandler("selectPenPal");
   const { store } = useRuntime();
-  const penPals = listPenPals(useStoreValue(() => store.listRecords("penPals")));
-  const activeId = useWritingPenPal().id;
+  const penPals = listPenPals(useStoreValue((reader) => reader.listRecords("penPals")));
+  const activeId = useWritingPenPal(letter).id;
+
+  function openForm(params) {
+    onDone?.();
+    router.navigate({ pathname: "/pals/edit", params });
+  }
 
   function renderPenPal(penPal) {
     const isActive = penPal.id === activeId;
@@ -25,9 +32,7 @@ export default function PenPalChooser() {
           role="radio"
           aria-checked={isActive}
           className="flex-1 flex-row items-center gap-4 py-3.5 pl-4"
-          onPress={() =>
-            store.updateSettings({ activePenPalId: penPal.id }).catch(handleWriteError)
-          }
+          onPress={() => selectPenPal(store, penPal.id, letter?.id).then(onDone, handleWriteError)}
         >
           <PenPalSummary penPal={penPal} isActive={isActive} />
         </Touchable>
@@ -36,7 +41,7 @@ export default function PenPalChooser() {
             icon="pencil-outline"
             size={20}
             label={`Edit ${penPal.name}`}
-            onPress={() => router.navigate(`/pals/edit?penPalId=${penPal.id}`)}
+            onPress={() => openForm({ penPalId: penPal.id })}
           />
         )}
       </Card>
@@ -48,7 +53,7 @@ export default function PenPalChooser() {
       <View role="radiogroup" aria-label="Who writes to you" className="gap-3">
         {penPals.map(renderPenPal)}
       </View>
-      <Button label="New pal" onPress={() => router.navigate("/pals/edit")} />
+      <Button label="New pal" onPress={() => openForm()} />
     </>
   );
 }

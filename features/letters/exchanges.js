@@ -18,11 +18,10 @@ export function listExchanges(reader, penPalId, limit = Infinity) {
   return exchanges;
 }
 
-/** Those of `letters` that are delivered and whose entry is not deleted. */
-export function filterReadableLetters(reader, letters) {
-  return letters.filter(
-    (letter) => isDelivered(letter) && isLiveRecord(reader.getRecord("entries", letter.id))
-  );
+/** The letter `letterId` if it is delivered and its entry is not deleted, otherwise null. */
+export function findReadableLetter(reader, letterId) {
+  const letter = reader.getRecord("letters", letterId);
+  return isDelivered(letter) && isLiveRecord(reader.getRecord("entries", letterId)) ? letter : null;
 }
 
 export function sortByNewestDelivery(letters) {

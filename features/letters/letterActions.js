@@ -1,5 +1,6 @@
 import { isLiveRecord } from "../store/records";
 import { applyReplyChoice, isDelivered, transitionLetter } from "./letterState";
+import { resolvePenPal } from "./penPals";
 
 export function setWantsReply(store, entryId, wantsReply) {
   return store.runTransaction((transaction) => {
@@ -16,6 +17,16 @@ export function setLettersEnabled(store, isEnabled) {
     for (const letter of transaction.committed.listRecords("letters")) {
       transitionLetter(transaction, letter.id, "cancel");
     }
+  });
+}
+
+/** Makes `penPalId` the active pal, and the writer of `letterId` if that has not been started. */
+export function selectPenPal(store, penPalId, letterId) {
+  return store.runTransaction((transaction) => {
+    const { id, name } = resolvePenPal(transaction, penPalId);
+    transaction.putSetting("activePenPalId", id);
+    if (!letterId) return;
+    transitionLetter(transaction, letterId, "reassign", { penPalId: id, penPalName: name });
   });
 }
 

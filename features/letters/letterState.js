@@ -15,6 +15,7 @@ const TRANSITIONS = {
   deliver: { from: ["generating"], to: "delivered" },
   fail: { from: ["generating"], to: "failed" },
   postpone: { from: ["generating"], to: "pending" },
+  reassign: { from: ["pending", "failed"], to: "pending" },
   retry: { from: ["failed"], to: "pending" }
 };
 

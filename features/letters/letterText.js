@@ -5,6 +5,8 @@ const MAX_WORD_COUNT = 250;
 const MAX_NOTE_LENGTH = 200;
 // Bounds output that has few word breaks, such as one repeated character.
 const MAX_LETTER_LENGTH = 3000;
+const CLOSING_SENTENCE_COUNT = 3;
+const MAX_CLOSING_LENGTH = 240;
 
 // Scripts written without spaces, with the number of characters that counts as one word.
 const UNSPACED_SCRIPTS = [
@@ -14,6 +16,7 @@ const UNSPACED_SCRIPTS = [
 
 const SENTENCE_PATTERN = /[^]*?(?:[.!?…؟।]+["'”’)]*(?=\s|$)|[。！？]+[」』”）]*)|[^]+/g;
 const SENTENCE_END_PATTERN = /[.!?…؟।。！？]["'”’)」』）]*$/;
+const QUESTION_END_PATTERN = /[?؟？][!！"'”’)」』）]*$/;
 const REFUSAL_PATTERN =
   /^[^]{0,40}\b(can['’]t|cannot|unable to) (assist|help with|fulfil+|comply)[^]{0,160}$/i;
 
@@ -37,6 +40,20 @@ function countWords(text) {
 /** Joining the result gives `text` again. */
 export function splitSentences(text) {
   return text.match(SENTENCE_PATTERN) ?? [];
+}
+
+export function getClosing(letterBody) {
+  const closing = splitSentences(letterBody).slice(-CLOSING_SENTENCE_COUNT).join("").trim();
+  return sliceText(closing, -MAX_CLOSING_LENGTH);
+}
+
+/** The last question of `letterBody`, or "" when it asks none. */
+export function getClosingQuestion(letterBody) {
+  const question = letterBody
+    .split("\n\n")
+    .flatMap(splitSentences)
+    .findLast((sentence) => QUESTION_END_PATTERN.test(sentence));
+  return truncateText(collapseWhitespace(question ?? ""), MAX_CLOSING_LENGTH);
 }
 
 function toPlainText(generatedText) {

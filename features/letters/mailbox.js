@@ -1,5 +1,5 @@
 import { createObservableState } from "../../utils/observable";
-import { filterReadableLetters, sortByNewestDelivery } from "./exchanges";
+import { findReadableLetter, sortByNewestDelivery } from "./exchanges";
 
 /**
  * An index of the letters that can be read, updated row by row so that a save never scans the
@@ -11,9 +11,14 @@ export function createMailbox({ store }) {
   const readableIds = new Set();
   const unreadIds = new Set();
   let indexedLoadStatus = null;
+  let sortedLetters = null;
+
+  function sortLetters(ids) {
+    return sortByNewestDelivery([...ids].map((id) => store.getRecord("letters", id)));
+  }
 
   function indexLetter(id) {
-    const [letter] = filterReadableLetters(store, [store.getRecord("letters", id)]);
+    const letter = findReadableLetter(store, id);
     if (letter) readableIds.add(id);
     else readableIds.delete(id);
     if (letter?.readAt === null) unreadIds.add(id);
@@ -30,16 +35,21 @@ export function createMailbox({ store }) {
     if (!hasLoaded && changes.length === 0) return;
 
     for (const { id } of changes) indexLetter(id);
+    sortedLetters = null;
     updateState({
       hasLetters: readableIds.size > 0,
-      unreadLetters: sortByNewestDelivery(
-        [...unreadIds].map((id) => store.getRecord("letters", id))
-      ),
+      unreadLetters: sortLetters(unreadIds),
       isComplete: indexedLoadStatus === "complete"
     });
   }
 
+  /** Every readable letter, newest first. The same array until the state changes. */
+  function listLetters() {
+    sortedLetters ??= sortLetters(readableIds);
+    return sortedLetters;
+  }
+
   updateIndex([]);
   store.subscribe(updateIndex);
-  return { getState, subscribe };
+  return { getState, subscribe, listLetters };
 }

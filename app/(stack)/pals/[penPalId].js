@@ -3,16 +3,13 @@ import ListScreen from "../../../components/common/ListScreen";
 import LetterCard from "../../../components/Letter/LetterCard";
 import { useStoreValue } from "../../../contexts/RuntimeContext";
 import { useReadableLetters } from "../../../contexts/useLetters";
-import { sortByNewestDelivery } from "../../../features/letters/exchanges";
 import { findPenPal, getPenPalStamp } from "../../../features/letters/penPals";
 import { formatCount } from "../../../utils/text";
 
 export default function PenPalLettersScreen() {
   const { penPalId } = useLocalSearchParams();
   const penPal = useStoreValue((store) => findPenPal(store, penPalId));
-  const letters = sortByNewestDelivery(
-    useReadableLetters().filter((letter) => letter.penPalId === penPalId)
-  );
+  const letters = useReadableLetters().filter((letter) => letter.penPalId === penPalId);
   const name = penPal?.name ?? letters[0]?.penPalName;
 
   return (

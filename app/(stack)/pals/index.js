@@ -16,7 +16,7 @@ export default function PenPalsScreen() {
         <Sheet texture="laid">
           <InlineMessage
             icon="email-off-outline"
-            mood="sad"
+            tint="sky"
             title="This device can't write letters."
             message="Letters need an iPhone or iPad with Apple Intelligence switched on, running version 26 or later. Everything else works here, and letters written on your other devices can still be read."
             className="py-8"

@@ -1,0 +1,41 @@
+import ScrollScreen from "../../components/common/ScrollScreen";
+import { useWriteErrorHandler } from "../../components/common/useWriteErrorHandler";
+import InfoRow from "../../components/Settings/InfoRow";
+import SettingsRow from "../../components/Settings/SettingsRow";
+import SettingsSection from "../../components/Settings/SettingsSection";
+import CrisisLineSheet from "../../components/Support/CrisisLineSheet";
+import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+
+export default function SupportScreen() {
+  const handleWriteError = useWriteErrorHandler("updateSettings");
+  const { store } = useRuntime();
+  const showsSupportNote = useSetting("showsSupportNote");
+
+  return (
+    <ScrollScreen title="Someone to talk to">
+      <CrisisLineSheet />
+      <SettingsSection>
+        <InfoRow
+          icon="lifebuoy"
+          title="If you may be in danger"
+          text="Call your local emergency number now, or go to the nearest hospital."
+        />
+        <InfoRow
+          icon="account-heart-outline"
+          title="Someone you trust"
+          text="One message is enough: “I'm having a hard time. Can you call me?”"
+        />
+      </SettingsSection>
+      <SettingsSection footnote="The note appears when a page you have just saved speaks of suicide or self-harm. It comes from a short list of phrases on this device, so it can be wrong or miss things. Nothing is recorded.">
+        <SettingsRow
+          icon="hand-heart-outline"
+          label="A note on hard nights"
+          isOn={showsSupportNote}
+          onToggle={(value) =>
+            store.updateSettings({ showsSupportNote: value }).catch(handleWriteError)
+          }
+        />
+      </SettingsSection>
+    </ScrollScreen>
+  );
+}
