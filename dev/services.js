@@ -2,7 +2,6 @@ import { appState } from "../device/appState";
 import { appWindow } from "../device/appWindow";
 import { clock } from "../device/clock";
 import { crypto } from "../device/crypto";
-import { documentPicker } from "../device/documentPicker";
 import { fontLoader } from "../device/fontLoader";
 import { haptics } from "../device/haptics";
 import { createImageProcessor } from "../device/imageProcessor";
@@ -24,6 +23,7 @@ import { createFakeSecrets } from "../test/standins/fakeSecrets";
 import { createFakeSystemSettings } from "../test/standins/fakeSystemSettings";
 import { createFaultyStorage } from "../test/standins/faultyStorage";
 import { addStorageLimits } from "../test/standins/storageLimits";
+import { browserDocumentPicker } from "./browserDocumentPicker";
 import { createSyncServices } from "./syncServices";
 import { clearFlags, flags } from "./tools/flags";
 import { clearPrompts, recordPrompt } from "./tools/promptLog";
@@ -44,7 +44,7 @@ const deviceServices = {
   biometrics: createFakeBiometrics(flags),
   clock: offsetClock,
   crypto,
-  documentPicker,
+  documentPicker: browserDocumentPicker,
   errorReporter: createErrorReporter({ clock: offsetClock, files }),
   files,
   fontLoader,

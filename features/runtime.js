@@ -2,6 +2,8 @@ import { TEMP_DIRECTORY } from "../constants/paths";
 import { ignoreError, runWithTimeout } from "../utils/async";
 import { createEmitter } from "../utils/observable";
 import { purgeExpiredEntries } from "./diary/trash";
+import { createEditorSession } from "./editor/editorSession";
+import { recoverPickedPhotos } from "./editor/recoverPickedPhotos";
 import { createCustomFont } from "./fonts/customFont";
 import { createLetterDelivery } from "./letters/letterDelivery";
 import { createMailbox } from "./letters/mailbox";
@@ -20,7 +22,7 @@ const SYNC_WAIT_TIMEOUT_MS = 3000;
 /** The composition root: `services` from an entry point, plus the features built on them. */
 export function createRuntime(services) {
   assertRequiredServices(services);
-  const { errorReporter, files, printer } = services;
+  const { errorReporter, files, photoPicker, printer } = services;
   const store = createStore(services);
   const photoStorage = createPhotoStorage(services);
   const photoCleaner = createPhotoCleaner({ store, photoStorage });
@@ -40,6 +42,11 @@ export function createRuntime(services) {
     if (!hasLaunchIndex) await store.loadAllRecords();
     await customFont.loadStoredFont();
     await clearSecretsOnFreshInstall(core).catch(errorReporter.createHandler("clearSecrets"));
+    await recoverPickedPhotos({
+      store,
+      photoPicker,
+      createSession: (target) => createEditorSession({ ...core, letterDelivery }, target)
+    }).catch(errorReporter.createHandler("recoverPickedPhotos"));
   }
 
   async function deliverLettersAfter(syncRun) {

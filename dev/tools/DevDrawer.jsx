@@ -1,8 +1,9 @@
 import "./DevDrawer.css";
-import { addDays } from "date-fns/addDays";
-import { set } from "date-fns/set";
 import { useState } from "react";
 import { createRoot } from "react-dom/client";
+import { clock } from "../../device/clock";
+import { shiftDateKey } from "../../utils/dates";
+import { toLocalDateKey, toTimestamp } from "../../utils/localTime";
 import { flags } from "./flags";
 
 const FLAG_GROUPS = {
@@ -31,9 +32,10 @@ function DevDrawer({ devApi }) {
   const [isOpen, setIsOpen] = useState(false);
 
   async function skipDays(dayCount) {
-    const morning = set(addDays(await devApi.getNow(), dayCount), { hours: 8, minutes: 5 });
+    const timeZone = clock.getTimeZone();
+    const dateKey = shiftDateKey(toLocalDateKey(await devApi.getNow(), timeZone), dayCount);
     setIsOpen(false);
-    await devApi.skipTo(morning.toISOString());
+    await devApi.skipTo(toTimestamp(dateKey, "08:05", timeZone));
   }
 
   if (!isOpen) {
