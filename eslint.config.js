@@ -41,6 +41,8 @@ module.exports = [
       globals: {
         ...globals["shared-node-browser"],
         require: "readonly",
+        requestAnimationFrame: "readonly",
+        cancelAnimationFrame: "readonly",
         requestIdleCallback: "readonly",
         cancelIdleCallback: "readonly"
       }

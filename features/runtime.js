@@ -25,7 +25,7 @@ export function createRuntime(services) {
   const { errorReporter, files, photoPicker, printer } = services;
   const store = createStore(services);
   const photoStorage = createPhotoStorage(services);
-  const photoCleaner = createPhotoCleaner({ store, photoStorage });
+  const photoCleaner = createPhotoCleaner({ store, photoStorage, files, errorReporter });
   const core = { ...services, store, photoStorage, photoCleaner };
   const customFont = createCustomFont(core);
   const letterDelivery = createLetterDelivery(core);
@@ -44,6 +44,7 @@ export function createRuntime(services) {
     await clearSecretsOnFreshInstall(core).catch(errorReporter.createHandler("clearSecrets"));
     await recoverPickedPhotos({
       store,
+      files,
       photoPicker,
       createSession: (target) => createEditorSession({ ...core, letterDelivery }, target)
     }).catch(errorReporter.createHandler("recoverPickedPhotos"));

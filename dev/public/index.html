@@ -45,6 +45,10 @@
       #root * {
         scrollbar-width: none;
       }
+      /* On a phone, a swipe that starts on a photo scrolls the page unless the photo is held. */
+      #root [data-testid="draggable-print"] {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -3,14 +3,14 @@ import { MAX_ABOUT_ME_LENGTH } from "../../constants/limits";
 import { PAPER_NAMES } from "../../constants/papers";
 import { FONT_KINDS, TEXT_SCALES } from "../../constants/settings";
 import { THEME_NAMES } from "../../constants/themes";
-import { defineText, timestamp, uuid } from "./fieldSchemas";
+import { defineRecord, defineText, timestamp, uuid } from "./fieldSchemas";
 
 // File names become paths, so they must not hold a separator or a dot segment.
 const fontFileName = v.pipe(v.string(), v.regex(/^[0-9a-f-]{36}\.(ttf|otf)$/));
 const localTime = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
 function defineSetting(name, value) {
-  return v.object({ id: v.literal(name), updatedAt: timestamp, value });
+  return defineRecord({ id: v.literal(name), value });
 }
 
 export const SETTING_SCHEMA = v.variant("id", [
