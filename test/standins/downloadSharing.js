@@ -1,8 +1,11 @@
+function downloadFile(uri, fileName) {
+  Object.assign(document.createElement("a"), { href: uri, download: fileName }).click();
+}
+
 /** Sharing as a browser download. */
 export const downloadSharing = {
-  async shareFile({ uri, fileName }) {
-    // The printer's stand-in writes HTML, because a page cannot make a PDF.
-    const download = fileName.replace(/\.pdf$/, ".html");
-    Object.assign(document.createElement("a"), { href: uri, download }).click();
-  }
+  // The printer's stand-in writes HTML, because a page cannot make a PDF.
+  shareFile: async ({ uri, fileName }) => downloadFile(uri, fileName.replace(/\.pdf$/, ".html")),
+  shareText: async ({ title, text }) =>
+    downloadFile(URL.createObjectURL(new Blob([text])), `${title}.txt`)
 };

@@ -64,7 +64,7 @@ export function createFakeServices({ seed, ...overrides } = {}) {
     scheduler: { waitForIdle: doNothing },
     screenPrivacy: createFakeScreenPrivacy(),
     secrets: createFakeSecrets(flags),
-    sharing: { shareFile: doNothing },
+    sharing: { shareFile: doNothing, shareText: doNothing },
     storage: createFakeStorage(),
     systemSettings: createFakeSystemSettings(),
     ...overrides

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import ScrollScreen from "../../../components/common/ScrollScreen";
 import LettersSection from "../../../components/Settings/LettersSection";
 import LookSection from "../../../components/Settings/LookSection";
+import PastPagesRow from "../../../components/Settings/PastPagesRow";
+import ReminderRows from "../../../components/Settings/ReminderRows";
 import SafetySection from "../../../components/Settings/SafetySection";
 import SettingsRow from "../../../components/Settings/SettingsRow";
 import SettingsSection from "../../../components/Settings/SettingsSection";
@@ -11,7 +13,23 @@ export default function SettingsScreen() {
     <ScrollScreen title="Settings">
       <LookSection />
       <LettersSection />
+      <SettingsSection title="Each day">
+        <PastPagesRow />
+        <ReminderRows />
+      </SettingsSection>
       <SafetySection />
+      <SettingsSection title="In and out">
+        <SettingsRow
+          icon="import"
+          label="Bring a diary"
+          onPress={() => router.navigate("/settings/import")}
+        />
+        <SettingsRow
+          icon="book-open-page-variant-outline"
+          label="Make a book"
+          onPress={() => router.navigate("/settings/book")}
+        />
+      </SettingsSection>
       <SettingsSection>
         <SettingsRow
           icon="information-outline"
