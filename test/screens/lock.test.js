@@ -1,6 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
-import { PASSCODE } from "../../dev/testLogins.cjs";
-import { pressAndroidBack, pressControl, renderApp, setAppState } from "../support/renderApp";
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from "react-native";
+import { OTHER_PASSCODE, PASSCODE } from "../../dev/testLogins.cjs";
+import {
+  advanceTimers,
+  enterPasscode,
+  pressAndroidBack,
+  pressControl,
+  renderApp,
+  setAppState
+} from "../support/renderApp";
 import { createDeferred, launchRuntime, writeEntry } from "../support/testRuntime";
 
 let services;
@@ -44,7 +52,7 @@ test("Back while locked does not change the screen behind the lock", async () =>
   await setAppState("active");
 
   await pressAndroidBack();
-  for (const digit of PASSCODE) await pressControl(digit);
+  await enterPasscode(PASSCODE);
 
   expect(screen.getByRole("switch", { name: "Lock" })).toBeOnTheScreen();
 });
@@ -93,3 +101,72 @@ test.each([true, false])(
     expect(screen.queryByText("Choose a passcode of 4 to 6 digits") !== null).toBe(isOwner);
   }
 );
+
+test("the keypad starts afresh when the 30 s wait ends", async () => {
+  await renderApp(services);
+  await enterPasscode(OTHER_PASSCODE.repeat(5));
+
+  services.clock.advanceTime(30000);
+  await advanceTimers(500);
+
+  expect(screen.getByText("Enter your passcode")).toBeOnTheScreen();
+});
+
+test("a recovery code that was never acknowledged is shown after the next unlock", async () => {
+  await services.appLock.enableLock(OTHER_PASSCODE);
+  await renderApp(services);
+
+  await enterPasscode(OTHER_PASSCODE);
+
+  expect(screen.getByText(services.appLock.getState().recoveryCode)).toBeOnTheScreen();
+});
+
+test("a keyboard that opens behind the lock is dismissed", async () => {
+  await renderApp(services);
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: {} }));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === "android") {
+  test("Back while locked leaves the app", async () => {
+    const exitApp = jest.spyOn(BackHandler, "exitApp").mockClear();
+    await renderApp(services);
+
+    await pressAndroidBack();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+}
+
+describe("owner confirmation", () => {
+  let onSettled;
+
+  beforeEach(async () => {
+    const { appLock } = await renderApp(services);
+    await enterPasscode(PASSCODE);
+    onSettled = jest.fn();
+    await act(async () => void appLock.confirmOwner("Export a backup").then(onSettled));
+  });
+
+  test("passes with the passcode", async () => {
+    await enterPasscode(PASSCODE);
+
+    expect(onSettled).toHaveBeenCalledWith(true);
+  });
+
+  test("stays open after a wrong passcode", async () => {
+    await enterPasscode(OTHER_PASSCODE);
+
+    expect(onSettled).not.toHaveBeenCalled();
+  });
+
+  test("is refused by going back, which leaves the diary unlocked", async () => {
+    await (Platform.OS === "android" ? pressAndroidBack() : pressControl("Back"));
+
+    expect(onSettled).toHaveBeenCalledWith(false);
+    expect(queryEntryRow()).toBeOnTheScreen();
+  });
+});

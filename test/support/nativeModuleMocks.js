@@ -2,6 +2,13 @@
 // release entry; the libraries' own JavaScript runs unmocked on top of them.
 import { randomUUID } from "node:crypto";
 import { NativeModules, Platform } from "react-native";
+import { notificationModules } from "./nativeNotificationMocks";
+
+// The first 30 bytes that libwebp writes for a picture with and without translucent pixels.
+const WEBP_HEADERS = {
+  transparent: "UklGRnAAAABXRUJQVlA4WAoAAAAQAAAAPwAAPwAA",
+  opaque: "UklGRlIAAABXRUJQVlA4IEYAAADQAwCdASpAAEAA"
+};
 
 export const storedValues = new Map();
 
@@ -12,7 +19,8 @@ NativeModules.RNAsyncStorage = {
       .filter((key) => storedValues.has(key))
       .map((key) => ({ key, value: storedValues.get(key) })),
   setValues: async (_database, rows) =>
-    rows.forEach(({ key, value }) => storedValues.set(key, value))
+    rows.forEach(({ key, value }) => storedValues.set(key, value)),
+  removeValues: async (_database, keys) => keys.forEach((key) => storedValues.delete(key))
 };
 
 export const appleModel = {
@@ -27,14 +35,17 @@ if (Platform.OS === "ios") {
   }
 }
 
-function createCachedImage() {
+export function createCachedImage(directoryName, extension = "jpeg") {
   const { File, Paths } = require("expo-file-system");
-  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  const file = new File(Paths.cache, directoryName, `${randomUUID()}.${extension}`);
+  file.create({ intermediates: true });
   file.write("image");
   return file.uri;
 }
 
-function createImageContext() {
+/** A source has transparency if its URI says so. */
+function createImageContext(sourceUri) {
+  const base64 = WEBP_HEADERS[sourceUri.includes("transparent") ? "transparent" : "opaque"];
   let size = { width: 4000, height: 3000 };
   const release = () => {};
   const context = {
@@ -43,37 +54,41 @@ function createImageContext() {
       size = nextSize;
       return context;
     },
-    renderAsync: async () => ({
-      ...size,
-      release,
-      saveAsync: async () => ({ ...size, uri: createCachedImage() })
-    })
+    async renderAsync() {
+      const renderedSize = size;
+      const saveAsync = async ({ format }) => ({
+        ...renderedSize,
+        base64,
+        uri: createCachedImage("ImageManipulator", format)
+      });
+      return { ...renderedSize, release, saveAsync };
+    }
   };
   return context;
 }
 
-const grantPermission = async () => ({ status: "granted", granted: true });
-
 export const expoModules = {
+  ...notificationModules,
   ExpoBackgroundTask: { getStatusAsync: async () => 2, registerTaskAsync: jest.fn() },
   ExpoCrypto: { randomUUID },
   ExpoImageManipulator: { manipulate: createImageContext },
+  ExpoLocalAuthentication: {
+    isEnrolledAsync: async () => true,
+    getEnrolledLevelAsync: jest.fn(),
+    supportedAuthenticationTypesAsync: async () => [1],
+    authenticateAsync: jest.fn(async () => ({ success: true }))
+  },
   ExpoMediaLibraryNext: {
     Album: class {},
     Asset: class {},
     Query: class {},
-    getPermissionsAsync: async () => ({ status: "undetermined", granted: false }),
-    requestPermissionsAsync: grantPermission
+    // Android refuses a permission that the manifest does not declare.
+    requestPermissionsAsync: jest.fn(async () => ({ granted: Platform.OS === "ios" }))
   },
   ExponentImagePicker: {
-    launchImageLibraryAsync: async () => ({ assets: [{ uri: createCachedImage() }] })
+    launchImageLibraryAsync: async () => ({ assets: [{ uri: createCachedImage("ImagePicker") }] }),
+    getPendingResultAsync: async () => null
   },
-  ExpoNotificationPermissionsModule: { getPermissionsAsync: grantPermission },
-  ExpoNotificationScheduler: {
-    cancelAllScheduledNotificationsAsync: jest.fn(),
-    scheduleNotificationAsync: jest.fn()
-  },
-  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
   ExpoSecureStore: { getValueWithKeyAsync: async () => null, deleteValueWithKeyAsync: jest.fn() }
 };
 

@@ -48,6 +48,10 @@ export async function pressControl(name, role = "button") {
   await advanceTimers();
 }
 
+export async function enterPasscode(passcode) {
+  for (const digit of passcode) await pressControl(digit);
+}
+
 export async function pressAndroidBack() {
   await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 }

@@ -7,6 +7,7 @@ async function tourLock(app, visitScreen) {
   await visitScreen("passcode");
   await app.tapButtons("Continue", ...PASSCODE);
   await visitScreen("recovery-code");
+  await app.tapControl("I've written it down");
   await app.relaunchApp();
   await visitScreen("lock");
   await app.tapControl("Forgot passcode?");
