@@ -28,6 +28,7 @@ module.exports = {
   icon: "./assets/icon.png",
   backgroundColor: LIGHT_BACKGROUND,
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
