@@ -51,5 +51,3 @@ export function createImageProcessor({ files }) {
 
   return { resizeImage };
 }
-
-export const imageProcessor = createImageProcessor({ files: { deleteUri: async () => {} } });

@@ -15,7 +15,9 @@ const renderReleaseEntry = () => renderEntryPoint(() => require("../../index"));
 beforeEach(renderReleaseEntry);
 
 function listCachedImages() {
-  return CACHE_DIRECTORY_NAMES.flatMap((name) => new Directory(Paths.cache, name).list());
+  return CACHE_DIRECTORY_NAMES.flatMap((name) => new Directory(Paths.cache, name).list()).map(
+    (file) => file.uri
+  );
 }
 
 function findStoredRecord(tableName, isMatch) {

@@ -1,1 +1,0 @@
-export { createNotificationScheduler as createLetterNotifier } from "../notifications/notificationScheduler";
