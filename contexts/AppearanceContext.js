@@ -5,7 +5,7 @@ import { THEMES } from "../constants/themes";
 import { resolveControlTypeface, resolveDiaryTypeface } from "../features/fonts/typeface";
 import { useObservable, useRuntime, useSetting } from "./RuntimeContext";
 
-const AppearanceContext = createContext(null);
+export const AppearanceContext = createContext(null);
 // Apart from the colors, so that a change of theme does not render every text again.
 const TypefaceContext = createContext(null);
 
@@ -23,7 +23,7 @@ export function AppearanceProvider({ children }) {
   const { loadedFont } = useObservable(useRuntime().customFont);
 
   const appearance = useMemo(
-    () => ({ ...THEMES[themeName], paper: PAPERS[paperName] }),
+    () => ({ ...THEMES[themeName], themeName, paper: PAPERS[paperName] }),
     [themeName, paperName]
   );
   const typefaces = useMemo(
@@ -40,7 +40,7 @@ export function AppearanceProvider({ children }) {
   );
 }
 
-/** Returns `{ colors, tints, moodColors, isDark, paper }`. */
+/** Returns `{ themeName, colors, tints, moodColors, isDark, paper }`. */
 export function useAppearance() {
   return useContext(AppearanceContext);
 }

@@ -1,14 +1,15 @@
 import { useEffect } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useAndroidBack } from "../../contexts/useAndroidBack";
+import ThemedView from "./ThemedView";
 
 /** A full-window modal layer, shown while mounted. Back and the escape gesture call `onClose`. */
 export default function Overlay({ label, onClose, children }) {
   useAndroidBack(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   useOverlay(
-    <View
+    <ThemedView
       role="dialog"
       aria-modal
       aria-label={label}
@@ -16,7 +17,7 @@ export default function Overlay({ label, onClose, children }) {
       onAccessibilityEscape={onClose}
     >
       {children}
-    </View>
+    </ThemedView>
   );
   return null;
 }

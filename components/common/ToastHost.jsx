@@ -7,6 +7,7 @@ import Button from "./Button";
 import Card from "./Card";
 import Icon from "./Icon";
 import IconAction from "./IconAction";
+import ThemedView from "./ThemedView";
 
 // Leaves the header's buttons uncovered.
 const HEADER_CLEARANCE = 58;
@@ -23,25 +24,27 @@ function renderNotice({ isVisible, hide, props: { title, message, action, isErro
   }
 
   return (
-    <Card
-      role="alert"
-      className="w-[92%] max-w-[460px] flex-row items-center gap-3 py-2 pl-4 pr-1"
-      style={{ boxShadow: SHADOWS.raised }}
-    >
-      <Icon
-        name={isError ? "alert-circle-outline" : "check-circle-outline"}
-        color={isError ? "danger" : "accent"}
-      />
-      <View className="flex-1 py-1">
-        <AppText variant="strong">{title}</AppText>
-        {message && <AppText variant="secondary">{message}</AppText>}
-      </View>
-      {action ? (
-        <Button label={action.label} variant="text" onPress={runAction} />
-      ) : (
-        <IconAction icon="close" size={20} label="Dismiss message" onPress={() => hide()} />
-      )}
-    </Card>
+    <ThemedView className="w-[92%] max-w-[460px]">
+      <Card
+        role="alert"
+        className="flex-row items-center gap-3 py-2 pl-4 pr-1"
+        style={{ boxShadow: SHADOWS.raised }}
+      >
+        <Icon
+          name={isError ? "alert-circle-outline" : "check-circle-outline"}
+          color={isError ? "danger" : "accent"}
+        />
+        <View className="flex-1 py-1">
+          <AppText variant="strong">{title}</AppText>
+          {message && <AppText variant="secondary">{message}</AppText>}
+        </View>
+        {action ? (
+          <Button label={action.label} variant="text" onPress={runAction} />
+        ) : (
+          <IconAction icon="close" size={20} label="Dismiss message" onPress={() => hide()} />
+        )}
+      </Card>
+    </ThemedView>
   );
 }
 

@@ -43,7 +43,8 @@ function readTables(bytes) {
 
 /**
  * Validates the header and table directory of a TrueType or OpenType file, because Android's
- * loader accepts any file. Returns `{ ascent, descent, xHeight }` in em, or throws FontError.
+ * loader accepts any file. Returns `byteCount` with `ascent`, `descent` and `xHeight` in em, or
+ * throws FontError.
  */
 export function parseFontMetrics(bytes) {
   if (bytes.length === 0) throw new FontError("empty");
@@ -63,6 +64,7 @@ export function parseFontMetrics(bytes) {
     throw new FontError("corrupt");
   }
   return {
+    byteCount: bytes.length,
     ascent: hhea.getInt16(4) / unitsPerEm,
     descent: Math.abs(hhea.getInt16(6)) / unitsPerEm,
     xHeight: readXHeight(tables) / unitsPerEm

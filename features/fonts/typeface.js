@@ -20,7 +20,7 @@ export function resolveControlTypeface(fontKind) {
 /** The typeface of pages, titles and letters. */
 export function resolveDiaryTypeface(fontKind, loadedFont) {
   if (fontKind !== "custom" || !loadedFont) return resolveControlTypeface(fontKind);
-  const { fontFamily, ascent, descent } = loadedFont;
+  const { fontFamily, uri, byteCount, ascent, descent } = loadedFont;
   // An imported file has one face. Asking Android for another weight would select a system font.
   const face = { fontFamily };
   return {
@@ -30,7 +30,8 @@ export function resolveDiaryTypeface(fontKind, loadedFont) {
     italic: face,
     ascent,
     descent,
-    sizeAdjust: computeSizeAdjust(loadedFont)
+    sizeAdjust: computeSizeAdjust(loadedFont),
+    importedFile: { fontFamily, uri, byteCount }
   };
 }
 

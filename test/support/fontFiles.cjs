@@ -4,4 +4,9 @@ const TTF_BYTES = fs.readFileSync(
   require.resolve("@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf")
 );
 
-module.exports = { TTF_BYTES };
+// It has icons and no letters.
+const SYMBOL_FONT_BYTES = fs.readFileSync(
+  require.resolve("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf")
+);
+
+module.exports = { SYMBOL_FONT_BYTES, TTF_BYTES };

@@ -1,7 +1,10 @@
+import fc from "fast-check";
 import { TYPEFACES } from "../../constants/typefaces";
+import { FontError, parseFontMetrics } from "../../features/fonts/fontFile";
 import { computeLineMetrics } from "../../features/fonts/lineMetrics";
+import { resolveDiaryTypeface } from "../../features/fonts/typeface";
 import { concatBytes, encodeText } from "../../utils/bytes";
-import { TTF_BYTES } from "../support/fontFiles.cjs";
+import { SYMBOL_FONT_BYTES, TTF_BYTES } from "../support/fontFiles.cjs";
 import { createCachedFile, launchRuntime } from "../support/testRuntime";
 
 describe("an imported font", () => {
@@ -65,6 +68,39 @@ describe("an imported font", () => {
     await expect(importFont("Other.ttf", TTF_BYTES)).rejects.toMatchObject({ reason: "corrupt" });
 
     expect(runtime.store.getSettings()).toBe(previousSettings);
+  });
+});
+
+describe("the size of an imported font", () => {
+  function computeFontSize(metrics) {
+    const typeface = resolveDiaryTypeface("custom", { fontFamily: "Imported", ...metrics });
+    return computeLineMetrics({ typeface, fontScale: 1, pixelRatio: 3, platform: "ios" }).fontSize;
+  }
+
+  test("grows when its lowercase letters are small", () => {
+    expect(computeFontSize({ ascent: 0.9, descent: 0.3, xHeight: 0.35 })).toBeCloseTo(23.8);
+  });
+
+  test("grows no further than its line allows", () => {
+    expect(computeFontSize({ ascent: 1, descent: 0.5, xHeight: 0.2 })).toBeCloseTo(20);
+  });
+
+  test("is unchanged for a font without letters", () => {
+    expect(computeFontSize(parseFontMetrics(SYMBOL_FONT_BYTES))).toBe(17);
+  });
+
+  test("stays readable for any damaged file that is accepted", () => {
+    const damage = fc.record({ offset: fc.nat(TTF_BYTES.length), value: fc.nat(255) });
+    const property = fc.property(damage, ({ offset, value }) => {
+      const bytes = Uint8Array.from(TTF_BYTES).fill(value, offset, offset + 4000);
+      try {
+        const fontSize = computeFontSize(parseFontMetrics(bytes));
+        return fontSize > 13 && fontSize < 26;
+      } catch (error) {
+        return error instanceof FontError;
+      }
+    });
+    fc.assert(property, { seed: 14, numRuns: 200 });
   });
 });
 
