@@ -2,8 +2,8 @@ import { ScrollView } from "react-native";
 import Sheet from "../Paper/Sheet";
 import InlineMessage from "./InlineMessage";
 
-/** An InlineMessage on a sheet in the middle of the screen. */
-export default function MessageSheet(props) {
+/** An InlineMessage on a sheet in the middle of the screen, with `children` beneath it. */
+export default function MessageSheet({ children, ...props }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -12,6 +12,7 @@ export default function MessageSheet(props) {
       <Sheet texture="laid" className="w-full max-w-[400px]">
         <InlineMessage className="py-10" {...props} />
       </Sheet>
+      {children}
     </ScrollView>
   );
 }
