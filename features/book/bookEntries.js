@@ -1,0 +1,28 @@
+import { isDelivered } from "../letters/letterState";
+
+const DATE_KEY_LENGTHS = { year: 4, month: 7, day: 10 };
+
+/** A book entry is `{ entry, photos, letter }`: all that is printed for one page of the diary. */
+export function createBookEntry(store, entry) {
+  const letter = store.getRecord("letters", entry.id);
+  return {
+    entry,
+    photos: store.getEntryPhotos(entry.id),
+    letter: isDelivered(letter) ? letter : null
+  };
+}
+
+export function omitLetter(bookEntry) {
+  return { ...bookEntry, letter: null };
+}
+
+/** Splits `bookEntries`, which are in date order, at each new `unit`: "year", "month" or "day". */
+export function groupByDate(bookEntries, unit) {
+  const groups = new Map();
+  for (const bookEntry of bookEntries) {
+    const key = bookEntry.entry.entryDate.slice(0, DATE_KEY_LENGTHS[unit]);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(bookEntry);
+  }
+  return [...groups.values()];
+}

@@ -1,0 +1,60 @@
+import { shiftDateKey, shiftMonthKey, toMonthKey } from "../../utils/dates";
+
+// A range is `{ firstDateKey, lastDateKey }` and includes both days.
+
+export function getMonthRange(dateKey) {
+  const monthKey = toMonthKey(dateKey);
+  const lastDateKey = shiftDateKey(`${shiftMonthKey(monthKey, 1)}-01`, -1);
+  return { firstDateKey: `${monthKey}-01`, lastDateKey };
+}
+
+function getYear(dateKey) {
+  return dateKey.slice(0, 4);
+}
+
+export function getYearRange(dateKey) {
+  return { firstDateKey: `${getYear(dateKey)}-01-01`, lastDateKey: `${getYear(dateKey)}-12-31` };
+}
+
+function isSameRange(left, right) {
+  return left.firstDateKey === right.firstDateKey && left.lastDateKey === right.lastDateKey;
+}
+
+export function isWithinOneYear({ firstDateKey, lastDateKey }) {
+  return getYear(firstDateKey) === getYear(lastDateKey);
+}
+
+function coversWholeMonths({ firstDateKey, lastDateKey }) {
+  return (
+    firstDateKey === getMonthRange(firstDateKey).firstDateKey &&
+    lastDateKey === getMonthRange(lastDateKey).lastDateKey
+  );
+}
+
+function formatEnds({ firstDateKey, lastDateKey }, formatDateKey, separator) {
+  return [...new Set([formatDateKey(firstDateKey), formatDateKey(lastDateKey)])].join(separator);
+}
+
+/** The `{ title, subtitle }` of a book's cover. `dateFormatter` is from utils/dateFormatter.js. */
+export function describeRange(range, dateFormatter) {
+  const { formatMonth, formatMonthAndYear, formatDayAndMonth, formatDateWithYear } = dateFormatter;
+  const years = formatEnds(range, getYear, "–");
+  if (isSameRange(range, getMonthRange(range.firstDateKey))) {
+    return { title: formatMonth(toMonthKey(range.firstDateKey)), subtitle: years };
+  }
+  const isOneYear = isWithinOneYear(range);
+  const formatMonthKey = isOneYear ? formatMonth : formatMonthAndYear;
+  const formatDay = isOneYear ? formatDayAndMonth : formatDateWithYear;
+  const formatEnd = (dateKey) =>
+    coversWholeMonths(range) ? formatMonthKey(toMonthKey(dateKey)) : formatDay(dateKey);
+  return { title: years, subtitle: formatEnds(range, formatEnd, " to ") };
+}
+
+/** Made of dates alone, so nothing that the user wrote reaches a path. */
+export function buildFileName(range) {
+  const { firstDateKey } = range;
+  let period = formatEnds(range, (dateKey) => dateKey, "-to-");
+  if (isSameRange(range, getMonthRange(firstDateKey))) period = toMonthKey(firstDateKey);
+  if (isSameRange(range, getYearRange(firstDateKey))) period = getYear(firstDateKey);
+  return `dear-morrow-${period}.pdf`;
+}
