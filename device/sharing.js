@@ -1,4 +1,5 @@
 import * as Sharing from "expo-sharing";
+import { Share } from "react-native";
 
 const FILE_TYPES = {
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
@@ -12,4 +13,8 @@ function shareFile({ uri, fileName }) {
   return Sharing.shareAsync(uri, { dialogTitle: fileName, ...FILE_TYPES[extension] });
 }
 
-export const sharing = { shareFile };
+function shareText({ title, text }) {
+  return Share.share({ title, message: text }, { dialogTitle: title, subject: title });
+}
+
+export const sharing = { shareFile, shareText };

@@ -48,6 +48,18 @@ export function createAppLock({ store, clock, crypto, secrets, errorReporter }) 
     await showPendingRecoveryCode().catch(errorReporter.createHandler("readRecoveryCode"));
   }
 
+  /** Resolves at once unless the diary is locked. */
+  async function waitForUnlock() {
+    if (!store.getSettings().lockEnabled || getState().isUnlocked) return;
+    await new Promise((resolve) => {
+      const unsubscribe = subscribe(({ isUnlocked }) => {
+        if (!isUnlocked) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   // "inactive" only hides the diary: iOS reports it for the biometric prompt itself.
   function handleAppState(appState) {
     const nowMs = clock.getNow().getTime();
@@ -102,6 +114,7 @@ export function createAppLock({ store, clock, crypto, secrets, errorReporter }) 
     handleAppState,
     runWithSystemUi,
     unlockDiary,
+    waitForUnlock,
     enableLock,
     disableLock,
     acknowledgeRecoveryCode,

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { OTHER_PASSCODE, PASSCODE } from "../../dev/testLogins.cjs";
+import { yieldToEventLoop } from "../../utils/async";
 import { createRange } from "../../utils/collections";
 import { createFakeServices } from "../support/fakeServices";
 import { launchRuntime } from "../support/testRuntime";
@@ -196,6 +197,19 @@ describe("locking", () => {
     leaveApp(appState, 1);
 
     expect(appLock.getState().isUnlocked).toBe(expected);
+  });
+
+  test("waitForUnlock resolves only after the unlock", async () => {
+    leaveApp("background", 1);
+    const onResolved = jest.fn();
+    appLock.waitForUnlock().then(onResolved);
+    await yieldToEventLoop();
+    expect(onResolved).not.toHaveBeenCalled();
+
+    await appLock.unlockDiary();
+    await yieldToEventLoop();
+
+    expect(onResolved).toHaveBeenCalled();
   });
 
   test.each([
