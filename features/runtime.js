@@ -1,6 +1,7 @@
 import { TEMP_DIRECTORY } from "../constants/paths";
 import { ignoreError, runWithTimeout } from "../utils/async";
 import { createEmitter } from "../utils/observable";
+import { createBookPrinter } from "./book/bookPrinter";
 import { purgeExpiredEntries } from "./diary/trash";
 import { createEditorSession } from "./editor/editorSession";
 import { recoverPickedPhotos } from "./editor/recoverPickedPhotos";
@@ -82,6 +83,7 @@ export function createRuntime(services) {
 
   return {
     ...core,
+    bookPrinter: createBookPrinter(core),
     customFont,
     letterDelivery,
     mailbox: createMailbox({ store }),

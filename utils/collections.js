@@ -32,3 +32,7 @@ export function compareStrings(left, right) {
 export function createRange(length) {
   return Array.from({ length }, (_value, index) => index);
 }
+
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
