@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { useRuntime } from "../../contexts/RuntimeContext";
-import { countDaysUntilPurge, restoreEntry } from "../../features/diary/trash";
+import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
+import { countDaysLeft, getRetentionStart } from "../../features/diary/retention";
+import { restoreEntry } from "../../features/diary/trash";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -10,20 +11,28 @@ import { showToast } from "../common/toast";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import PurgeDialog from "./PurgeDialog";
 
-function describeRetention(entry, now) {
-  if (entry.trashReason === "conflict") return "Edited on two devices. Kept until you delete it.";
-  const daysLeft = `${formatCount(countDaysUntilPurge(entry, now), "day")} left`;
-  return entry.trashReason === "replaced" ? `Replaced by a backup. ${daysLeft}` : daysLeft;
+const KEPT_COPY_MESSAGES = {
+  conflict: "Edited on two devices. Kept until you delete it.",
+  recovered: "From a page deleted on another device. Kept until you delete it."
+};
+
+function describeRetention({ trashReason }, dayCount) {
+  const daysLeft = `${formatCount(dayCount, "day")} left`;
+  if (trashReason === "replaced") return `Replaced by a backup. ${daysLeft}`;
+  return KEPT_COPY_MESSAGES[trashReason] ?? daysLeft;
 }
 
 /** How long a trashed `entry` is kept, with buttons to restore or purge it. */
 export default function TrashActions({ entry, onPurged }) {
   const handleWriteError = useWriteErrorHandler("restoreEntry");
-  const runtime = useRuntime();
+  const { store, clock } = useRuntime();
+  const dayCount = useStoreValue(() =>
+    countDaysLeft(getRetentionStart(store, entry), clock.getNow())
+  );
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleRestore() {
-    restoreEntry(runtime, entry.id).then(
+    restoreEntry({ store }, entry.id).then(
       () => showToast({ title: "Back in your diary" }),
       handleWriteError
     );
@@ -32,7 +41,7 @@ export default function TrashActions({ entry, onPurged }) {
   return (
     <View className="flex-row flex-wrap items-center justify-end pl-2.5">
       <AppText variant="secondary" face="italic" className="min-w-[40%] flex-1">
-        {describeRetention(entry, runtime.clock.getNow())}
+        {describeRetention(entry, dayCount)}
       </AppText>
       <Button label="Restore" variant="text" onPress={handleRestore} />
       <IconAction

@@ -3,13 +3,13 @@ import { BACKUP_SETTING_NAMES } from "../../constants/settings";
 import { decodeText, encodeText } from "../../utils/bytes";
 import { getFontPath } from "../fonts/customFont";
 import { getPhotoPath } from "../photos/photoStorage";
+import { FORMAT_VERSION, isSupportedFormatVersion } from "../store/migrations";
 import { hasContent } from "../store/records";
 import { isTimestamp, parseRecordSet } from "../store/schema";
 import { BackupError } from "./backupError";
 
 // The format is specified in docs/formats.md.
 const APP_NAME = "dear-morrow";
-const BACKUP_FORMAT_VERSION = 1;
 
 export const DATA_FILE = { path: "data.json", maxBytes: 256 * 1024 * 1024 };
 
@@ -33,7 +33,7 @@ export function listReferencedFiles({ photos, settings }) {
 
 /** `absentFiles` lists the paths that the device lacked, such as photos still to be synced. */
 export function encodeBackupData({ recordSet, createdAt, absentFiles }) {
-  const header = { app: APP_NAME, formatVersion: BACKUP_FORMAT_VERSION, createdAt, absentFiles };
+  const header = { app: APP_NAME, formatVersion: FORMAT_VERSION, createdAt, absentFiles };
   const bytes = encodeText(JSON.stringify({ ...header, ...recordSet }, null, 1));
   if (bytes.length > DATA_FILE.maxBytes) throw new BackupError("tooLarge");
   return bytes;
@@ -54,14 +54,14 @@ export function decodeBackupData(bytes) {
   if (data?.app !== APP_NAME) throw new BackupError("notABackup");
 
   const { formatVersion, createdAt, absentFiles } = data;
-  if (formatVersion > BACKUP_FORMAT_VERSION) throw new BackupError("newerFormat");
+  if (formatVersion > FORMAT_VERSION) throw new BackupError("newerFormat");
   if (
-    formatVersion !== BACKUP_FORMAT_VERSION ||
+    !isSupportedFormatVersion(formatVersion) ||
     !isTimestamp(createdAt) ||
     !Array.isArray(absentFiles)
   ) {
     throw new BackupError("invalidRecord");
   }
-  const recordSet = parseOrReject("invalidRecord", () => parseRecordSet(data));
+  const recordSet = parseOrReject("invalidRecord", () => parseRecordSet(data, formatVersion));
   return { recordSet: omitDeviceSettings(recordSet), createdAt, absentFiles };
 }

@@ -1,6 +1,5 @@
-import { TEMP_DIRECTORY } from "../../constants/paths";
-import { ignoreError } from "../../utils/async";
-import { toDateKey } from "../../utils/dates";
+import { EXPORT_DIRECTORY } from "../../constants/paths";
+import { getTodayKey } from "../../utils/localTime";
 import { buildRecordSet } from "../store/records";
 import {
   DATA_FILE,
@@ -10,8 +9,6 @@ import {
 } from "./backupFormat";
 import { processFiles } from "./processFiles";
 import { createZipWriter } from "./zipWriter";
-
-const EXPORT_DIRECTORY = `${TEMP_DIRECTORY}/export`;
 
 async function writeArchive({ store, files, clock }, fileWriter, options) {
   const recordSet = omitDeviceSettings(buildRecordSet(store.listRecords));
@@ -29,21 +26,22 @@ async function writeArchive({ store, files, clock }, fileWriter, options) {
 
 /**
  * Writes a backup and resolves to `{ path, absentFileCount }`. `options` is `{ signal, onProgress }`.
- * The file stays until the next export or launch, because the receiving app may read it later.
+ * The receiving app may read the file later, so it stays until the next export, launch or erasure.
  */
-export async function exportBackup(runtime, options) {
-  const { store, files, clock, photoCleaner } = runtime;
-  const path = `${EXPORT_DIRECTORY}/dear-morrow-${toDateKey(clock.getNow())}.zip`;
+export async function exportBackup({ store, files, clock, photoCleaner, errorReporter }, options) {
+  const path = `${EXPORT_DIRECTORY}/dear-morrow-${getTodayKey(clock)}.zip`;
   await store.loadAllRecords();
   await files.deleteDirectory(EXPORT_DIRECTORY);
   try {
     const fileWriter = await files.openWriter(path);
     const absentFileCount = await photoCleaner
-      .runWithoutCleanup(() => writeArchive(runtime, fileWriter, options))
+      .runWithoutCleanup(() => writeArchive({ store, files, clock }, fileWriter, options))
       .finally(fileWriter.closeFile);
     return { path, absentFileCount };
   } catch (error) {
-    await files.deleteDirectory(EXPORT_DIRECTORY).catch(ignoreError);
+    await files
+      .deleteDirectory(EXPORT_DIRECTORY)
+      .catch(errorReporter.createHandler("deleteExport"));
     throw error;
   }
 }

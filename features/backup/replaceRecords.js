@@ -1,90 +1,105 @@
 import { BACKUP_SETTING_NAMES, DEFAULT_SETTINGS } from "../../constants/settings";
-import { buildTrashCopy, hasSameText } from "../diary/revisions";
-import { putEntryInTrash } from "../diary/trash";
-import { isDelivered } from "../letters/letterState";
-import { refreshMemories } from "../letters/memory";
-import { buildRecordSet, hasContent } from "../store/records";
+import { getRevisionId, hasSameText, markRevisionAsSeen } from "../diary/revisions";
+import { buildTrashCopy, UNWRITTEN_VERSION } from "../diary/trashCopies";
+import { getPartVersion, isPartEqual, PART_NAMES, setPartVersions } from "../store/entryParts";
+import { buildRecordSet, hasContent, hasSameFields } from "../store/records";
+import { parseRecord } from "../store/schema";
+import { rankAbove } from "../store/versions";
+import { rankPartsAbove } from "./rankRecords";
+
+// "Replace all" ranks each of its changes directly above the stored version, so it outranks only
+// what it replaced. What it removes has UNWRITTEN_VERSION, which a Merge of any backup undoes.
 
 function collectIds(records) {
-  return new Set(records.map((record) => record.id));
+  return new Set(records.filter(hasContent).map((record) => record.id));
 }
 
-/** Moves what a restore is about to overwrite, text or photos, to a copy in the trash. */
-function keepOverwrittenContent(
-  transaction,
-  stored,
-  restored,
-  { backupPhotoIds, localFileNames, crypto }
-) {
-  // A photo whose file has not arrived is left alone: stamping it could outlive its last copy.
-  const extraPhotos = transaction.committed
-    .getEntryPhotos(stored.id)
-    .filter((photo) => !backupPhotoIds.has(photo.id) && localFileNames.has(photo.fileName));
-  if (hasSameText(stored, restored) && extraPhotos.length === 0) return;
-
-  const id = crypto.createUuid();
-  const options = { id, trashReason: "replaced", deletedAt: transaction.timestamp };
-  transaction.putRecord("entries", buildTrashCopy(stored, options));
-  extraPhotos.forEach((photo) => transaction.putRecord("photos", { ...photo, entryId: id }));
+function buildRemoval(tableName, stored, fields) {
+  const version = rankAbove(UNWRITTEN_VERSION, stored);
+  return parseRecord(tableName, { ...stored, ...fields, ...version });
 }
 
-/** The restored text descends from the stored text, so sync sees an edit and not a conflict. */
-function joinRevisionIds(stored, restored, crypto) {
-  const storedIds = stored?.revisionIds ?? [];
-  const knownIds = [...restored.revisionIds.filter((id) => !storedIds.includes(id)), ...storedIds];
-  const isTextUnchanged = hasContent(stored) && hasSameText(stored, restored);
-  return isTextUnchanged ? knownIds : [...knownIds, crypto.createUuid()];
+function buildTrashedEntry(entry, deletedAt) {
+  const trash = rankAbove(UNWRITTEN_VERSION, getPartVersion(entry, "trash"));
+  const fields = { ...entry, deleted: true, deletedAt, trashReason: "replaced" };
+  return parseRecord("entries", setPartVersions(fields, { trash }));
 }
 
-function replaceEntries(transaction, { entries, photos }, { localFileNames, crypto }) {
-  const backupEntryIds = collectIds(entries);
-  transaction.committed
-    .getTimeline()
-    .filter((entry) => !backupEntryIds.has(entry.id))
-    .forEach((entry) => putEntryInTrash(transaction, entry, "replaced"));
+function rankEntryAbove(entry, stored, crypto) {
+  if (stored.purged) return rankPartsAbove(entry, stored, PART_NAMES, crypto);
+  const partNames = PART_NAMES.filter((name) =>
+    name === "text" ? !hasSameText(entry, stored) : !isPartEqual(entry, stored, name)
+  );
+  const ranked = rankPartsAbove(entry, stored, partNames, crypto);
+  // The stored text gets a "replaced" copy, so it needs no conflict copy.
+  return partNames.includes("text") ? markRevisionAsSeen(ranked, getRevisionId(stored)) : ranked;
+}
 
-  const backupPhotoIds = collectIds(photos);
-  for (const entry of entries) {
+/** The records of the backup, each ranked above the stored version from which it differs. */
+function rankAboveStored(transaction, recordSet, crypto) {
+  return buildRecordSet((tableName) =>
+    recordSet[tableName].flatMap((record) => {
+      const stored = transaction.getRecord(tableName, record.id);
+      if (record.purged) return hasContent(stored) ? [] : [record];
+      // A delivered letter is final and a Memory follows from the letters, so both merge as usual.
+      if (!stored || tableName === "letters" || tableName === "memories") return [record];
+      if (tableName === "entries") return [rankEntryAbove(record, stored, crypto)];
+      if (hasSameFields(record, stored)) return [record];
+      return [parseRecord(tableName, rankAbove(record, stored))];
+    })
+  );
+}
+
+/** For each entry whose text or photos the backup overwrites: `{ copy, photos }` for the trash. */
+function listOverwrittenContent(transaction, recordSet, crypto) {
+  const backupPhotoIds = collectIds(recordSet.photos);
+  return recordSet.entries.filter(hasContent).flatMap((entry) => {
     const stored = transaction.getRecord("entries", entry.id);
-    if (hasContent(stored)) {
-      keepOverwrittenContent(transaction, stored, entry, {
-        backupPhotoIds,
-        localFileNames,
-        crypto
-      });
-    }
-    transaction.putRecord("entries", {
-      ...entry,
-      revisionIds: joinRevisionIds(stored, entry, crypto),
-      // An entry in the backup's trash gets its full retention period again.
-      deletedAt: entry.deleted ? transaction.timestamp : null
-    });
-  }
-  photos.forEach((photo) => transaction.putRecord("photos", photo));
+    if (!hasContent(stored)) return [];
+    const extraPhotos = transaction.committed
+      .getEntryPhotos(entry.id)
+      .filter((photo) => !backupPhotoIds.has(photo.id));
+    if (hasSameText(stored, entry) && extraPhotos.length === 0) return [];
+
+    const id = crypto.createUuid();
+    const options = { id, trashReason: "replaced", deletedAt: transaction.timestamp };
+    const photos = extraPhotos.map((photo) => buildRemoval("photos", photo, { entryId: id }));
+    return [{ copy: buildTrashCopy(stored, options), photos }];
+  });
 }
 
-function replacePenPals(transaction, { penPals }) {
-  const backupIds = collectIds(penPals);
-  transaction
-    .listRecords("penPals")
-    .filter((penPal) => hasContent(penPal) && !backupIds.has(penPal.id))
-    .forEach((penPal) => transaction.putTombstone("penPals", penPal.id));
-  penPals.forEach((penPal) => transaction.putRecord("penPals", penPal));
+/** The versions that take out of the diary what the backup does not hold. */
+function listRemovals(transaction, recordSet, crypto) {
+  function listAbsentRecords(tableName) {
+    const backupIds = collectIds(recordSet[tableName]);
+    return transaction
+      .listRecords(tableName)
+      .filter((record) => !record.deleted && !backupIds.has(record.id));
+  }
+
+  const overwritten = listOverwrittenContent(transaction, recordSet, crypto);
+  return {
+    entries: [
+      ...listAbsentRecords("entries").map((entry) =>
+        buildTrashedEntry(entry, transaction.timestamp)
+      ),
+      ...overwritten.map(({ copy }) => copy)
+    ],
+    photos: overwritten.flatMap(({ photos }) => photos),
+    penPals: listAbsentRecords("penPals").map((penPal) =>
+      buildRemoval("penPals", penPal, { deleted: true, purged: true })
+    ),
+    settings: listAbsentRecords("settings")
+      .filter(
+        ({ id, value }) => BACKUP_SETTING_NAMES.includes(id) && value !== DEFAULT_SETTINGS[id]
+      )
+      .map((setting) => buildRemoval("settings", setting, { value: DEFAULT_SETTINGS[setting.id] }))
+  };
 }
 
-/** "Replace all". Every restored record is stamped as new, so no sync or purge can undo it. */
-export function replaceRecords(transaction, recordSet, { localFileNames, crypto }) {
-  const backup = buildRecordSet((tableName) => recordSet[tableName].filter(hasContent));
-  replaceEntries(transaction, backup, { localFileNames, crypto });
-  replacePenPals(transaction, backup);
-  backup.letters
-    .filter(
-      (letter) => isDelivered(letter) || !isDelivered(transaction.getRecord("letters", letter.id))
-    )
-    .forEach((letter) => transaction.putRecord("letters", letter));
-  for (const name of BACKUP_SETTING_NAMES) {
-    const setting = backup.settings.find(({ id }) => id === name);
-    transaction.putSetting(name, setting ? setting.value : DEFAULT_SETTINGS[name]);
-  }
-  refreshMemories(transaction);
+/** The versions that "Replace all" adds to the store. */
+export function rankAsReplacement(transaction, recordSet, crypto) {
+  const restored = rankAboveStored(transaction, recordSet, crypto);
+  const removals = listRemovals(transaction, recordSet, crypto);
+  return buildRecordSet((tableName) => [...restored[tableName], ...(removals[tableName] ?? [])]);
 }

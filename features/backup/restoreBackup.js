@@ -1,64 +1,32 @@
-import { TEMP_DIRECTORY } from "../../constants/paths";
-import { ignoreError } from "../../utils/async";
+import { listAttachments } from "../diary/attachments";
 import { mergeRecords } from "../diary/merge";
-import { BackupError } from "./backupError";
-import { DATA_FILE, decodeBackupData, listReferencedFiles } from "./backupFormat";
+import { hasSameText, hasText } from "../diary/revisions";
+import { withdrawEntry } from "../diary/trash";
+import { transitionLetter } from "../letters/letterState";
+import { hasContent, isInTrash } from "../store/records";
+import { getPhotoId } from "../store/schema";
+import { extractArchive, getStagingPath, STAGING_DIRECTORY } from "./extractArchive";
+import { omitLostFiles } from "./lostFiles";
+import { isLocalPhotoDamaged } from "./photoRepair";
 import { processFiles } from "./processFiles";
-import { replaceRecords } from "./replaceRecords";
-import { listZipEntries, readZipEntry } from "./zipReader";
+import { rankByWriteTime } from "./rankRecords";
+import { rankAsReplacement } from "./replaceRecords";
+import { summarizeRestore } from "./restoreSummary";
 
-const STAGING_DIRECTORY = `${TEMP_DIRECTORY}/restore`;
-const ARCHIVE_PATH = `${STAGING_DIRECTORY}/backup.zip`;
+const ARCHIVE_PATH = getStagingPath("backup.zip");
+const RANKING_FUNCTIONS = { merge: rankByWriteTime, replace: rankAsReplacement };
 
-function getStagingPath(path) {
-  return `${STAGING_DIRECTORY}/${path}`;
-}
-
-/** The directory of data.json: empty, or the top directory that zipping a folder adds. */
-function findRootPrefix(zipEntries) {
-  const dataNames = zipEntries
-    .map((zipEntry) => zipEntry.name)
-    .filter((name) => `/${name}`.endsWith(`/${DATA_FILE.path}`) && !name.includes("__MACOSX/"));
-  if (dataNames.length === 0) throw new BackupError("notABackup");
-  if (dataNames.length > 1) throw new BackupError("severalBackups");
-  return dataNames[0].slice(0, -DATA_FILE.path.length);
-}
-
-async function extractArchive(files, fileReader, options) {
-  const zipEntries = await listZipEntries(fileReader);
-  const rootPrefix = findRootPrefix(zipEntries);
-  const zipEntriesByName = new Map(zipEntries.map((zipEntry) => [zipEntry.name, zipEntry]));
-
-  // Paths come from validated records, never from the zip, so no other file is ever unpacked.
-  function getZipEntry({ path, maxBytes }) {
-    const zipEntry = zipEntriesByName.get(rootPrefix + path);
-    if (!zipEntry) throw new BackupError("missingFile");
-    if (Math.max(zipEntry.size, zipEntry.compressedSize) > maxBytes)
-      throw new BackupError("tooLarge");
-    return zipEntry;
-  }
-
-  const data = decodeBackupData(await readZipEntry(fileReader, getZipEntry(DATA_FILE)));
-  const absentPaths = new Set(data.absentFiles);
-  const stagedFiles = listReferencedFiles(data.recordSet)
-    .filter((file) => !absentPaths.has(file.path))
-    .map((file) => ({ ...file, zipEntry: getZipEntry(file) }));
-  await processFiles(stagedFiles, options, async ({ path, zipEntry }) =>
-    files.writeBytes(getStagingPath(path), await readZipEntry(fileReader, zipEntry))
-  );
-  return { recordSet: data.recordSet, createdAt: data.createdAt, stagedFiles };
-}
-
-export function discardStagedBackup({ files }) {
-  return files.deleteDirectory(STAGING_DIRECTORY).catch(ignoreError);
+export function discardStagedBackup({ files, errorReporter }) {
+  return files
+    .deleteDirectory(STAGING_DIRECTORY)
+    .catch(errorReporter.createHandler("discardStagedBackup"));
 }
 
 /**
  * Checks every record and checksum of the backup at `sourceUri` and unpacks it to a staging
  * directory, without touching the diary. `options` is `{ signal, onProgress }`.
  */
-export async function stageBackup(runtime, sourceUri, options) {
-  const { files } = runtime;
+export async function stageBackup({ files, errorReporter }, sourceUri, options) {
   try {
     await files.importFile(sourceUri, ARCHIVE_PATH);
     const fileReader = await files.openReader(ARCHIVE_PATH);
@@ -66,38 +34,83 @@ export async function stageBackup(runtime, sourceUri, options) {
     await files.deleteFile(ARCHIVE_PATH);
     return backup;
   } catch (error) {
-    await discardStagedBackup(runtime);
+    await discardStagedBackup({ files, errorReporter });
     throw error;
   }
 }
 
-/**
- * Moves the staged files in, then commits all records at once. `options.mode` is "merge" or
- * "replace". Files moved before a crash have no record, so the next launch removes them.
- */
-export async function commitBackup(runtime, { recordSet, stagedFiles }, options) {
-  const { store, files, crypto, photoStorage, photoCleaner, customFont } = runtime;
+/** True for an earlier copy in the trash whose text and photos are back in the original entry. */
+function isRedundantCopy(transaction, copy) {
+  if (!isInTrash(copy) || !copy.copiedFromId || copy.trashReason === "conflict") return false;
+  const original = transaction.getRecord("entries", copy.copiedFromId);
+  return (
+    transaction.getRecord("entries", copy.id) === copy &&
+    hasContent(original) &&
+    (hasSameText(copy, original) || !hasText(copy)) &&
+    listAttachments(transaction, copy.id).length === 0
+  );
+}
 
-  function installFile({ path, photoFileName }) {
-    const moveFile = () => files.moveFile(getStagingPath(path), path);
-    return photoFileName ? photoStorage.addPhotoFile(photoFileName, moveFile) : moveFile();
+function restoreRecords(transaction, backup, { mode, crypto }) {
+  const recordSet = omitLostFiles(transaction, backup);
+  mergeRecords(transaction, RANKING_FUNCTIONS[mode](transaction, recordSet, crypto));
+  for (const entry of transaction.committed.listRecords("entries")) {
+    if (isRedundantCopy(transaction, entry)) withdrawEntry(transaction, entry);
+    if (isInTrash(transaction.getRecord("entries", entry.id))) {
+      transitionLetter(transaction, entry.id, "cancel");
+    }
+  }
+  return summarizeRestore(transaction);
+}
+
+/** Moves a staged file into the diary. Resolves to "added", "repaired" or "unchanged". */
+async function installPhoto({ files, photoStorage }, { path, photoFileName }) {
+  const moveFile = () => files.moveFile(getStagingPath(path), path);
+  if (!(await files.hasFile(path))) {
+    await photoStorage.addPhotoFile(photoFileName, moveFile);
+    return "added";
+  }
+  const backupBytes = await files.readBytes(getStagingPath(path));
+  if (!isLocalPhotoDamaged(await files.readBytes(path), backupBytes)) return "unchanged";
+  await photoStorage.replacePhotoFile(photoFileName, moveFile);
+  return "repaired";
+}
+
+/**
+ * Moves the staged files in, then commits all records at once, and resolves to the counts of what
+ * changed. `options.mode` is "merge" or "replace".
+ */
+export async function commitBackup(
+  { store, files, crypto, photoStorage, photoCleaner, customFont, errorReporter },
+  backup,
+  options
+) {
+  const fileNamesByResult = { added: [], repaired: [], unchanged: [] };
+
+  async function installFile(file) {
+    if (!file.photoFileName) return files.moveFile(getStagingPath(file.path), file.path);
+    fileNamesByResult[await installPhoto({ files, photoStorage }, file)].push(file.photoFileName);
+  }
+
+  async function installAndCommit() {
+    await processFiles(backup.stagedFiles, options, installFile);
+    await store.loadAllRecords();
+    const repairedCount = [...fileNamesByResult.added, ...fileNamesByResult.repaired].filter(
+      (fileName) => hasContent(store.getRecord("photos", getPhotoId(fileName)))
+    ).length;
+    const summary = await store.runTransaction((transaction) =>
+      restoreRecords(transaction, backup, { mode: options.mode, crypto })
+    );
+    return { ...summary, repairedCount };
   }
 
   try {
-    await photoCleaner.runWithoutCleanup(async () => {
-      await processFiles(stagedFiles, options, installFile);
-      const localFileNames = new Set(await photoStorage.listFileNames());
-      await store.runTransaction((transaction) =>
-        options.mode === "replace"
-          ? replaceRecords(transaction, recordSet, { localFileNames, crypto })
-          : mergeRecords(transaction, recordSet)
-      );
-    });
+    const summary = await photoCleaner.runWithoutCleanup(installAndCommit);
+    await customFont.loadStoredFont();
+    return summary;
   } finally {
-    await discardStagedBackup(runtime);
-    // A merge can reject a photo that has been purged since the backup was made.
-    const fileNames = stagedFiles.map((file) => file.photoFileName).filter(Boolean);
-    await photoCleaner.deleteUnreferencedFiles(fileNames);
+    await discardStagedBackup({ files, errorReporter });
+    // A merge can reject a photo that has been erased since the backup was made.
+    await photoCleaner.deleteUnreferencedFiles(fileNamesByResult.added);
   }
-  await customFont.loadStoredFont();
 }

@@ -1,52 +1,137 @@
-import { compareStrings } from "../../utils/collections";
-import { isDelivered } from "../letters/letterState";
 import { refreshMemories } from "../letters/memory";
-import { flattenRecordSet, hasContent, incrementTimestamp } from "../store/records";
-import { getRevisionId, hasSameText, putConflictCopy } from "./revisions";
-import { purgeOrphanedRecords } from "./trash";
+import { areRecordsEqual, hasContent, isErased, isInTrash, isLiveRecord } from "../store/records";
+import { parseRecord } from "../store/schema";
+import { rankAbove } from "../store/versions";
+import { buildAttachmentTombstone, listAttachments, reviveAttachments } from "./attachments";
+import {
+  groupVersionsById,
+  listUnseenTexts,
+  mergeEntryVersions,
+  mergeVersions
+} from "./mergeVersions";
+import { startRetention } from "./retention";
+import { getRevisionId } from "./revisions";
+import { buildRecoveredPhotoHolder, buildRecoveredText, putConflictCopy } from "./trashCopies";
 
-/** The newest `updatedAt` wins, then the greater JSON, so every device makes the same choice. */
-export function selectNewerRecord(current, candidate) {
-  const order =
-    compareStrings(candidate.updatedAt, current.updatedAt) ||
-    compareStrings(JSON.stringify(candidate), JSON.stringify(current));
-  return order > 0 ? candidate : current;
+/** The stored version, when there is one, and those of `incomingVersions` that differ from it. */
+function listVersions(stored, incomingVersions) {
+  if (!stored) return incomingVersions;
+  return [stored, ...incomingVersions.filter((version) => !areRecordsEqual(version, stored))];
 }
 
-/** The first delivery is final. If it is the older copy, it is stamped to win from now on. */
-function selectLetter(newer, older) {
-  const wasDeliveredFirst =
-    isDelivered(older) &&
-    hasContent(newer) &&
-    (!isDelivered(newer) || older.deliveredAt < newer.deliveredAt);
-  return wasDeliveredFirst ? { ...older, updatedAt: incrementTimestamp(newer.updatedAt) } : newer;
+function importIfChanged(transaction, tableName, record) {
+  const stored = transaction.getRecord(tableName, record.id);
+  if (stored === record || (stored && areRecordsEqual(stored, parseRecord(tableName, record)))) {
+    return;
+  }
+  transaction.importRecord(tableName, record);
 }
 
-function holdsUnseenText(older, newer, supersededRevisionIds) {
-  if (!hasContent(older) || hasSameText(older, newer)) return false;
-  const revisionId = getRevisionId(older);
-  return !newer.revisionIds?.includes(revisionId) && !supersededRevisionIds.has(revisionId);
+function mergeEntry(transaction, id, incomingVersions) {
+  const stored = transaction.getRecord("entries", id);
+  const versions = listVersions(stored, incomingVersions);
+  if (versions.length === 1) {
+    importIfChanged(transaction, "entries", versions[0]);
+    return;
+  }
+  // Each device counts the days in the trash itself, so another's wrong clock erases nothing here.
+  const merged = mergeEntryVersions(versions, { ignoresExpiry: hasContent(stored) });
+  importIfChanged(transaction, "entries", merged);
+
+  for (const unseenEntry of listUnseenTexts(versions, merged)) {
+    if (!isErased(merged)) {
+      putConflictCopy(transaction, unseenEntry);
+    } else if (!transaction.getRecord("entries", getRevisionId(unseenEntry))) {
+      const recoveredEntry = buildRecoveredText(unseenEntry);
+      mergeEntry(transaction, recoveredEntry.id, [recoveredEntry]);
+    }
+  }
+}
+
+/** Erases `photo` if the tombstone of its entry had seen it, and else moves it to the trash. */
+function resolveOrphanedPhoto(transaction, photo) {
+  const entry = transaction.getRecord("entries", photo.entryId);
+  if (!entry.purged) return photo;
+  if (entry.photoIds.includes(photo.id)) return buildAttachmentTombstone(photo);
+  const holder = buildRecoveredPhotoHolder(photo, entry);
+  if (!transaction.getRecord("entries", holder.id)) transaction.importRecord("entries", holder);
+  return resolveOrphanedPhoto(transaction, rankAbove({ ...photo, entryId: holder.id }, photo));
+}
+
+/** Merges the `versions` of a photo or letter. Its entry decides whether it is erased. */
+function mergeAttachmentVersions(transaction, tableName, versions) {
+  const merged = mergeVersions(tableName, versions);
+  const entry = merged.entryId && transaction.getRecord("entries", merged.entryId);
+  if (!entry || hasContent(entry) === hasContent(merged)) return merged;
+  if (entry.purged) {
+    return tableName === "photos"
+      ? resolveOrphanedPhoto(transaction, merged)
+      : buildAttachmentTombstone(merged);
+  }
+
+  const contents = versions.filter(hasContent);
+  if (contents.length === 0) return merged;
+  const { updatedAt, rank, entryId } = merged;
+  const kept = { ...mergeVersions(tableName, contents), updatedAt, rank, entryId };
+  // In the trash it must not outrank the tombstone, or an expired device would erase it again.
+  return entry.deleted ? kept : rankAbove(kept, merged);
+}
+
+function mergeTable(transaction, tableName, records, mergeRecordVersions) {
+  for (const [id, incomingVersions] of groupVersionsById(records)) {
+    const versions = listVersions(transaction.getRecord(tableName, id), incomingVersions);
+    importIfChanged(transaction, tableName, mergeRecordVersions(versions));
+  }
+}
+
+/** The entries of `entryIds` that `transaction` has changed, as `{ previous, entry }`. */
+function listEntryChanges(transaction, entryIds) {
+  return [...entryIds]
+    .map((id) => ({
+      previous: transaction.committed.getRecord("entries", id),
+      entry: transaction.getRecord("entries", id)
+    }))
+    .filter(({ previous, entry }) => previous !== entry);
 }
 
 /** Merges validated records from sync or a backup. `recordSet` may hold several versions of one. */
 export function mergeRecords(transaction, recordSet) {
-  // A purge supersedes the last revision too.
-  const supersededRevisionIds = new Set(
-    recordSet.entries.flatMap(({ revisionIds = [], purged }) =>
-      purged ? revisionIds : revisionIds.slice(0, -1)
-    )
-  );
+  const entryVersions = groupVersionsById(recordSet.entries);
+  entryVersions.forEach((versions, id) => mergeEntry(transaction, id, versions));
+  const changes = listEntryChanges(transaction, entryVersions.keys());
 
-  for (const { tableName, record } of flattenRecordSet(recordSet)) {
-    const stored = transaction.getRecord(tableName, record.id);
-    const newer = stored ? selectNewerRecord(stored, record) : record;
-    const older = newer === record ? stored : record;
-    const merged = tableName === "letters" ? selectLetter(newer, older) : newer;
-    if (merged !== stored) transaction.importRecord(tableName, merged);
-    if (tableName === "entries" && holdsUnseenText(older, newer, supersededRevisionIds)) {
-      putConflictCopy(transaction, older);
-    }
+  for (const tableName of ["penPals", "memories", "settings"]) {
+    mergeTable(transaction, tableName, recordSet[tableName], (versions) =>
+      mergeVersions(tableName, versions)
+    );
   }
-  purgeOrphanedRecords(transaction);
+  const orphans = changes
+    .filter(({ entry }) => entry.purged)
+    .flatMap(({ entry }) => listAttachments(transaction, entry.id));
+  for (const tableName of ["letters", "photos"]) {
+    const records = orphans
+      .filter((item) => item.tableName === tableName)
+      .map((item) => item.record);
+    mergeTable(transaction, tableName, [...records, ...recordSet[tableName]], (versions) =>
+      mergeAttachmentVersions(transaction, tableName, versions)
+    );
+  }
+
+  changes
+    .filter(({ previous, entry }) => isInTrash(previous) && isLiveRecord(entry))
+    .forEach(({ entry }) => reviveAttachments(transaction, entry));
+  const trashedEntries = changes
+    .filter(({ previous, entry }) => !isInTrash(previous) || previous.deletedAt !== entry.deletedAt)
+    .map(({ entry }) => entry)
+    .filter(isInTrash);
+  startRetention(transaction, trashedEntries);
   refreshMemories(transaction);
+}
+
+/** Deleted once compaction uses dropSupersededVersions. */
+export function selectNewerRecord(current, candidate) {
+  return candidate.updatedAt + JSON.stringify(candidate) >
+    current.updatedAt + JSON.stringify(current)
+    ? candidate
+    : current;
 }

@@ -1,5 +1,3 @@
-import { EPOCH_TIMESTAMP } from "../../utils/dates";
-
 // Each change to an entry's title or body appends a revision id. Comparing the lists tells an
 // edit that built on a version from an edit that was made without seeing it.
 
@@ -11,28 +9,18 @@ export function hasSameText(left, right) {
   return left.title === right.title && left.body === right.body;
 }
 
-/** The fields of a copy of `entry` for the trash, without photos or a letter. */
-export function buildTrashCopy(entry, { id, trashReason, deletedAt }) {
-  return {
-    ...entry,
-    id,
-    revisionIds: [id],
-    wantsReply: false,
-    coverPhotoId: null,
-    deleted: true,
-    deletedAt,
-    trashReason
-  };
+export function hasText(entry) {
+  return entry.title !== "" || entry.body.trim() !== "";
 }
 
-/**
- * Keeps the text of `losingEntry` in the trash. The copy takes the revision id as its id and
- * time zero as `updatedAt`, so every device creates the same copy and any later change to it wins.
- */
-export function putConflictCopy(transaction, losingEntry) {
-  const id = getRevisionId(losingEntry);
-  if (transaction.getRecord("entries", id)) return;
-  const options = { id, trashReason: "conflict", deletedAt: losingEntry.updatedAt };
-  const copy = buildTrashCopy(losingEntry, options);
-  transaction.importRecord("entries", { ...copy, updatedAt: EPOCH_TIMESTAMP });
+/** Every revision id of `entries`, in an order that ends with `currentId` on every device. */
+export function joinRevisionIds(entries, currentId) {
+  const ids = new Set(entries.flatMap((entry) => entry.revisionIds));
+  ids.delete(currentId);
+  return [...[...ids].sort(), currentId].filter(Boolean);
+}
+
+export function markRevisionAsSeen(entry, revisionId) {
+  const seen = { revisionIds: [revisionId] };
+  return { ...entry, revisionIds: joinRevisionIds([entry, seen], getRevisionId(entry)) };
 }

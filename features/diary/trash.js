@@ -1,123 +1,122 @@
-import { TRASH_RETENTION_DAYS } from "../../constants/limits";
 import { compareStrings } from "../../utils/collections";
-import { MS_PER_DAY } from "../../utils/dates";
+import { transitionLetter } from "../letters/letterState";
+import { refreshMemories, refreshMemoryOfEntry } from "../letters/memory";
+import { getPartVersion, setPartVersions } from "../store/entryParts";
+import { isInTrash, isLiveRecord } from "../store/records";
+import { rankAbove } from "../store/versions";
+import { buildAttachmentTombstone, listAttachments, reviveAttachments } from "./attachments";
 import { getDraftName } from "./draftStorage";
-import { requestLetter, transitionLetter } from "../letters/letterState";
-import { refreshMemoryOfEntry } from "../letters/memory";
-import { flattenRecordSet, hasContent, isLiveRecord } from "../store/records";
+import {
+  countDaysLeft,
+  getRetentionStart,
+  isKeptCopy,
+  startRetention,
+  updateRetention
+} from "./retention";
 
-function isInTrash(entry) {
-  return hasContent(entry) && entry.deleted;
-}
+/** The "trash" part of an entry that is not deleted. */
+export const LIVE_FIELDS = {
+  deleted: false,
+  deletedAt: null,
+  trashReason: null,
+  copiedFromId: undefined
+};
 
 /** The entries in the trash, most recently deleted first. */
 export function listTrashedEntries(entries) {
   return entries
     .filter(isInTrash)
-    .sort((left, right) => compareStrings(right.deletedAt, left.deletedAt));
+    .sort(
+      (left, right) =>
+        compareStrings(right.deletedAt, left.deletedAt) ||
+        compareStrings(right.entryDate, left.entryDate)
+    );
 }
 
-/** Whole days until `entry` is purged; null for a conflict copy, which never expires. */
-export function countDaysUntilPurge(entry, now) {
-  if (entry.trashReason === "conflict") return null;
-  const elapsedDays = Math.floor((now.getTime() - Date.parse(entry.deletedAt)) / MS_PER_DAY);
-  return Math.max(0, TRASH_RETENTION_DAYS - Math.max(0, elapsedDays));
-}
-
-/** The photos and the letter of `entryId`, as `{ tableName, record }`. */
-function listAttachedRecords(transaction, entryId) {
-  return flattenRecordSet({
-    photos: transaction.committed.getEntryPhotos(entryId),
-    letters: [transaction.getRecord("letters", entryId)].filter(hasContent)
-  });
-}
-
-export function putEntryInTrash(transaction, entry, trashReason = null) {
-  // A clock that is behind must not shorten the retention period.
-  const [newestEntry] = transaction.committed.getTimeline();
-  const deletedAt = [transaction.timestamp, newestEntry.updatedAt].sort().pop();
-  transaction.putRecord("entries", { ...entry, deleted: true, deletedAt, trashReason });
+export function putEntryInTrash(transaction, entry) {
+  const deletedAt = transaction.getNextTimestamp("entries", entry.id);
+  const trashedEntry = transaction.putRecord("entries", { ...entry, deleted: true, deletedAt });
+  startRetention(transaction, [trashedEntry]);
   transitionLetter(transaction, entry.id, "cancel");
+  refreshMemoryOfEntry(transaction, entry.id);
 }
 
 export function deleteEntry(store, entryId) {
   return store.runTransaction((transaction) => {
     const entry = transaction.getRecord("entries", entryId);
-    if (!isLiveRecord(entry)) return;
-    putEntryInTrash(transaction, entry);
-    refreshMemoryOfEntry(transaction, entryId);
+    if (isLiveRecord(entry)) putEntryInTrash(transaction, entry);
   });
 }
 
-export async function restoreEntry({ store, photoStorage }, entryId) {
-  await store.loadAllRecords();
-  const localFileNames = new Set();
-  for (const { fileName } of store.getEntryPhotos(entryId)) {
-    if (await photoStorage.resolvePhotoUri(fileName)) localFileNames.add(fileName);
-  }
+function findTrashedEntries(transaction, entryIds) {
+  return entryIds.map((id) => transaction.getRecord("entries", id)).filter(isInTrash);
+}
+
+/** Restores those of `entryIds` that are in the trash, and resolves to their number. */
+export function restoreEntries(store, entryIds) {
   return store.runTransaction((transaction) => {
-    const entry = transaction.getRecord("entries", entryId);
-    if (!isInTrash(entry)) return;
-    const restoredFields = { deleted: false, deletedAt: null, trashReason: null };
-    transaction.putRecord("entries", { ...entry, ...restoredFields });
-    // Stamped with the entry, so they too win over an earlier purge on another device.
-    // A photo whose file never arrived must lose, because that purge deleted the last copy.
-    for (const { tableName, record } of listAttachedRecords(transaction, entryId)) {
-      if (tableName === "photos" && !localFileNames.has(record.fileName)) continue;
-      transaction.putRecord(tableName, record);
+    const entries = findTrashedEntries(transaction, entryIds);
+    for (const entry of entries) {
+      reviveAttachments(
+        transaction,
+        transaction.putRecord("entries", { ...entry, ...LIVE_FIELDS })
+      );
     }
-    if (entry.wantsReply) requestLetter(transaction, entryId);
-    refreshMemoryOfEntry(transaction, entryId);
+    refreshMemories(transaction);
+    return entries.length;
   });
 }
 
-/** `removeRecord` is the transaction's putTombstone or expireRecord. */
-function purgeEntry(transaction, entryId, removeRecord) {
-  removeRecord("entries", entryId);
-  for (const { tableName, record } of listAttachedRecords(transaction, entryId)) {
-    removeRecord(tableName, record.id);
-  }
-  const draftName = getDraftName(entryId);
-  if (transaction.getLocalValue(draftName)) transaction.setLocalValue(draftName, null);
+export function restoreEntry({ store }, entryId) {
+  return restoreEntries(store, [entryId]);
 }
 
-/** Permanently deletes those of `entryIds` that are in the trash. */
+/**
+ * Replaces `entry` and its attachments with tombstones. That of the entry lists the revisions and
+ * photos that this device has seen. Without `erasureVersion` the entry has only expired.
+ */
+function putTombstones(transaction, entry, erasureVersion) {
+  const photos = transaction.committed.getEntryPhotos(entry.id);
+  transaction.importRecord("entries", {
+    ...setPartVersions(entry, { existence: erasureVersion }),
+    deleted: true,
+    deletedAt: entry.deletedAt ?? transaction.timestamp,
+    purged: true,
+    isExpired: !erasureVersion,
+    photoIds: photos.map((photo) => photo.id).sort()
+  });
+  for (const { tableName, record } of listAttachments(transaction, entry.id)) {
+    transaction.importRecord(tableName, buildAttachmentTombstone(record));
+  }
+}
+
+/** "Delete for good", for those of `entryIds` that are in the trash. */
 export function purgeEntries(store, entryIds) {
   return store.runTransaction((transaction) => {
-    entryIds
-      .filter((entryId) => isInTrash(transaction.getRecord("entries", entryId)))
-      .forEach((entryId) => purgeEntry(transaction, entryId, transaction.putTombstone));
+    for (const entry of findTrashedEntries(transaction, entryIds)) {
+      const updatedAt = transaction.getNextTimestamp("entries", entry.id);
+      putTombstones(transaction, entry, { updatedAt });
+      const draftName = getDraftName(entry.id);
+      if (transaction.getLocalValue(draftName)) transaction.setLocalValue(draftName, null);
+    }
   });
 }
 
-function isOrphaned(transaction, tableName, record) {
-  const { committed, now } = transaction;
-  const entry = transaction.getRecord("entries", record.entryId);
-  if (!entry?.purged) return false;
-  const wasAttached =
-    committed.getRecord(tableName, record.id) === record &&
-    hasContent(committed.getRecord("entries", entry.id));
-  if (wasAttached || record.updatedAt <= entry.updatedAt) return true;
-  // An incoming record that is newer than the tombstone may belong to a restore still arriving.
-  return now.getTime() - Date.parse(record.updatedAt) > TRASH_RETENTION_DAYS * MS_PER_DAY;
-}
-
-/** Purges the photos and letters that sync left without their entry. */
-export function purgeOrphanedRecords(transaction) {
-  for (const tableName of ["photos", "letters"]) {
-    transaction
-      .listRecords(tableName)
-      .filter((record) => isOrphaned(transaction, tableName, record))
-      .forEach((record) => transaction.expireRecord(tableName, record.id));
-  }
+/** Erases an `entry` that the app created. It loses to any change that a user has made to it. */
+export function withdrawEntry(transaction, entry) {
+  const version = getPartVersion(entry, "existence");
+  putTombstones(transaction, entry, rankAbove(version, version));
 }
 
 export function purgeExpiredEntries(store) {
   return store.runTransaction((transaction) => {
-    purgeOrphanedRecords(transaction);
-    transaction.committed
-      .listRecords("entries")
-      .filter((entry) => isInTrash(entry) && countDaysUntilPurge(entry, transaction.now) === 0)
-      .forEach((entry) => purgeEntry(transaction, entry.id, transaction.expireRecord));
+    const entries = transaction.committed.listRecords("entries");
+    updateRetention(transaction);
+    entries
+      .filter((entry) => isInTrash(entry) && !isKeptCopy(entry))
+      .filter(
+        (entry) => countDaysLeft(getRetentionStart(transaction, entry), transaction.now) === 0
+      )
+      .forEach((entry) => putTombstones(transaction, entry));
   });
 }

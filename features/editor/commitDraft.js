@@ -1,11 +1,21 @@
 import { collapseWhitespace } from "../../utils/text";
-import { hasSameText, putConflictCopy } from "../diary/revisions";
+import { reviveAttachments } from "../diary/attachments";
+import { hasSameText, joinRevisionIds } from "../diary/revisions";
+import { LIVE_FIELDS } from "../diary/trash";
+import { putConflictCopy } from "../diary/trashCopies";
 import { applyReplyChoice } from "../letters/letterState";
-import { hasContent } from "../store/records";
+import { hasContent, isInTrash } from "../store/records";
 import { isFieldChanged } from "./draft";
 
-const ENTRY_FIELD_NAMES = ["entryDate", "title", "body", "mood", "wantsReply", "coverPhotoId"];
 const TEXT_FIELD_NAMES = ["title", "body"];
+const ENTRY_FIELD_NAMES = [
+  ...TEXT_FIELD_NAMES,
+  "entryDate",
+  "mood",
+  "wantsReply",
+  "coverPhotoId",
+  "answeredLetterId"
+];
 
 /** Three-way merge: a field that the draft left alone keeps its stored value. */
 function mergeEntryFields(draft, storedEntry) {
@@ -24,6 +34,16 @@ function overwritesUnseenText(draft, storedEntry, fields) {
   );
 }
 
+function buildRevisionFields(draft, storedEntry, fields, crypto) {
+  if (hasContent(storedEntry) && hasSameText(storedEntry, fields)) {
+    const { revisionIds, restoredRevisionId } = storedEntry;
+    return { revisionIds, restoredRevisionId };
+  }
+  // The revisions of a tombstone may include text that the draft has not seen.
+  const base = hasContent(storedEntry) ? storedEntry : { revisionIds: draft.baseRevisionIds };
+  return { revisionIds: joinRevisionIds([base], crypto.createUuid()) };
+}
+
 /** Three-way merge: a photo keeps a removal or a layout that arrived while the draft was open. */
 function putPhotos(transaction, { entryId, fields, initialFields }) {
   const keptIds = new Set(fields.photos.map((photo) => photo.id));
@@ -31,15 +51,21 @@ function putPhotos(transaction, { entryId, fields, initialFields }) {
     const isAttached = transaction.getRecord("photos", id)?.entryId === entryId;
     if (isAttached && !keptIds.has(id)) transaction.putTombstone("photos", id);
   }
-  // Saving an entry that was purged elsewhere brings back all of the draft's photos.
-  const hasStoredEntry = hasContent(transaction.getRecord("entries", entryId));
-  fields.photos.forEach((photo, order) => {
+
+  const remainingPhotos = initialFields.photos.filter((photo) => keptIds.has(photo.id));
+  let minOrder = 0;
+  fields.photos.forEach((photo, index) => {
     const stored = transaction.getRecord("photos", photo.id);
-    if (stored?.purged && hasStoredEntry) return;
-    const isUntouched = JSON.stringify(photo) === JSON.stringify(initialFields.photos[order]);
-    const record = { ...(isUntouched && hasContent(stored) ? stored : photo), entryId, order };
-    const isChanged = Object.keys(record).some((name) => record[name] !== stored?.[name]);
-    if (isChanged) transaction.putRecord("photos", record);
+    const isRemovedByUser = stored?.purged && !stored.entryId;
+    if (isRemovedByUser) return;
+    // A new version of an untouched photo would undo its removal on another device.
+    const isUntouched =
+      hasContent(stored) &&
+      stored.entryId === entryId &&
+      JSON.stringify(photo) === JSON.stringify(remainingPhotos[index]);
+    const order = isUntouched ? stored.order : minOrder;
+    if (!isUntouched) transaction.putRecord("photos", { ...photo, entryId, order });
+    minOrder = Math.max(minOrder, order + 1);
   });
 }
 
@@ -54,19 +80,17 @@ export function commitDraft(transaction, draft, { crypto, offersReply }) {
     putConflictCopy(transaction, storedEntry);
   }
 
-  const revisionIds = storedEntry?.revisionIds ?? draft.baseRevisionIds;
-  const isTextUnchanged = hasContent(storedEntry) && hasSameText(storedEntry, fields);
   putPhotos(transaction, draft);
   const entry = transaction.putRecord("entries", {
     ...fields,
+    ...LIVE_FIELDS,
+    ...buildRevisionFields(draft, storedEntry, fields, crypto),
     id: draft.entryId,
     wantsReply: fields.wantsReply && (offersReply || storedEntry?.wantsReply === true),
-    createdAt: storedEntry?.createdAt ?? transaction.timestamp,
-    deleted: false,
-    deletedAt: null,
-    trashReason: null,
-    revisionIds: isTextUnchanged ? revisionIds : [...revisionIds, crypto.createUuid()]
+    createdAt: storedEntry?.createdAt ?? transaction.timestamp
   });
-  if (offersReply || !entry.wantsReply) applyReplyChoice(transaction, entry);
+  if (isInTrash(storedEntry)) reviveAttachments(transaction, entry);
+  const isNewChoice = draft.isNew || isFieldChanged(draft, "wantsReply");
+  applyReplyChoice(transaction, entry, { isNewChoice: offersReply && isNewChoice });
   return entry;
 }

@@ -10,6 +10,16 @@ export const timestamp = v.pipe(
 );
 export const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 
+export const VERSION_FIELDS = {
+  updatedAt: timestamp,
+  rank: v.optional(
+    v.pipe(
+      v.string(),
+      v.check((rank) => v.is(timestamp, rank.replace(/Z\++$/, "Z")))
+    )
+  )
+};
+
 export function defineText(maxLength) {
   return v.pipe(
     v.string(),
@@ -18,5 +28,5 @@ export function defineText(maxLength) {
 }
 
 export function defineRecord(fields) {
-  return v.object({ id: uuid, updatedAt: timestamp, ...fields });
+  return v.object({ id: uuid, ...VERSION_FIELDS, ...fields });
 }

@@ -11,6 +11,15 @@ export function isLiveRecord(record) {
   return Boolean(record) && !record.deleted;
 }
 
+export function isInTrash(entry) {
+  return hasContent(entry) && entry.deleted;
+}
+
+/** True for the tombstone of "Delete for good", and false for that of an expired entry. */
+export function isErased(entry) {
+  return entry?.purged === true && !entry.isExpired;
+}
+
 export function isSyncedRecord(tableName, record) {
   return tableName !== "settings" || SYNCED_SETTING_NAMES.includes(record.id);
 }
@@ -20,8 +29,10 @@ export function areRecordsEqual(left, right) {
   return left?.updatedAt === right?.updatedAt && JSON.stringify(left) === JSON.stringify(right);
 }
 
-export function incrementTimestamp(timestamp) {
-  return new Date(Date.parse(timestamp) + 1).toISOString();
+/** Like areRecordsEqual, but ignores `updatedAt` and `rank`. */
+export function hasSameFields(left, right) {
+  const serialize = (record) => JSON.stringify({ ...record, updatedAt: null, rank: undefined });
+  return serialize(left) === serialize(right);
 }
 
 /** Builds `{ [tableName]: record[] }`, the shape of backups and sync batches. */

@@ -1,11 +1,9 @@
-import { incrementTimestamp, isSyncedRecord } from "./records";
+import { listPartVersions, stampChangedParts } from "./entryParts";
+import { hasContent, isSyncedRecord } from "./records";
 import { parseRecord } from "./schema";
 import { LOCAL_NAMESPACE, ROW_NAMESPACES } from "./storageFormat";
 import { updateTimeline } from "./timeline";
-
-function buildTombstone({ id, revisionIds }) {
-  return { id, deleted: true, purged: true, ...(revisionIds && { revisionIds }) };
-}
+import { getTimestampAfter } from "./versions";
 
 /**
  * Collects the rows of one atomic change. Its queries see its own writes; those of `committed`,
@@ -15,11 +13,19 @@ export function createTransaction(committed, clock) {
   const now = clock.getNow();
   const timestamp = now.toISOString();
   const stagedRows = Object.fromEntries(ROW_NAMESPACES.map((name) => [name, new Map()]));
+  const stagedPhotoIdsByEntryId = new Map();
   let timeline = null;
 
   function stageRow(row) {
     stagedRows[row.namespace].set(row.id, row);
     if (row.namespace === "entries") timeline = null;
+    if (row.namespace === "photos" && hasContent(row.value)) {
+      const { entryId } = row.value;
+      stagedPhotoIdsByEntryId.set(entryId, [
+        ...(stagedPhotoIdsByEntryId.get(entryId) ?? []),
+        row.id
+      ]);
+    }
   }
 
   function listStagedValues(namespace) {
@@ -33,6 +39,14 @@ export function createTransaction(committed, clock) {
   function listRecords(tableName) {
     const isUnstaged = (record) => !stagedRows[tableName].has(record.id);
     return [...committed.listRecords(tableName).filter(isUnstaged), ...listStagedValues(tableName)];
+  }
+
+  /** The photos of `entryId`, in no particular order. */
+  function listEntryPhotos(entryId) {
+    const committedIds = committed.getEntryPhotos(entryId).map((photo) => photo.id);
+    return [...new Set([...committedIds, ...(stagedPhotoIdsByEntryId.get(entryId) ?? [])])]
+      .map((id) => getRecord("photos", id))
+      .filter((photo) => hasContent(photo) && photo.entryId === entryId);
   }
 
   function getTimeline() {
@@ -50,7 +64,7 @@ export function createTransaction(committed, clock) {
     return [...names].filter((name) => getLocalValue(name) !== null);
   }
 
-  /** Stores `input` with the `updatedAt` it has. Throws InvalidRecordError. */
+  /** Stores `input` with the version it has. Throws InvalidRecordError. */
   function importRecord(tableName, input) {
     const record = parseRecord(tableName, input);
     const isUnsent = isSyncedRecord(tableName, record);
@@ -58,29 +72,27 @@ export function createTransaction(committed, clock) {
     return record;
   }
 
-  /** Stores `fields` with `updatedAt = max(now, previous + 1 ms)`. */
+  /** The `updatedAt` of a change made now: never at or below the stored version. */
+  function getNextTimestamp(tableName, id) {
+    const previous = getRecord(tableName, id);
+    if (!previous) return timestamp;
+    const versions = tableName === "entries" ? listPartVersions(previous) : [previous];
+    return getTimestampAfter(versions, timestamp);
+  }
+
+  /** Stores `fields` as a change made now. Of an entry, only the changed parts get a new version. */
   function putRecord(tableName, fields) {
-    const previous = getRecord(tableName, fields.id);
-    const laterTimestamps = [previous?.updatedAt, fields.updatedAt]
-      .filter(Boolean)
-      .map(incrementTimestamp);
-    const updatedAt = [timestamp, ...laterTimestamps].sort().pop();
-    return importRecord(tableName, { ...fields, updatedAt });
+    const updatedAt = getNextTimestamp(tableName, fields.id);
+    const record =
+      tableName === "entries"
+        ? stampChangedParts(fields, getRecord(tableName, fields.id), updatedAt)
+        : { ...fields, updatedAt, rank: undefined };
+    return importRecord(tableName, record);
   }
 
-  /** Replaces a record with a tombstone, which stops a stale copy from reviving it. */
+  /** Replaces a photo, pal or Memory with a tombstone, which stops a stale copy from reviving it. */
   function putTombstone(tableName, id) {
-    return putRecord(tableName, buildTombstone(getRecord(tableName, id)));
-  }
-
-  /**
-   * A tombstone that no user asked for. It supersedes only the stored version, so it loses to any
-   * later change that this device has not seen.
-   */
-  function expireRecord(tableName, id) {
-    const record = getRecord(tableName, id);
-    const updatedAt = incrementTimestamp(record.updatedAt);
-    return importRecord(tableName, { ...buildTombstone(record), updatedAt });
+    return putRecord(tableName, { id, deleted: true, purged: true });
   }
 
   function setUnsent(tableName, id, isUnsent) {
@@ -95,6 +107,7 @@ export function createTransaction(committed, clock) {
     committed,
     getRecord,
     listRecords,
+    listEntryPhotos,
     getTimeline,
     getSetting: (name) => {
       const row = stagedRows.settings.get(name);
@@ -103,9 +116,9 @@ export function createTransaction(committed, clock) {
     getLocalValue,
     listLocalNames,
     importRecord,
+    getNextTimestamp,
     putRecord,
     putTombstone,
-    expireRecord,
     putSetting: (name, value) => putRecord("settings", { id: name, value }),
     setUnsent,
     /** Local values stay on this device. A `value` of null removes one. */

@@ -1,21 +1,23 @@
 import { commitDraft } from "../../features/editor/commitDraft";
 import { createNewDraft } from "../../features/editor/draft";
-import { computeDueAt, transitionLetter } from "../../features/letters/letterState";
+import { buildDueFields } from "../../features/letters/dueTime";
+import { transitionLetter } from "../../features/letters/letterState";
 import { refreshMemories } from "../../features/letters/memory";
+import { shiftDateKey } from "../../utils/dates";
 
 function putDeliveredLetter(transaction, entry, { isUnread, note = "", ...fields }) {
-  const deliveredAt = computeDueAt(new Date(`${entry.entryDate}T12:00`));
+  const due = buildDueFields(shiftDateKey(entry.entryDate, 1), transaction.timeZone);
   transitionLetter(transaction, entry.id, "start");
   transitionLetter(transaction, entry.id, "deliver", {
     ...fields,
     note: note && `${entry.entryDate}: ${note}`,
-    dueAt: deliveredAt,
-    deliveredAt,
-    readAt: isUnread ? null : deliveredAt
+    ...due,
+    deliveredAt: due.dueAt,
+    readAt: isUnread ? null : due.dueAt
   });
 }
 
-function putEntry(transaction, crypto, { letter, ...fields }, createdAtMs) {
+function putEntry(transaction, crypto, { letter, createdAt, ...fields }) {
   const draft = createNewDraft({ entryId: crypto.createUuid(), entryDate: fields.entryDate });
   draft.fields = {
     ...draft.fields,
@@ -25,19 +27,22 @@ function putEntry(transaction, crypto, { letter, ...fields }, createdAtMs) {
   };
   const entry = commitDraft(transaction, draft, { crypto, offersReply: true });
   if (letter) putDeliveredLetter(transaction, entry, letter);
-  const createdAt = new Date(createdAtMs).toISOString();
   return transaction.importRecord("entries", { ...entry, createdAt });
 }
 
 /**
  * Stores entries in one transaction and resolves to them. Each item of `fieldsList` holds draft
- * fields and, optionally, the fields of a delivered `letter`. A later item is created later.
+ * fields and, optionally, `createdAt` and the fields of a delivered `letter`. By default a later
+ * item is created later.
  */
 export function seedEntries({ store, crypto }, fieldsList) {
   return store.runTransaction((transaction) => {
     const firstCreatedAtMs = transaction.now.getTime() - fieldsList.length;
     const entries = fieldsList.map((fields, index) =>
-      putEntry(transaction, crypto, fields, firstCreatedAtMs + index)
+      putEntry(transaction, crypto, {
+        createdAt: new Date(firstCreatedAtMs + index).toISOString(),
+        ...fields
+      })
     );
     refreshMemories(transaction);
     return entries;

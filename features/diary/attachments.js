@@ -1,0 +1,32 @@
+import { requestLetter } from "../letters/letterState";
+import { flattenRecordSet, hasContent } from "../store/records";
+import { rankAbove } from "../store/versions";
+
+// An entry's photos and its letter are its attachments. They are erased because the entry is, and
+// come back with it from any device that still holds them.
+
+/** The attachments of `entryId`, as `{ tableName, record }`. */
+export function listAttachments(transaction, entryId) {
+  return flattenRecordSet({
+    photos: transaction.listEntryPhotos(entryId),
+    letters: [transaction.getRecord("letters", entryId)].filter(hasContent)
+  });
+}
+
+/** It keeps the version of `attachment`, so it wins over no change to it. */
+export function buildAttachmentTombstone({ id, updatedAt, rank, entryId }) {
+  return { id, updatedAt, rank, deleted: true, purged: true, entryId };
+}
+
+/**
+ * For an `entry` that has left the trash. Its attachments may have expired elsewhere, so they are
+ * ranked above those tombstones, and the letter that the deletion cancelled is requested again.
+ */
+export function reviveAttachments(transaction, entry) {
+  for (const { tableName, record } of listAttachments(transaction, entry.id)) {
+    const isUnchanged = record === transaction.committed.getRecord(tableName, record.id);
+    if (isUnchanged) transaction.importRecord(tableName, rankAbove(record, record));
+  }
+  const isCancelled = transaction.getRecord("letters", entry.id)?.state === "cancelled";
+  if (entry.wantsReply && isCancelled) requestLetter(transaction, entry.id);
+}
