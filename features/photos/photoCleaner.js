@@ -4,7 +4,9 @@ import { listStoredDrafts } from "../diary/draftStorage";
 import { hasContent } from "../store/records";
 import { getPhotoFileName, getPhotoId } from "../store/schema";
 
-const KEEPS_UNKNOWN_FILES_NAME = "keepsUnknownPhotoFiles";
+// Set once the store has had a record for every file. Until then, a file without one may have
+// outlived an earlier database, and is kept for the restore or sync that brings its record.
+const OWNS_FILES_NAME = "ownsPhotoFiles";
 
 /**
  * Deletes photo files after, and only after, no record or draft names them. When a record is
@@ -52,20 +54,6 @@ export function createPhotoCleaner({ store, photoStorage, files, errorReporter }
     return enqueueDeletions(() => {});
   }
 
-  /**
-   * Files beside a store without entries are the remains of a lost database, and not of a crash.
-   * That is remembered until a restore or sync has brought a record for each of them.
-   */
-  async function detectLostRecords(unknownFileCount) {
-    const wasDetected = store.getLocalValue(KEEPS_UNKNOWN_FILES_NAME) === true;
-    const isDetected =
-      unknownFileCount > 0 && (wasDetected || store.listRecords("entries").length === 0);
-    if (isDetected !== wasDetected) {
-      await store.writeLocalValue(KEEPS_UNKNOWN_FILES_NAME, isDetected || null);
-    }
-    return isDetected;
-  }
-
   /** Removes the files that a crash left between a file write and its record. */
   async function deleteOrphanedFiles() {
     await store.loadAllRecords();
@@ -73,11 +61,13 @@ export function createPhotoCleaner({ store, photoStorage, files, errorReporter }
       (fileName) => !photoStorage.isRetained(fileName) && !isReferenced(fileName)
     );
     const erasedNames = orphanNames.filter((name) => store.getRecord("photos", getPhotoId(name)));
+    const ownsFiles = store.getLocalValue(OWNS_FILES_NAME) === true;
     // A corrupt row may be the only reference to a file that has no record.
-    const keepsUnknownFiles =
-      store.getCorruptRowCount() > 0 ||
-      (await detectLostRecords(orphanNames.length - erasedNames.length));
-    await deleteUnreferencedFiles(keepsUnknownFiles ? erasedNames : orphanNames);
+    const deletesUnknownFiles = ownsFiles && store.getCorruptRowCount() === 0;
+    await deleteUnreferencedFiles(deletesUnknownFiles ? orphanNames : erasedNames);
+    if (!ownsFiles && orphanNames.length === erasedNames.length) {
+      await store.writeLocalValue(OWNS_FILES_NAME, true);
+    }
   }
 
   /** Keeps the files that `listFileNames()` names until the returned function is called. */
