@@ -4,7 +4,7 @@ import { isInTrash } from "../store/records";
 
 // Each device counts an entry's days in the trash on its own clock, from when it got there.
 // A period is `{ startedAt, expectedAt, entryIds }`. `expectedAt` is set when the clock was behind
-// that known instant. Passing it means that the clock was corrected, and restarts the period.
+// that known instant. Reaching it means that the clock was corrected, and restarts the period.
 
 const PERIODS_NAME = "trashPeriods";
 const LATEST_READING_NAME = "latestClockReading";
@@ -57,7 +57,7 @@ export function startRetention(transaction, entries) {
 
 function adjustPeriod(period, timestamp) {
   const { startedAt, expectedAt, entryIds } = period;
-  const isClockCorrected = expectedAt !== null && timestamp >= expectedAt;
+  const isClockCorrected = expectedAt !== null && !isClearlyBefore(timestamp, expectedAt);
   const isClockSetBack = isClearlyBefore(timestamp, startedAt);
   return isClockCorrected || isClockSetBack
     ? buildPeriod(entryIds, timestamp, [startedAt, expectedAt])
