@@ -10,8 +10,15 @@ import ScreenHeader from "./ScreenHeader";
 
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 20 };
 
-/** A stack screen that lists `records` under a `caption`. `emptyState` is for a MessageSheet. */
-export default function ListScreen({ records, renderRecord, caption, emptyState, ...headerProps }) {
+/** Lists `records` under a `caption` and `children`. `emptyState` is for a MessageSheet. */
+export default function ListScreen({
+  records,
+  renderRecord,
+  caption,
+  emptyState,
+  children,
+  ...headerProps
+}) {
   const isComplete = useIsStoreComplete();
   const listProps = usePagedItems(records);
 
@@ -25,9 +32,12 @@ export default function ListScreen({ records, renderRecord, caption, emptyState,
           renderItem={({ item }) => renderRecord(item)}
           contentContainerStyle={CONTENT_STYLE}
           ListHeaderComponent={
-            <AppText variant="secondary" className="px-3 pb-3 text-center">
-              {caption}
-            </AppText>
+            <>
+              <AppText variant="secondary" className="px-3 pb-3 text-center">
+                {caption}
+              </AppText>
+              {children}
+            </>
           }
         />
       </View>

@@ -16,6 +16,10 @@ export function showToast({ title, message, action, isError = false }) {
   });
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorToast(title, message) {
   showToast({ title, message, isError: true });
 }
