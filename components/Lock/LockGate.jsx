@@ -1,7 +1,6 @@
 import { useEffect, useLayoutEffect } from "react";
 import { AppState, View } from "react-native";
 import { useObservable, useRuntime } from "../../contexts/RuntimeContext";
-import { useAppStateChange } from "../../contexts/useAppStateChange";
 import { useLockState } from "../../contexts/useLockState";
 import Screen from "../common/Screen";
 import LockLayer from "./LockLayer";
@@ -16,12 +15,15 @@ export default function LockGate({ children }) {
   const confirmation = useObservable(appLock, (state) => state.confirmation);
   const isCovered = isConcealed || confirmation !== null;
 
-  useAppStateChange(appLock.handleAppState);
   useLayoutEffect(() => {
-    // The system can launch the app in the background to run its task.
+    // The app can still be in the background. Subscribing in the same effect misses no change.
+    const subscription = AppState.addEventListener("change", appLock.handleAppState);
     appLock.handleAppState(AppState.currentState === "background" ? "background" : "active");
-    // Nothing watches the app state while an error screen replaces this gate.
-    return () => appLock.handleAppState("background");
+    return () => {
+      subscription.remove();
+      // Nothing watches the app state while an error screen replaces this gate.
+      appLock.handleAppState("background");
+    };
   }, [appLock]);
 
   useEffect(() => {
