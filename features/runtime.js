@@ -17,7 +17,7 @@ import { assertRequiredServices } from "./services";
 import { createStore } from "./store/store";
 import { createSyncEngine } from "./sync/syncEngine";
 
-// Sync may bring a letter that another device has written, but a slow cloud must not delay one.
+// Sync may bring a letter or a restore from another device, but a slow cloud must delay nothing.
 const SYNC_WAIT_TIMEOUT_MS = 3000;
 
 /** The composition root: `services` from an entry point, plus the features built on them. */
@@ -51,8 +51,7 @@ export function createRuntime(services) {
     }).catch(errorReporter.createHandler("recoverPickedPhotos"));
   }
 
-  async function deliverLettersAfter(syncRun) {
-    await runWithTimeout(syncRun, SYNC_WAIT_TIMEOUT_MS).catch(ignoreError);
+  async function deliverLetters() {
     await letterDelivery.deliverDueLetters();
     await notificationScheduler.updateSchedule();
   }
@@ -61,12 +60,15 @@ export function createRuntime(services) {
   async function runDueTasks() {
     resumeEvents.emitEvent();
     const syncRun = syncEngine.syncNow();
-    await Promise.allSettled([
+    const syncWait = runWithTimeout(syncRun, SYNC_WAIT_TIMEOUT_MS).catch(ignoreError);
+    await Promise.all([
+      syncRun,
       // A change of time zone must not wait for sync or a letter.
       notificationScheduler.updateSchedule(),
-      deliverLettersAfter(syncRun),
-      // Purging before a successful sync could erase an entry that another device has restored.
-      syncRun.then(() => syncEngine.getState().phase !== "paused" && purgeExpiredEntries(store))
+      syncWait.then(deliverLetters).catch(errorReporter.createHandler("deliverLetters")),
+      syncWait
+        .then(() => purgeExpiredEntries(store))
+        .catch(errorReporter.createHandler("purgeExpiredEntries"))
     ]);
   }
 

@@ -36,6 +36,9 @@ export function createPartialQueries(cache) {
       if (!LAUNCH_NAMESPACES.includes(tableName)) throw new IncompleteStoreError("listRecords");
       return cache.queries.listRecords(tableName);
     },
+    getTrash() {
+      throw new IncompleteStoreError("getTrash");
+    },
     getTimeline() {
       throw new IncompleteStoreError("getTimeline");
     }

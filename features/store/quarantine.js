@@ -1,3 +1,4 @@
+import { isErased } from "./records";
 import { TABLE_NAMES } from "./schema";
 import { buildKey, QUARANTINE_NAMESPACE } from "./storageFormat";
 
@@ -19,8 +20,10 @@ export function createQuarantine({ storageWriter, getRecord }) {
   // The key of a record ends with its id, and so does the key of an entry's draft.
   function isPurged(quarantineKey) {
     const [, namespace, ...idParts] = quarantineKey.split("/");
-    const tableName = TABLE_NAMES.includes(namespace) ? namespace : "entries";
-    return getRecord(tableName, idParts.pop())?.purged === true;
+    const id = idParts.pop();
+    // A draft outlives the expiry of its entry.
+    if (!TABLE_NAMES.includes(namespace)) return isErased(getRecord("entries", id));
+    return getRecord(namespace, id)?.purged === true;
   }
 
   /** Deletes the copies of records that have since been purged. */

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from "../../constants/settings";
 import { compareStrings } from "../../utils/collections";
-import { buildRecordSet, hasContent } from "./records";
+import { buildRecordSet, hasContent, isInTrash } from "./records";
 import { TABLE_NAMES } from "./schema";
 import { LOCAL_NAMESPACE, ROW_NAMESPACES } from "./storageFormat";
 import { updateTimeline } from "./timeline";
@@ -20,6 +20,8 @@ export function createRowCache() {
   const unsentIds = Object.fromEntries(ROW_NAMESPACES.map((name) => [name, new Set()]));
   const valueLists = new Map();
   const photosByEntryId = new Map();
+  const trashedEntriesById = new Map();
+  let trash = null;
   let timeline = [];
   let settings = DEFAULT_SETTINGS;
 
@@ -45,6 +47,17 @@ export function createRowCache() {
     }
   }
 
+  function updateTrashIndex(entry) {
+    const wasTrashed = trashedEntriesById.delete(entry.id);
+    if (isInTrash(entry)) trashedEntriesById.set(entry.id, entry);
+    if (wasTrashed || isInTrash(entry)) trash = null;
+  }
+
+  function getTrash() {
+    trash ??= [...trashedEntriesById.values()];
+    return trash;
+  }
+
   function applyRow({ namespace, id, value, isUnsent }) {
     const previous = valuesById[namespace].get(id);
     if (isUnsent) unsentIds[namespace].add(id);
@@ -53,6 +66,7 @@ export function createRowCache() {
 
     valuesById[namespace].set(id, value);
     valueLists.delete(namespace);
+    if (namespace === "entries") updateTrashIndex(value);
     if (namespace === "photos") updatePhotoIndex(previous, value);
     if (namespace === "settings") settings = { ...settings, [id]: value.value };
   }
@@ -65,6 +79,7 @@ export function createRowCache() {
     getRecord: (tableName, id) => valuesById[tableName].get(id),
     listRecords: listValues,
     getTimeline: () => timeline,
+    getTrash,
     getEntryPhotos,
     getSettings: () => settings,
     getLocalValue,

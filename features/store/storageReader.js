@@ -1,14 +1,14 @@
 import { splitIntoChunks } from "../../utils/collections";
-import { EPOCH_TIMESTAMP } from "../../utils/dates";
 import { parseLaunchIndex } from "./launchIndex";
+import { FORMAT_VERSION } from "./migrations";
 import {
   buildKey,
+  createSettingRow,
   decodeRow,
   FORMAT_VERSION_KEY,
   isRowKey,
   LAUNCH_INDEX_KEY,
   MAX_KEYS_PER_CALL,
-  STORE_FORMAT_VERSION,
   UnsupportedStoreFormatError
 } from "./storageFormat";
 
@@ -17,12 +17,7 @@ const BACKGROUND_BATCH_SIZE = 100;
 
 // An unreadable lock setting must fail closed instead of falling back to its default.
 const LOCK_SETTING_KEY = buildKey("settings", "lockEnabled");
-const LOCKED_ROW = {
-  namespace: "settings",
-  id: "lockEnabled",
-  value: { id: "lockEnabled", updatedAt: EPOCH_TIMESTAMP, value: true },
-  isUnsent: false
-};
+const LOCKED_ROW = createSettingRow("lockEnabled", true);
 
 /** Resolves to `{ rows, corruptTexts }`, awaiting `waitForTurn()` between the `keyBatches`. */
 async function readRows(storage, keyBatches, waitForTurn) {
@@ -46,7 +41,7 @@ async function readRows(storage, keyBatches, waitForTurn) {
 /** Resolves to the stored format version, or to null for an empty store. Rejects on a newer one. */
 export async function readFormatVersion(storage) {
   const formatVersion = Number(await storage.getItem(FORMAT_VERSION_KEY));
-  if (formatVersion > STORE_FORMAT_VERSION) throw new UnsupportedStoreFormatError(formatVersion);
+  if (formatVersion > FORMAT_VERSION) throw new UnsupportedStoreFormatError(formatVersion);
   return formatVersion || null;
 }
 

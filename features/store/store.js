@@ -4,7 +4,13 @@ import { buildLaunchIndex } from "./launchIndex";
 import { createPartialQueries, IncompleteStoreError } from "./partialQueries";
 import { createQuarantine } from "./quarantine";
 import { createRowCache } from "./rowCache";
-import { buildKey, encodeBatch, UnsupportedStoreFormatError } from "./storageFormat";
+import {
+  buildKey,
+  encodeBatch,
+  FORMAT_VERSION_KEY,
+  listUpgradeRows,
+  UnsupportedStoreFormatError
+} from "./storageFormat";
 import { areKeysAbsent, readAllRows, readFormatVersion, readLaunchRows } from "./storageReader";
 import { createStorageWriter } from "./storageWriter";
 import { createTransaction } from "./transaction";
@@ -25,6 +31,8 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
   let loadStatus = "loading";
   let corruptRowCount = 0;
   let unloadedEntryCount = 0;
+  // Cached by the full load, and stored with the next commit.
+  let upgradeRows = [];
   let launchLoad = null;
   let fullLoad = null;
 
@@ -46,8 +54,10 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
   }
 
   async function runLaunchLoad() {
+    // The first read refuses a newer store before any write; a rollback can lower the version.
     await readFormatVersion(storage);
     await enqueueWrite(storageWriter.resolveUndoLog);
+    upgradeRows = listUpgradeRows(await readFormatVersion(storage));
     const launch = await readLaunchRows(storage);
     if (!launch) return false;
     cacheLoadedRows(launch.rows);
@@ -71,12 +81,15 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
 
   async function runFullLoad() {
     const { keys, rows, corruptTexts } = await readAllRows(storage, waitForLoadTurn);
+    if (loadStatus === "partial" && !keys.includes(FORMAT_VERSION_KEY)) {
+      throw new Error(`getAllKeys omitted stored keys: keyCount=${keys.length}`);
+    }
     await enqueueWrite(async () => {
       // The corrupt row stays in place, so a failed copy is retried at the next launch.
       await quarantine
         .addCorruptRows(keys, corruptTexts)
         .catch(errorReporter.createHandler("quarantineRows"));
-      cacheLoadedRows(rows);
+      cacheLoadedRows([...upgradeRows, ...rows]);
       corruptRowCount = corruptTexts.size;
       unloadedEntryCount = 0;
       setLoadStatus("complete");
@@ -129,10 +142,12 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
         loadStatus === "complete"
           ? stageChange(applyChange, cache.queries)
           : await stagePartialChange(applyChange);
-      if (rows.length === 0) return result;
+      const unstoredRows = [...upgradeRows, ...rows];
+      if (unstoredRows.length === 0) return result;
 
-      const launchIndex = buildLaunchIndex(cache, rows, unloadedEntryCount);
-      await storageWriter.writeBatch(encodeBatch(rows, launchIndex));
+      const launchIndex = buildLaunchIndex(cache, unstoredRows, unloadedEntryCount);
+      await storageWriter.writeBatch(encodeBatch(unstoredRows, launchIndex));
+      upgradeRows = [];
       emitter.emitEvent(cache.applyRows(rows));
       await deleteObsoleteKeys(rows);
       return result;

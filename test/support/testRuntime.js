@@ -63,7 +63,7 @@ export function snapshotDiary(runtime) {
 }
 
 export function waitForFileCleanup(runtime) {
-  return runtime.photoCleaner.deleteUnreferencedFiles([]);
+  return runtime.photoCleaner.waitForDeletions();
 }
 
 export function createDeferred() {
