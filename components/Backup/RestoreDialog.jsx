@@ -2,12 +2,12 @@ import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
 import { isDelivered } from "../../features/letters/letterState";
 import { isLiveRecord } from "../../features/store/records";
-import { toDateKey } from "../../utils/dates";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Popup from "../common/Popup";
 import StampedText from "../common/StampedText";
+import LostFilesNote from "./LostFilesNote";
 
 const CHOICES = [
   {
@@ -35,7 +35,7 @@ function describeContents({ entries, photos, letters }) {
 }
 
 export default function RestoreDialog({ backup, onChoose, onClose }) {
-  const { formatDateWithYear } = useDates();
+  const { formatDateWithYear, toDateKey } = useDates();
   return (
     <Popup label="Replace all or merge" onClose={onClose}>
       <View className="gap-4 px-6 pb-3 pt-7">
@@ -44,11 +44,12 @@ export default function RestoreDialog({ backup, onChoose, onClose }) {
         </AppText>
         <View className="flex-row items-center gap-3 rounded-photo bg-page px-4 py-3">
           <StampedText
-            stamp={{ icon: "archive", mood: "grateful" }}
+            stamp={{ icon: "archive", tint: "apricot" }}
             title={`Backup of ${formatDateWithYear(toDateKey(backup.createdAt))}`}
             message={describeContents(backup.recordSet)}
           />
         </View>
+        {backup.lostFiles.length > 0 && <LostFilesNote backup={backup} />}
         {CHOICES.map(({ mode, explanation, ...button }) => (
           <View key={mode} className="gap-1.5">
             <Button {...button} onPress={() => onChoose(mode)} />

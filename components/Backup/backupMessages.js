@@ -1,7 +1,8 @@
+import { getRecoveryAdvice } from "../../features/errors/failures";
 import { formatCount } from "../../utils/text";
 import { showErrorToast } from "../common/toast";
 
-const REASON_MESSAGES = {
+export const REASON_MESSAGES = {
   empty: "The file is empty.",
   notAZip: "It isn't a zip file. A backup's name starts with dear-morrow and ends in .zip.",
   notABackup: "This zip file wasn't made by Dear Morrow.",
@@ -11,27 +12,27 @@ const REASON_MESSAGES = {
   encrypted: "The zip file has a password. Zip it again without one.",
   unsupportedCompression:
     "It was zipped with an unusual method. Zip it again with the standard one.",
-  missingFile: "A photo or font that belongs in it is missing.",
   wrongEncoding: "Its data.json was saved again in another text format. It must stay UTF-8.",
   invalidJson: "Its data.json is damaged or was edited.",
   invalidRecord: "One of the pages, letters or settings in it is damaged.",
   tooLarge: "Part of it is larger than a backup can hold."
 };
-const NO_SPACE_MESSAGE = "There may not be enough free space on this device.";
 
-export function showRestoreError({ reason }) {
-  if (reason === "cancelled") return;
-  if (reason === "newerFormat") {
+function describeFailure(error) {
+  return REASON_MESSAGES[error.reason] ?? getRecoveryAdvice(error);
+}
+
+export function showRestoreError(error) {
+  if (error.reason === "newerFormat") {
     showErrorToast("This backup is from a newer Dear Morrow", "Update the app, then try again.");
     return;
   }
   const title = reason ? "Backup couldn't be read" : "Backup couldn't be restored";
-  showErrorToast(title, `${REASON_MESSAGES[reason] ?? NO_SPACE_MESSAGE} Your diary is unchanged.`);
+  showErrorToast(title, `${describeFailure(error)} Your diary is unchanged.`);
 }
 
-export function showExportError({ reason }) {
-  if (reason === "cancelled") return;
-  showErrorToast("Backup couldn't be made", REASON_MESSAGES[reason] ?? NO_SPACE_MESSAGE);
+export function showExportError(error) {
+  showErrorToast("Backup couldn't be made", describeFailure(error));
 }
 
 export function showIncompleteExport(absentFileCount) {

@@ -7,7 +7,7 @@ import { isInTrash } from "../store/records";
 // that known instant. Reaching it means that the clock was corrected, and restarts the period.
 
 const PERIODS_NAME = "trashPeriods";
-const LATEST_READING_NAME = "latestClockReading";
+export const LATEST_READING_NAME = "latestClockReading";
 const CLOCK_TOLERANCE_MS = MS_PER_DAY;
 const NO_PERIODS = [];
 

@@ -11,7 +11,7 @@ export async function createBackupBytes(runtime) {
 
 export async function restoreBackupBytes(runtime, bytes, mode) {
   const backup = await stageBackup(runtime, await createCachedFile(runtime, bytes));
-  await commitBackup(runtime, backup, { mode });
+  return commitBackup(runtime, backup, { mode });
 }
 
 /** Reads every file of a zip that yauzl, which shares no code with the app, has opened. */

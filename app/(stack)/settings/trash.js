@@ -2,6 +2,7 @@ import { useState } from "react";
 import IconAction from "../../../components/common/IconAction";
 import ListScreen from "../../../components/common/ListScreen";
 import PurgeDialog from "../../../components/Trash/PurgeDialog";
+import RestoreAllButton from "../../../components/Trash/RestoreAllButton";
 import TrashCard from "../../../components/Trash/TrashCard";
 import { TRASH_RETENTION_DAYS } from "../../../constants/limits";
 import { useTrashedEntries } from "../../../contexts/useTrashedEntries";
@@ -9,7 +10,7 @@ import { useTrashedEntries } from "../../../contexts/useTrashedEntries";
 const EXPLANATION = `Deleted pages wait here for ${TRASH_RETENTION_DAYS} days.`;
 const EMPTY_STATE = {
   icon: "trash-can-outline",
-  mood: "neutral",
+  tint: "stone",
   title: "Nothing is waiting here.",
   message: EXPLANATION
 };
@@ -35,7 +36,9 @@ export default function TrashScreen() {
         records={entries}
         renderRecord={(entry) => <TrashCard entry={entry} />}
         emptyState={EMPTY_STATE}
-      />
+      >
+        {entries.length > 1 && <RestoreAllButton entries={entries} />}
+      </ListScreen>
       {entriesToPurge && (
         <PurgeDialog entries={entriesToPurge} onClose={() => setEntriesToPurge(null)} />
       )}
