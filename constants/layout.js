@@ -1,3 +1,4 @@
+export const NARROW_WINDOW_MAX_WIDTH = 379;
 export const TABLET_MIN_WIDTH = 600;
 export const TWO_PANE_MIN_WIDTH = 900;
 export const SHORT_WINDOW_MAX_HEIGHT = 480;

@@ -1,38 +1,75 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { parseQuery, prepareSearch, searchEntries } from "../features/search/searchEntries";
-import { useTimeline } from "./RuntimeContext";
+import { isDelivered } from "../features/letters/letterState";
+import { parseQuery } from "../features/search/parseQuery";
+import { prepareSearch, searchEntries } from "../features/search/searchEntries";
+import { useIsStoreComplete, useRuntime, useTimeline } from "./RuntimeContext";
 
 // Lets the tab finish opening before folding starts.
 const PREPARE_DELAY_MS = 300;
 
-/** `results` is `{ entries, terms }` of the latest finished search, or null before the first. */
-export function useSearchResults(query, moods) {
+function createLetterGetter(store) {
+  return (entry) => {
+    const letter = store.getRecord("letters", entry.id);
+    return isDelivered(letter) ? letter : null;
+  };
+}
+
+/**
+ * Searches while the screen is focused. `moodList` is comma-separated. `results` is null before the
+ * first, then `{ entries, wholeWordCount, terms, isFinal }`.
+ */
+export function useSearchResults(query, moodList) {
+  const { store } = useRuntime();
   const timeline = useTimeline();
+  const isComplete = useIsStoreComplete();
   const isFocused = useIsFocused();
   const [results, setResults] = useState(null);
-  const hasCriteria = parseQuery(query).length > 0 || moods.length > 0;
+  const hasCriteria = parseQuery(query).length > 0 || moodList !== "";
   if (!hasCriteria && results) setResults(null);
 
   useEffect(() => {
-    if (!hasCriteria) return undefined;
+    if (!hasCriteria || !isFocused) return undefined;
     const controller = new AbortController();
-    const terms = parseQuery(query);
-    searchEntries(timeline, { terms, moods }, controller.signal).then((entries) => {
-      if (!controller.signal.aborted) setResults({ entries, terms });
-    });
+    const criteria = { terms: parseQuery(query), moods: moodList.split(",").filter(Boolean) };
+    const criteriaKey = JSON.stringify(criteria);
+
+    function publishMatches(matches, isFinal) {
+      if (controller.signal.aborted) return;
+      setResults((current) => {
+        const isRepeat = current?.criteriaKey === criteriaKey;
+        // The preview of a repeated search would shorten the list under the reader.
+        if (isRepeat && current.isFinal && !isFinal) return current;
+        const terms = isRepeat ? current.terms : criteria.terms;
+        return { ...matches, terms, criteriaKey, isFinal };
+      });
+    }
+
+    searchEntries(timeline, criteria, {
+      getLetter: createLetterGetter(store),
+      signal: controller.signal,
+      onPreview: (matches) => publishMatches(matches, false)
+    }).then((matches) => publishMatches(matches, isComplete));
     return () => controller.abort();
-  }, [timeline, query, moods, hasCriteria]);
+  }, [store, timeline, isComplete, query, moodList, hasCriteria, isFocused]);
+
+  return { results, hasCriteria };
+}
+
+/** Folds the diary in the background while `isIdle` and the screen is focused. */
+export function useSearchPreparation(isIdle) {
+  const { store } = useRuntime();
+  const timeline = useTimeline();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (hasCriteria || !isFocused) return undefined;
+    if (!isIdle || !isFocused) return undefined;
     const controller = new AbortController();
-    const timerId = setTimeout(() => prepareSearch(timeline, controller.signal), PREPARE_DELAY_MS);
+    const options = { getLetter: createLetterGetter(store), signal: controller.signal };
+    const timerId = setTimeout(() => prepareSearch(timeline, options), PREPARE_DELAY_MS);
     return () => {
       clearTimeout(timerId);
       controller.abort();
     };
-  }, [timeline, hasCriteria, isFocused]);
-
-  return { results, hasCriteria };
+  }, [store, timeline, isIdle, isFocused]);
 }

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import {
   FIXED_CELL_FONT_SCALE,
+  NARROW_WINDOW_MAX_WIDTH,
   SHORT_WINDOW_MAX_HEIGHT,
   TABLET_MIN_WIDTH,
   TWO_PANE_MIN_WIDTH
@@ -10,6 +11,8 @@ import {
 export function useWindowLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
+    fontScale,
+    isNarrow: width <= NARROW_WINDOW_MAX_WIDTH,
     isTablet: width >= TABLET_MIN_WIDTH,
     hasTwoPanes: width >= TWO_PANE_MIN_WIDTH,
     isShort: height <= SHORT_WINDOW_MAX_HEIGHT,

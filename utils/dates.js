@@ -16,6 +16,17 @@ export function toMonthKey(dateKey) {
   return dateKey.slice(0, 7);
 }
 
+/** The year of a date key or a month key, as a number. */
+export function getYear(key) {
+  return Number(key.slice(0, 4));
+}
+
+/** The twelve month keys of `year`. */
+export function listMonthKeys(year) {
+  const padNumber = (value, length) => String(value).padStart(length, "0");
+  return createRange(12).map((index) => `${padNumber(year, 4)}-${padNumber(index + 1, 2)}`);
+}
+
 /** Noon UTC on `dateKey`. Format the result with `timeZone: "UTC"`. */
 export function parseDateKey(dateKey) {
   return new Date(`${dateKey}T12:00:00.000Z`);
@@ -36,10 +47,19 @@ export function shiftDateKey(dateKey, dayCount) {
   return shifted.toISOString().slice(0, 10);
 }
 
+export function countDaysBetween(earlierDateKey, laterDateKey) {
+  return (parseDateKey(laterDateKey) - parseDateKey(earlierDateKey)) / MS_PER_DAY;
+}
+
 export function shiftMonthKey(monthKey, monthCount) {
   const date = parseDateKey(`${monthKey}-01`);
   date.setUTCMonth(date.getUTCMonth() + monthCount);
   return toMonthKey(date.toISOString());
+}
+
+/** Whether all of `monthKey` lies after `maxDateKey`. Without that limit, no month does. */
+export function isMonthAfter(monthKey, maxDateKey) {
+  return Boolean(maxDateKey) && monthKey > toMonthKey(maxDateKey);
 }
 
 /**
@@ -49,9 +69,10 @@ export function shiftMonthKey(monthKey, monthCount) {
 export function listMonthWeeks(monthKey, firstWeekday) {
   const firstDateKey = `${monthKey}-01`;
   const leadingCount = (parseDateKey(firstDateKey).getUTCDay() - firstWeekday + 7) % 7;
-  const cells = createRange(6 * 7).map((index) => {
-    const dateKey = shiftDateKey(firstDateKey, index - leadingCount);
-    return toMonthKey(dateKey) === monthKey ? dateKey : null;
+  const dayCount = countDaysBetween(firstDateKey, `${shiftMonthKey(monthKey, 1)}-01`);
+  const cells = createRange(Math.ceil((leadingCount + dayCount) / 7) * 7).map((index) => {
+    const day = index - leadingCount + 1;
+    return day >= 1 && day <= dayCount ? `${monthKey}-${String(day).padStart(2, "0")}` : null;
   });
-  return splitIntoChunks(cells, 7).filter((week) => week.some(Boolean));
+  return splitIntoChunks(cells, 7);
 }

@@ -1,75 +1,61 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
-import { View } from "react-native";
-import EmptyDay from "../../components/Calendar/EmptyDay";
-import MonthGrid from "../../components/Calendar/MonthGrid";
-import MonthHeader from "../../components/Calendar/MonthHeader";
-import MonthSwipeArea from "../../components/Calendar/MonthSwipeArea";
-import MoodLegend from "../../components/Calendar/MoodLegend";
-import LoadingIndicator from "../../components/common/LoadingIndicator";
-import EntryRow from "../../components/Entry/EntryRow";
+import { useMemo, useRef, useState } from "react";
+import CalendarList from "../../components/Calendar/CalendarList";
 import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
-import Sheet from "../../components/Paper/Sheet";
-import { ROW_LIST_PADDING } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
-import { useIsStoreComplete, useTimeline } from "../../contexts/RuntimeContext";
-import { usePagedItems } from "../../contexts/usePagedItems";
+import { useTimeline } from "../../contexts/RuntimeContext";
+import { useTabReselect } from "../../contexts/useTabReselect";
 import { listEntriesInRange } from "../../features/store/timeline";
-import { shiftMonthKey, toMonthKey } from "../../utils/dates";
+import { toMonthKey } from "../../utils/dates";
+
+// A null month follows today, also past midnight. With a null day, the whole month is listed.
+const NO_CHOICE = { monthKey: null, dateKey: null };
 
 export default function CalendarScreen() {
   const { todayKey } = useDates();
   const timeline = useTimeline();
-  const isComplete = useIsStoreComplete();
-  // Null follows today, also past midnight.
-  const [chosenMonthKey, setMonthKey] = useState(null);
-  const [chosenDateKey, setDateKey] = useState(null);
-
-  const monthKey = chosenMonthKey ?? toMonthKey(todayKey);
-  const selectedKey = chosenDateKey ?? todayKey;
-  const dateKey = toMonthKey(selectedKey) === monthKey ? selectedKey : null;
+  const listRef = useRef(null);
+  const [choice, setChoice] = useState(NO_CHOICE);
+  const monthKey = choice.monthKey ?? toMonthKey(todayKey);
+  const { dateKey } = choice;
   const entries = useMemo(
-    () => (dateKey ? listEntriesInRange(timeline, dateKey, dateKey) : []),
-    [timeline, dateKey]
+    () => listEntriesInRange(timeline, dateKey ?? `${monthKey}-01`, dateKey ?? `${monthKey}-31`),
+    [timeline, monthKey, dateKey]
   );
   const selection = useEntrySelection(entries);
-  const listProps = usePagedItems(entries);
 
-  function showToday() {
-    setMonthKey(null);
-    setDateKey(null);
+  function changeChoice(nextChoice) {
+    setChoice({ ...NO_CHOICE, ...nextChoice });
+    selection.selectEntry(null);
   }
 
-  const month = (
-    <View className="gap-1.5 px-2.5 pb-2.5">
-      <MonthHeader monthKey={monthKey} onMonthChange={setMonthKey} onShowToday={showToday} />
-      <Sheet>
-        <View className="px-2 py-4">
-          <MonthSwipeArea onStep={(step) => setMonthKey(shiftMonthKey(monthKey, step))}>
-            <MonthGrid monthKey={monthKey} selectedDateKey={dateKey} onSelectDate={setDateKey} />
-          </MonthSwipeArea>
-          <MoodLegend />
-        </View>
-      </Sheet>
-    </View>
-  );
+  useTabReselect(() => {
+    changeChoice(NO_CHOICE);
+    listRef.current.scrollToTop({ animated: false });
+  });
+
+  // The second pane turns through the whole diary, and the calendar follows it.
+  function turnToEntry({ id, entryDate }) {
+    setChoice({ monthKey: toMonthKey(entryDate), dateKey: dateKey && entryDate });
+    selection.selectEntry(id);
+  }
 
   return (
-    <SplitTabScreen selection={selection} emptyPaneText="Choose a written day to read it here.">
-      <FlashList
-        {...listProps}
-        renderItem={({ item, index }) => (
-          <EntryRow
-            entry={item}
-            showsDate={index === 0}
-            isSelected={item.id === selection.selectedEntryId}
-            onOpen={selection.selectEntry}
-          />
-        )}
-        ListHeaderComponent={month}
-        ListEmptyComponent={isComplete ? <EmptyDay dateKey={dateKey} /> : <LoadingIndicator />}
-        contentContainerStyle={ROW_LIST_PADDING}
+    <SplitTabScreen
+      entryId={selection.selectedEntryId}
+      entries={timeline}
+      emptyPaneText="Choose a written day to read it here."
+      onTurn={turnToEntry}
+    >
+      <CalendarList
+        listRef={listRef}
+        monthKey={monthKey}
+        dateKey={dateKey}
+        entries={entries}
+        selection={selection}
+        onMonthChange={(nextMonthKey) => changeChoice({ monthKey: nextMonthKey })}
+        onDateChange={(nextDateKey) => changeChoice({ monthKey, dateKey: nextDateKey })}
+        onShowToday={() => changeChoice({ monthKey: toMonthKey(todayKey), dateKey: todayKey })}
       />
     </SplitTabScreen>
   );

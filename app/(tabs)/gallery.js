@@ -1,32 +1,44 @@
-import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
+import { View } from "react-native";
 import GalleryCard from "../../components/Gallery/GalleryCard";
 import EmptyDiary from "../../components/Home/EmptyDiary";
 import TabScreen from "../../components/Home/TabScreen";
-import { LIST_BOTTOM_PADDING } from "../../constants/layout";
+import MonthList from "../../components/MonthList/MonthList";
 import { useTimeline } from "../../contexts/RuntimeContext";
-import { usePagedItems } from "../../contexts/usePagedItems";
+import { useTabReselect } from "../../contexts/useTabReselect";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
-
-const CONTENT_STYLE = { paddingHorizontal: 13, paddingBottom: LIST_BOTTOM_PADDING };
-
-function renderCard({ item }) {
-  return <GalleryCard entry={item} />;
-}
+import { findMonthIndex } from "../../features/diary/monthSummary";
 
 export default function GalleryScreen() {
-  const { isTablet } = useWindowLayout();
-  const listProps = usePagedItems(useTimeline());
+  const columnCount = useWindowLayout().isTablet ? 4 : 2;
+  const entries = useTimeline();
+  const listRef = useRef(null);
+  useTabReselect(() => listRef.current?.showIndex(0));
+
+  function renderRow(row) {
+    return (
+      <View className="flex-row px-[3px]">
+        {row.entries.map((entry, columnIndex) => (
+          // The column is the key, so a recycled row keeps its views.
+          <View key={columnIndex} style={{ width: `${100 / columnCount}%` }}>
+            <GalleryCard entry={entry} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+
   return (
     <TabScreen>
-      {listProps.data.length === 0 ? (
+      {entries.length === 0 ? (
         <EmptyDiary />
       ) : (
-        <FlashList
-          {...listProps}
-          numColumns={isTablet ? 4 : 2}
-          renderItem={renderCard}
-          getItemType={(entry) => (entry.coverPhotoId ? "photo" : "paper")}
-          contentContainerStyle={CONTENT_STYLE}
+        <MonthList
+          ref={listRef}
+          entries={entries}
+          columnCount={columnCount}
+          renderRow={renderRow}
+          onChooseMonth={(monthKey) => listRef.current.showIndex(findMonthIndex(entries, monthKey))}
         />
       )}
     </TabScreen>

@@ -4,15 +4,19 @@ import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { MOOD_LABELS } from "../../constants/moods";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useDates } from "../../contexts/DateContext";
-import { getDayOfMonth } from "../../utils/dates";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import SelectionRing from "../common/SelectionRing";
 import Touchable from "../common/Touchable";
 
-function DayCell({ dateKey, mood, entryCount = 0, isSelected, onSelect }) {
+function selectTextColor({ mood, isToday }) {
+  if (mood) return "onTint";
+  return isToday ? "accent" : undefined;
+}
+
+function DayCell({ dateKey, mood, entryCount = 0, isSelected, isDisabled, onSelect }) {
   const { colors, moodColors } = useAppearance();
-  const { formatFullDate, todayKey } = useDates();
+  const { formatDayNumber, formatFullDate, todayKey } = useDates();
   const isToday = dateKey === todayKey;
   const isFaint = dateKey > todayKey && entryCount === 0;
   const labelParts = [
@@ -27,10 +31,11 @@ function DayCell({ dateKey, mood, entryCount = 0, isSelected, onSelect }) {
       role="radio"
       aria-checked={isSelected}
       aria-label={labelParts.filter(Boolean).join(", ")}
-      className="min-h-11 flex-1 items-center justify-center"
+      disabled={isDisabled}
+      className={`min-h-11 flex-1 items-center justify-center ${isDisabled ? "opacity-40" : ""}`}
       onPress={() => onSelect(dateKey)}
     >
-      <SelectionRing isSelected={isSelected} className="aspect-square w-full max-w-16">
+      <SelectionRing isSelected={isSelected} className="aspect-square w-full max-w-20">
         <View
           testID={`day-${dateKey}`}
           className="flex-1 items-center justify-center rounded-full border"
@@ -42,14 +47,14 @@ function DayCell({ dateKey, mood, entryCount = 0, isSelected, onSelect }) {
           <AppText
             variant={isFaint ? "secondary" : "body"}
             face={isToday ? "semibold" : "regular"}
-            color={isToday && !mood ? "accent" : undefined}
+            color={selectTextColor({ mood, isToday })}
             maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
           >
-            {getDayOfMonth(dateKey)}
+            {formatDayNumber(dateKey)}
           </AppText>
           {isToday && (
             <View
-              className={`absolute bottom-[8%] h-1 w-1 rounded-full ${mood ? "bg-ink" : "bg-accent"}`}
+              className={`absolute bottom-[8%] h-1 w-1 rounded-full ${mood ? "bg-onTint" : "bg-accent"}`}
             />
           )}
         </View>

@@ -4,7 +4,7 @@ import AppText from "../common/AppText";
 import Button from "../common/Button";
 import { openEditor } from "../common/navigation";
 
-/** Shown under the month when no day is selected (`dateKey` is null) or the day has no entry. */
+/** Shown under the month when the chosen day or, with a null `dateKey`, the month has no entry. */
 export default function EmptyDay({ dateKey }) {
   const { formatFullDate, todayKey } = useDates();
   const canWrite = dateKey !== null && dateKey <= todayKey;
@@ -23,7 +23,7 @@ export default function EmptyDay({ dateKey }) {
         />
       ) : (
         <AppText variant="secondary" face="italic" className="text-center">
-          {dateKey ? "This day is still to come." : "Choose a day to see its pages."}
+          {dateKey ? "This day is still to come." : "No pages this month."}
         </AppText>
       )}
     </View>

@@ -6,7 +6,6 @@ import { SHADOWS } from "../../constants/themes";
 import { useAppearance } from "../../contexts/AppearanceContext";
 import { useDates } from "../../contexts/DateContext";
 import { useCoverPhoto } from "../../contexts/useCoverPhoto";
-import { getDisplayTitle } from "../../features/diary/entrySummary";
 import AppText from "../common/AppText";
 import OpeningWords from "../Entry/OpeningWords";
 import MoodSeal from "../Mood/MoodSeal";
@@ -26,11 +25,14 @@ function selectTitleVariant(title, coverWidth) {
   return charactersPerPoint <= 0.3 ? "heading" : "strong";
 }
 
+/** An untitled entry is titled by its date. */
 function BookCover({ entry, width, height }) {
   const { colors, moodColors } = useAppearance();
   const dates = useDates();
   const coverPhoto = useCoverPhoto(entry);
-  const title = getDisplayTitle(entry, dates);
+  const title = entry.title || dates.formatLongDate(entry.entryDate);
+  const clothInk = entry.mood ? "onTint" : "ink";
+  const formatDateLine = entry.title ? dates.formatFullDate : dates.formatLongWeekday;
 
   return (
     <View style={{ width, height }}>
@@ -54,9 +56,14 @@ function BookCover({ entry, width, height }) {
             <PaperTexture texture="linen" />
             <View
               className="flex-1 rounded-photo border px-4 py-2"
-              style={{ borderColor: colors.ink + FRAME_ALPHA }}
+              style={{ borderColor: colors[clothInk] + FRAME_ALPHA }}
             >
-              <OpeningWords text={entry.body} fontSize={Math.round(width / 16)} isCentered />
+              <OpeningWords
+                text={entry.body}
+                fontSize={Math.round(width / 16)}
+                color={clothInk}
+                isCentered
+              />
             </View>
           </View>
         )}
@@ -67,11 +74,16 @@ function BookCover({ entry, width, height }) {
               <MoodSeal mood={entry.mood} size={58} hasRim />
             </View>
           )}
-          <AppText variant={selectTitleVariant(title, width)} numberOfLines={7} {...TEXT_PROPS}>
+          <AppText
+            isDiaryText={entry.title !== ""}
+            variant={selectTitleVariant(title, width)}
+            numberOfLines={7}
+            {...TEXT_PROPS}
+          >
             {title}
           </AppText>
           <AppText variant="handwriting" {...TEXT_PROPS}>
-            {dates.formatFullDate(entry.entryDate)}
+            {formatDateLine(entry.entryDate)}
           </AppText>
           {entry.mood && (
             <AppText variant="secondary" {...TEXT_PROPS}>

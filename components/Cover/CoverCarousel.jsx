@@ -1,8 +1,9 @@
-import { useRef } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
 import { useDates } from "../../contexts/DateContext";
 import { describeEntry } from "../../features/diary/entrySummary";
+import { createRange } from "../../utils/collections";
 import { openEntry } from "../common/navigation";
 import Touchable from "../common/Touchable";
 import BookCover from "./BookCover";
@@ -12,7 +13,8 @@ const MAX_COVER_WIDTH = 460;
 const COVER_ASPECT_RATIO = 0.58;
 // Keeps the shadow from being clipped by the pager.
 const SHADOW_MARGIN = 48;
-const MAX_TAP_DISTANCE = 10;
+// The carousel visits all of its data on each render, so it gets this many pages on either side.
+const RANGE_RADIUS = 100;
 
 function getCoverSize(viewport) {
   const availableHeight = viewport.height - SHADOW_MARGIN;
@@ -24,54 +26,67 @@ function getCoverSize(viewport) {
   return { width, height: Math.min(availableHeight, width / COVER_ASPECT_RATIO) };
 }
 
-export default function CoverCarousel({ entries, index, viewport, onIndexChange }) {
+function RangeCarousel({ startIndex, endIndex, pageIndex, viewport, getEntry, onPageChange }) {
   const dates = useDates();
-  const pressStartXRef = useRef(null);
+  const [pageIndexes] = useState(() =>
+    createRange(endIndex - startIndex).map((offset) => startIndex + offset)
+  );
+  // The current cover is painted first.
+  const showsNeighbors = useDeferredValue(true, false);
   const { width, height } = getCoverSize(viewport);
   const motionProps = useCoverMotion({
-    index,
-    count: entries.length,
+    index: pageIndex - startIndex,
+    count: pageIndexes.length,
     width,
     leftMargin: (viewport.width - width) / 2,
-    onIndexChange
+    onIndexChange: (index) => onPageChange(startIndex + index)
   });
 
-  function handlePress(event, entry, itemIndex) {
-    const startX = pressStartXRef.current;
-    pressStartXRef.current = null;
-    // A pointer drag also ends in a press. A screen reader's press has no start position.
-    if (startX !== null && Math.abs(event.nativeEvent.pageX - startX) > MAX_TAP_DISTANCE) return;
-    if (itemIndex === index) openEntry(entry.id);
-    else onIndexChange(itemIndex);
-  }
-
-  function renderItem({ item: entry, index: itemIndex }) {
+  function renderItem({ item: itemPageIndex }) {
+    const entry = getEntry(itemPageIndex);
+    const isCurrent = itemPageIndex === pageIndex;
     return (
       <View className="flex-1 items-center justify-center pb-8">
-        <Touchable
-          testID="book-cover"
-          aria-label={describeEntry(entry, dates)}
-          tabIndex={itemIndex === index ? 0 : -1}
-          feedbackClassName="active:opacity-95"
-          onPressIn={(event) => {
-            pressStartXRef.current = event.nativeEvent.pageX;
-          }}
-          onPress={(event) => handlePress(event, entry, itemIndex)}
-        >
-          <BookCover entry={entry} width={width} height={height} />
-        </Touchable>
+        {entry && (isCurrent || showsNeighbors) && (
+          <Touchable
+            testID="book-cover"
+            aria-label={describeEntry(entry, dates)}
+            tabIndex={isCurrent ? 0 : -1}
+            feedbackClassName="active:opacity-95"
+            onPress={() => (isCurrent ? openEntry(entry.id) : onPageChange(itemPageIndex))}
+          >
+            <BookCover entry={entry} width={width} height={height} />
+          </Touchable>
+        )}
       </View>
     );
   }
 
   return (
     <Carousel
-      data={entries}
+      data={pageIndexes}
       renderItem={renderItem}
-      loop={false}
       renderWindowSize={2}
       style={viewport}
       {...motionProps}
+    />
+  );
+}
+
+/** Pages 0 (the oldest, at the left) to `pageCount` - 1. `getEntry(pageIndex)` gives each entry. */
+export default function CoverCarousel({ pageCount, ...props }) {
+  const { pageIndex, viewport } = props;
+  const [centerIndex, setCenterIndex] = useState(pageIndex);
+  if (Math.abs(pageIndex - centerIndex) >= RANGE_RADIUS) setCenterIndex(pageIndex);
+  const startIndex = Math.max(0, centerIndex - RANGE_RADIUS);
+  const endIndex = Math.min(pageCount, centerIndex + RANGE_RADIUS + 1);
+  return (
+    <RangeCarousel
+      // The carousel keeps its position in points, which a new size or range invalidates.
+      key={[viewport.width, viewport.height, startIndex, endIndex].join()}
+      startIndex={startIndex}
+      endIndex={endIndex}
+      {...props}
     />
   );
 }

@@ -1,56 +1,56 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useStoreValue } from "../../contexts/RuntimeContext";
+import { useEntryCursor, useUnindexedEntry } from "../../contexts/useEntryIndex";
 import { useMeasuredSize } from "../../contexts/useMeasuredSize";
-import { hasContent } from "../../features/store/records";
-import { findTimelineIndex } from "../../features/store/timeline";
-import { formatNumber } from "../../utils/text";
-import AppText from "../common/AppText";
-import IconAction from "../common/IconAction";
+import { useTabReselect } from "../../contexts/useTabReselect";
+import { findMonthIndex } from "../../features/diary/monthSummary";
 import CoverCarousel from "./CoverCarousel";
+import CoverCounter from "./CoverCounter";
 
-/** Tracks the current entry by id, so the pager stays on it when others are added or removed. */
-export default function CoverPager({ entries, initialEntryId }) {
+/** The covers of `entries`, numbered from the oldest. Each new `savedAt` shows the saved entry. */
+export default function CoverPager({ entries, savedEntryId, savedAt }) {
   const [viewport, handleLayout] = useMeasuredSize();
-  const [entryId, setEntryId] = useState(initialEntryId ?? entries[0].id);
-  const entry = useStoreValue((store) => store.getRecord("entries", entryId));
-  const lastIndex = entries.length - 1;
-  const index = hasContent(entry) ? Math.min(findTimelineIndex(entries, entry), lastIndex) : 0;
-  const selectIndex = (nextIndex) => setEntryId(entries[nextIndex].id);
+  const entryCount = useStoreValue((store) => store.countLiveEntries());
+  const [index, selectEntry] = useEntryCursor(entries, savedEntryId);
+  const [shownSavedAt, setShownSavedAt] = useState(savedAt);
+  if (savedAt !== shownSavedAt) {
+    setShownSavedAt(savedAt);
+    selectEntry(savedEntryId ?? null);
+  }
+  useTabReselect(() => selectEntry(null));
+
+  const isPositionKnown = useUnindexedEntry() !== entries[index];
+  const pageCount = isPositionKnown ? entryCount : 1;
+  const pageIndex = isPositionKnown ? entryCount - 1 - index : 0;
+  const getEntry = (otherPageIndex) => entries[index + pageIndex - otherPageIndex];
+
+  function selectPage(nextPageIndex) {
+    const entry = getEntry(nextPageIndex) ?? entries.at(-1);
+    selectEntry(entry.id);
+  }
 
   return (
     <>
       <View testID="cover-viewport" className="flex-1 overflow-hidden" onLayout={handleLayout}>
         {viewport && (
           <CoverCarousel
-            // The carousel keeps its position in points, which a new size or length invalidates.
-            key={`${viewport.width}:${viewport.height}:${entries.length}`}
-            entries={entries}
-            index={index}
+            pageIndex={pageIndex}
+            pageCount={pageCount}
             viewport={viewport}
-            onIndexChange={selectIndex}
+            getEntry={getEntry}
+            onPageChange={selectPage}
           />
         )}
       </View>
-      <View className="h-[72px] flex-row items-start justify-center">
-        <IconAction
-          icon="chevron-left"
-          label="Newer entry"
-          disabled={index === 0}
-          onPress={() => selectIndex(index - 1)}
-        />
-        <View className="h-11 justify-center">
-          <AppText variant="secondary" maxFontSizeMultiplier={1}>
-            {`${formatNumber(index + 1)} of ${formatNumber(entries.length)}`}
-          </AppText>
-        </View>
-        <IconAction
-          icon="chevron-right"
-          label="Older entry"
-          disabled={index === lastIndex}
-          onPress={() => selectIndex(index + 1)}
-        />
-      </View>
+      <CoverCounter
+        entry={entries[index]}
+        pageIndex={pageIndex}
+        pageCount={pageCount}
+        isPositionKnown={isPositionKnown}
+        onPageChange={selectPage}
+        onChooseMonth={(monthKey) => selectEntry(entries[findMonthIndex(entries, monthKey)].id)}
+      />
     </>
   );
 }

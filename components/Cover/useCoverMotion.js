@@ -27,22 +27,25 @@ export function useCoverMotion({ index, count, width, leftMargin, onIndexChange 
     if (distance > 0) carouselRef.current.scrollTo({ index, animated: distance === 1 });
   }, [index]);
 
-  // A passed cover (progress < 0) swings open around its spine; the next one waits at the right.
+  // Earlier covers (progress < 0) wait at the left and later ones at the right. On its way between
+  // the left and the middle, a cover lifts around its spine.
   const animateCover = useCallback(
     (progress) => {
       "worklet";
-      const distanceAhead = Math.max(0, progress);
-      const angle = isMotionReduced ? 0 : interpolate(progress, [-1, 0], [-100, 0], "clamp");
+      const distance = Math.abs(progress);
+      const angle = isMotionReduced
+        ? 0
+        : interpolate(progress, [-1, -0.5, 0], [0, -38, 0], "clamp");
       return {
         zIndex: Math.round(100 - progress * 10),
-        opacity: interpolate(progress, [-0.92, -0.6, 1, 1.8], [0, 1, 1, 0], "clamp"),
+        opacity: interpolate(distance, [1, 1.5], [1, 0], "clamp"),
         transform: [
           { translateX: leftMargin },
           { perspective: 2400 },
-          { translateX: distanceAhead * (width * 0.94 + 20) - width / 2 },
+          { translateX: progress * (width * 0.94 + 20) - width / 2 },
           { rotateY: `${angle}deg` },
           { translateX: width / 2 },
-          { scale: 1 - Math.min(distanceAhead, 1) * 0.12 }
+          { scale: 1 - Math.min(distance, 1) * 0.12 }
         ]
       };
     },

@@ -9,7 +9,7 @@ export default function MissingEntry() {
   return (
     <MessageSheet
       icon="file-search-outline"
-      mood="neutral"
+      tint="stone"
       title="This page is no longer here."
       message="If it was deleted lately, it is in Settings, under Recently deleted."
       action={{ label: "Go back", onPress: goBack }}

@@ -7,7 +7,7 @@ const LINE_HEIGHT_RATIO = 1.55;
 const LINE_COUNT_BEFORE_LAYOUT = 4;
 
 /** The start of `text` in italics, in as many whole lines as the parent has room for. */
-export default function OpeningWords({ text, fontSize, isCentered = false }) {
+export default function OpeningWords({ text, fontSize, color, isCentered = false }) {
   const { fontScale } = useWindowDimensions();
   const [size, handleLayout] = useMeasuredSize();
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
@@ -18,7 +18,9 @@ export default function OpeningWords({ text, fontSize, isCentered = false }) {
   return (
     <View className={`flex-1 ${isCentered ? "justify-center" : ""}`} onLayout={handleLayout}>
       <AppText
+        isDiaryText
         face="italic"
+        color={color}
         className={isCentered ? "text-center" : ""}
         numberOfLines={lineCount}
         style={{ fontSize, lineHeight }}

@@ -1,10 +1,11 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
+import { useAppearance } from "../../contexts/AppearanceContext";
 import { useDates } from "../../contexts/DateContext";
 import { useCoverPhoto } from "../../contexts/useCoverPhoto";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
-import { describeEntry, getDisplayTitle } from "../../features/diary/entrySummary";
+import { describeEntry } from "../../features/diary/entrySummary";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import { openEntry } from "../common/navigation";
@@ -15,12 +16,31 @@ import PaperTexture from "../Paper/PaperTexture";
 import PhotoImage from "../Photo/PhotoImage";
 
 const PICTURE_SHAPE = { aspectRatio: 1.15 };
-const TITLE_STYLE = { fontSize: 15 };
+const TITLE_SCALE = 15 / 16;
+// How much of the mood's color tints the sheet. Ink keeps a contrast of 4.5 on every mood.
+const TINT_ALPHAS = { light: "73", dark: "47" };
 
+function TintedPaper({ entry }) {
+  const { colors, moodColors, isDark } = useAppearance();
+  const { hasTwoPanes } = useWindowLayout();
+  const tintAlpha = isDark ? TINT_ALPHAS.dark : TINT_ALPHAS.light;
+  const backgroundColor = entry.mood ? moodColors[entry.mood] + tintAlpha : colors.well;
+  return (
+    <View className="overflow-hidden" style={[PICTURE_SHAPE, { backgroundColor }]}>
+      <PaperTexture />
+      <View className="absolute inset-3.5">
+        <OpeningWords text={entry.body} fontSize={hasTwoPanes ? 17 : 15} />
+      </View>
+    </View>
+  );
+}
+
+/** The heading above gives the year. An untitled entry is titled by its date. */
 function GalleryCard({ entry }) {
   const dates = useDates();
   const coverPhoto = useCoverPhoto(entry);
-  const { hasTwoPanes, summaryLineCount } = useWindowLayout();
+  const { summaryLineCount } = useWindowLayout();
+  const dayAndMonth = dates.formatDayAndMonth(entry.entryDate);
 
   return (
     <Touchable
@@ -33,16 +53,16 @@ function GalleryCard({ entry }) {
         {coverPhoto ? (
           <PhotoImage photo={coverPhoto} isThumbnail style={PICTURE_SHAPE} />
         ) : (
-          <View className="overflow-hidden bg-well" style={PICTURE_SHAPE}>
-            <PaperTexture texture="laid" />
-            <View className="absolute inset-3.5">
-              <OpeningWords text={entry.body} fontSize={hasTwoPanes ? 17 : 14} />
-            </View>
-          </View>
+          <TintedPaper entry={entry} />
         )}
         <View className="px-3 pb-2.5 pt-2">
-          <AppText variant="strong" numberOfLines={summaryLineCount} style={TITLE_STYLE}>
-            {getDisplayTitle(entry, dates)}
+          <AppText
+            isDiaryText={entry.title !== ""}
+            variant="strong"
+            scale={TITLE_SCALE}
+            numberOfLines={summaryLineCount}
+          >
+            {entry.title || dayAndMonth}
           </AppText>
           <View className="flex-row items-center gap-1.5">
             {entry.mood && <MoodDot mood={entry.mood} />}
@@ -51,7 +71,7 @@ function GalleryCard({ entry }) {
               className="shrink"
               maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
             >
-              {dates.formatShortDate(entry.entryDate)}
+              {entry.title ? dayAndMonth : dates.formatLongWeekday(entry.entryDate)}
             </AppText>
           </View>
         </View>

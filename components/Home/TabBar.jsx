@@ -20,6 +20,12 @@ export const TAB_ROUTE_NAMES = Object.keys(TABS);
 /** A bottom bar on phones and a side rail on tablets. */
 export default function TabBar({ state, navigation }) {
   const { isTablet } = useWindowLayout();
+
+  function selectTab(route) {
+    navigation.emit({ type: "tabPress", target: route.key });
+    if (route !== state.routes[state.index]) navigation.navigate(route.name, route.params);
+  }
+
   const tabs = state.routes.map((route, index) => (
     <TabItem
       key={route.key}
@@ -27,7 +33,7 @@ export default function TabBar({ state, navigation }) {
       role="tab"
       aria-selected={index === state.index}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(route.name, route.params)}
+      onPress={() => selectTab(route)}
     />
   ));
 

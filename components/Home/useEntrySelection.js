@@ -1,19 +1,21 @@
-import { useState } from "react";
+import { useEntryCursor } from "../../contexts/useEntryIndex";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import { openEntry } from "../common/navigation";
 
 /**
- * With two panes, tracks which of `entries` the second pane shows, starting with the first.
- * With one, `selectedEntryId` is null and selecting an entry opens its screen.
+ * With two panes, tracks which of `entries` the second pane shows; `selectEntry(null)` returns to
+ * the first. With one, `selectedEntryId` is null and `showEntry` opens Detail with `scope`.
  */
-export function useEntrySelection(entries) {
+export function useEntrySelection(entries, scope) {
   const { hasTwoPanes } = useWindowLayout();
-  const [chosenId, setChosenId] = useState(null);
-  if (!hasTwoPanes) return { selectedEntryId: null, selectEntry: openEntry };
+  const [index, selectEntry] = useEntryCursor(entries);
 
-  const isListed = chosenId !== null && entries.some((entry) => entry.id === chosenId);
-  return {
-    selectedEntryId: isListed ? chosenId : (entries[0]?.id ?? null),
-    selectEntry: setChosenId
-  };
+  function showEntry(entryId) {
+    // Also with one pane, so that rotating to two shows the page that was last read.
+    selectEntry(entryId);
+    if (!hasTwoPanes) openEntry(entryId, scope);
+  }
+
+  const selectedEntryId = hasTwoPanes ? (entries[index]?.id ?? null) : null;
+  return { selectedEntryId, selectEntry, showEntry };
 }

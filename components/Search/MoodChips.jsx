@@ -2,11 +2,15 @@ import { memo } from "react";
 import { View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { MOOD_LABELS, MOODS } from "../../constants/moods";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
 import AppText from "../common/AppText";
+import BalancedRow from "../common/BalancedRow";
 import Touchable from "../common/Touchable";
 import MoodSeal from "../Mood/MoodSeal";
 
 function MoodChips({ selectedMoods, onChange }) {
+  const { isNarrow } = useWindowLayout();
+
   function renderChip(mood) {
     const isSelected = selectedMoods.includes(mood);
     const otherMoods = selectedMoods.filter((selectedMood) => selectedMood !== mood);
@@ -15,14 +19,18 @@ function MoodChips({ selectedMoods, onChange }) {
         key={mood}
         role="checkbox"
         aria-checked={isSelected}
-        className="min-h-11 justify-center"
+        className="min-h-11 grow justify-center px-0.5"
         onPress={() => onChange(isSelected ? otherMoods : [...otherMoods, mood])}
       >
         <View
-          className={`min-h-9 flex-row items-center gap-1.5 rounded-full border pl-1.5 pr-3 ${isSelected ? "border-accent bg-accentSoft" : "border-line"}`}
+          className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border pl-1 pr-1.5 ${isSelected ? "border-accent bg-accentSoft" : "border-line"}`}
         >
-          <MoodSeal mood={mood} size={24} />
-          <AppText variant="secondary" color="ink" maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}>
+          <MoodSeal mood={mood} size={isNarrow ? 18 : 22} />
+          <AppText
+            variant={isNarrow ? "label" : "secondary"}
+            color="ink"
+            maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
+          >
             {MOOD_LABELS[mood]}
           </AppText>
         </View>
@@ -31,9 +39,9 @@ function MoodChips({ selectedMoods, onChange }) {
   }
 
   return (
-    <View role="group" aria-label="Moods" className="flex-row flex-wrap gap-x-2">
+    <BalancedRow role="group" aria-label="Moods" className="-mx-1.5">
       {MOODS.map(renderChip)}
-    </View>
+    </BalancedRow>
   );
 }
 

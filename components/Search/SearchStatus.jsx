@@ -1,18 +1,18 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
-import { useIsStoreComplete } from "../../contexts/RuntimeContext";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import InlineMessage from "../common/InlineMessage";
 import LoadingIndicator from "../common/LoadingIndicator";
+
+const SEARCHING_TEXT = "Searching…";
 
 function describeResults({ entries }) {
   return entries.length === 0 ? "Nothing found" : formatCount(entries.length, "entry", "entries");
 }
 
 export default function SearchStatus({ hasCriteria, results }) {
-  const isComplete = useIsStoreComplete();
-  const summary = results && isComplete ? describeResults(results) : null;
+  const summary = results?.isFinal ? describeResults(results) : null;
 
   useEffect(() => {
     if (summary) AccessibilityInfo.announceForAccessibility(summary);
@@ -22,18 +22,19 @@ export default function SearchStatus({ hasCriteria, results }) {
     return (
       <InlineMessage
         icon="book-search-outline"
-        mood="calm"
+        tint="mint"
         title="Look for a word or a mood."
         className="pt-14"
       />
     );
   }
-  if (!summary) return <LoadingIndicator label="Searching…" />;
-  if (results.entries.length === 0) {
+  const hasEntries = results?.entries.length > 0;
+  if (!hasEntries && !summary) return <LoadingIndicator label={SEARCHING_TEXT} />;
+  if (!hasEntries) {
     return (
       <InlineMessage
         icon="weather-windy"
-        mood="neutral"
+        tint="stone"
         title={summary}
         message="Try fewer words, or another mood."
         className="pt-14"
@@ -41,8 +42,8 @@ export default function SearchStatus({ hasCriteria, results }) {
     );
   }
   return (
-    <AppText variant="secondary" className="pb-1 pt-2.5">
-      {summary}
+    <AppText variant="secondary" className="pt-2.5">
+      {summary ?? SEARCHING_TEXT}
     </AppText>
   );
 }

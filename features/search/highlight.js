@@ -1,25 +1,39 @@
 import { collapseWhitespace, sliceText } from "../../utils/text";
+import { findTerm, findWholeWord } from "./findTerm";
 import { foldText, mapFoldedIndex, mapFoldedRange } from "./foldText";
+
+// `marks` is `{ terms, isWholeWord }`. With `isWholeWord`, a term inside a longer word is skipped.
 
 // Short enough that the match is still visible in one line of a narrow row.
 const ROW_SNIPPET = { leadLength: 12, totalLength: 110 };
+// A match that starts this soon after another is visible in the same snippet.
+const SHARED_SNIPPET_DISTANCE = 12;
+// Mapping a range folds the text before it, so one letter on a long page would take seconds.
+const MAX_MARKS_PER_TERM = 40;
 
-function findMatchRanges(text, terms) {
-  const foldedText = foldText(text);
-  const ranges = [];
-  for (const term of terms) {
-    let index = foldedText.indexOf(term);
-    while (index !== -1) {
-      ranges.push(mapFoldedRange(text, index, index + term.length));
-      index = foldedText.indexOf(term, index + term.length);
-    }
-  }
-  return ranges.sort((left, right) => left.start - right.start);
+function selectFinder({ isWholeWord }) {
+  return isWholeWord ? findWholeWord : findTerm;
 }
 
-/** Splits `text` into `{ text, isMatch }` segments around the folded `terms`. */
-export function highlightTerms(text, terms) {
-  if (terms.length === 0) return [{ text, isMatch: false }];
+function listMatchRanges(text, marks) {
+  const foldedText = foldText(text);
+  const findRange = selectFinder(marks);
+
+  function listTermRanges(term) {
+    const ranges = [];
+    let range = findRange(foldedText, term);
+    while (range && ranges.length < MAX_MARKS_PER_TERM) {
+      ranges.push(mapFoldedRange(text, range.start, range.end));
+      range = findRange(foldedText, term, range.end);
+    }
+    return ranges;
+  }
+
+  return marks.terms.flatMap(listTermRanges).sort((left, right) => left.start - right.start);
+}
+
+/** Splits `text` into `{ text, isMatch }` segments. */
+export function splitAtMatches(text, marks) {
   const segments = [];
   let position = 0;
 
@@ -29,7 +43,7 @@ export function highlightTerms(text, terms) {
     position = endIndex;
   }
 
-  for (const { start, end } of findMatchRanges(text, terms)) {
+  for (const { start, end } of listMatchRanges(text, marks)) {
     appendSegment(start, false);
     appendSegment(end, true);
   }
@@ -37,18 +51,37 @@ export function highlightTerms(text, terms) {
   return segments;
 }
 
-/** The words of `text` around its first match of `terms`, or null when none matches. */
-export function buildSnippet(text, terms, { leadLength, totalLength } = ROW_SNIPPET) {
-  if (terms.length === 0) return null;
+/** The index in `text` of each term's first match, ascending. */
+function listFirstMatchIndexes(text, marks) {
   const foldedText = foldText(text);
-  const indexes = terms.map((term) => foldedText.indexOf(term)).filter((index) => index !== -1);
-  if (indexes.length === 0) return null;
+  return marks.terms
+    .map((term) => selectFinder(marks)(foldedText, term))
+    .filter(Boolean)
+    .map((range) => mapFoldedIndex(text, range.start))
+    .sort((left, right) => left - right);
+}
 
-  const matchStart = mapFoldedIndex(text, Math.min(...indexes));
-  if (matchStart <= leadLength) return collapseWhitespace(sliceText(text, 0, totalLength));
+function sliceSnippet(text, matchIndex, { leadLength, totalLength }) {
+  if (matchIndex <= leadLength) return collapseWhitespace(sliceText(text, 0, totalLength));
 
-  const spaceIndex = text.slice(matchStart - leadLength, matchStart).search(/\s/);
+  const spaceIndex = text.slice(matchIndex - leadLength, matchIndex).search(/\s/);
   // A script without spaces has wide characters, so it gets half the lead.
-  const start = matchStart - leadLength + (spaceIndex === -1 ? leadLength / 2 : spaceIndex);
+  const start = matchIndex - leadLength + (spaceIndex === -1 ? leadLength / 2 : spaceIndex);
   return `…${collapseWhitespace(sliceText(text, start, start + totalLength))}`;
+}
+
+/** The words of `text` around its first match of `terms`, or null when none matches. */
+export function buildSnippet(text, terms, snippetSize = ROW_SNIPPET) {
+  const [matchIndex] = listFirstMatchIndexes(text, { terms, isWholeWord: false });
+  return matchIndex === undefined ? null : sliceSnippet(text, matchIndex, snippetSize);
+}
+
+/** Snippets for a row that together show every term that `text` holds, each near a start. */
+export function listRowSnippets(text, marks) {
+  const startIndexes = [];
+  for (const matchIndex of listFirstMatchIndexes(text, marks)) {
+    const isShown = matchIndex - startIndexes.at(-1) <= SHARED_SNIPPET_DISTANCE;
+    if (!isShown) startIndexes.push(matchIndex);
+  }
+  return startIndexes.map((matchIndex) => sliceSnippet(text, matchIndex, ROW_SNIPPET));
 }

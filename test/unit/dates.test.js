@@ -20,6 +20,68 @@ test.each([
 });
 
 test.each([
+  ["zh-CN", "1936年10月"],
+  ["hu-HU", "1936. október"],
+  ["en-GB-u-fw-mon", "October 1936"]
+])("a month and year follow the order of %s", (languageTag, expectedText) => {
+  expect(createDateFormatter({ languageTag }).formatMonthAndYear("1936-10")).toBe(expectedText);
+});
+
+test.each([
+  ["en-GB", "Wed"],
+  ["fr-FR", "mer."],
+  ["zh-CN", "周三"],
+  ["fa-IR", "چ"],
+  ["ar-EG", "ر"]
+])("a weekday fits a calendar column in %s", (languageTag, expectedText) => {
+  expect(createDateFormatter({ languageTag }).formatWeekday("2027-01-06")).toBe(expectedText);
+});
+
+test.each([
+  ["zh-CN", "16", "2027"],
+  ["fa-IR", "۱۶", "۲۰۲۷"],
+  ["ar-EG", "١٦", "٢٠٢٧"]
+])("days, years and titles share the digits of %s", (languageTag, expectedDay, expectedYear) => {
+  const formatter = createDateFormatter({ languageTag });
+
+  expect(formatter.formatDayNumber("2027-01-16")).toBe(expectedDay);
+  expect(formatter.formatYear(2027)).toBe(expectedYear);
+  expect(formatter.formatMonthAndYear("2027-01")).toContain(expectedYear);
+});
+
+describe("with the Intl of Hermes", () => {
+  const { DateTimeFormat } = Intl;
+
+  // It ignores `calendar` on iOS, and maps `hour12` to the cycles that start at 0 and end at 24.
+  function createHermesFormat(locale, { hour12, ...options }) {
+    const hourCycle = hour12 === undefined ? options.hourCycle : hour12 ? "h11" : "h24";
+    return new DateTimeFormat(locale, { ...options, calendar: undefined, hourCycle });
+  }
+
+  beforeEach(() => {
+    jest.spyOn(Intl, "DateTimeFormat").mockImplementation(createHermesFormat);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ["en-US", true, "00:05", /^00:05$/],
+    ["en-GB", false, "12:30", /^12:30\spm$/],
+    ["en-US", null, "21:30", /^9:30\sPM$/]
+  ])("%s with uses24HourClock=%s shows %s", (languageTag, uses24HourClock, time, expectedText) => {
+    const formatter = createDateFormatter({ languageTag, uses24HourClock, timeZone: "Asia/Tokyo" });
+
+    expect(formatter.formatTime(`2027-01-07T${time}:00+09:00`)).toMatch(expectedText);
+    expect(formatter.formatTimeOfDay(time)).toMatch(expectedText);
+  });
+
+  test("a Thai date has the Gregorian year", () => {
+    expect(createDateFormatter({ languageTag: "th-TH" }).formatFullDate("2027-01-07")).toContain(
+      "2027"
+    );
+  });
+});
+
+test.each([
   [0, 5],
   [1, 4],
   [6, 6]

@@ -1,15 +1,16 @@
 import fc from "fast-check";
 import { foldText } from "../../features/search/foldText";
-import { buildSnippet, highlightTerms } from "../../features/search/highlight";
-import { parseQuery, searchEntries } from "../../features/search/searchEntries";
+import { buildSnippet, splitAtMatches } from "../../features/search/highlight";
+import { parseQuery } from "../../features/search/parseQuery";
+import { searchEntries } from "../../features/search/searchEntries";
 
 async function isFound(query, body) {
   const matches = await searchEntries([{ title: "", body }], { terms: parseQuery(query) });
-  return matches.length === 1;
+  return matches.entries.length === 1;
 }
 
-function markMatches(text, query) {
-  return highlightTerms(text, parseQuery(query))
+function markMatches(text, query, isWholeWord = false) {
+  return splitAtMatches(text, { terms: parseQuery(query), isWholeWord })
     .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join("");
 }
@@ -58,6 +59,46 @@ test.each([
   expect(await isFound(query, body)).toBe(false);
 });
 
+describe("a phrase", () => {
+  test.each([
+    '"green tea"',
+    "“green tea”",
+    "„green tea“",
+    "”green tea”",
+    "« green tea »",
+    "»green tea«",
+    "‹green tea›",
+    "「green tea」",
+    "『green tea』",
+    "＂green tea＂",
+    "'green tea'",
+    "‘green tea’",
+    "‚green tea‘",
+    '"green   tea'
+  ])("is read from %s", (query) => {
+    expect(parseQuery(query)).toEqual(["green tea"]);
+  });
+
+  test.each([
+    ["didn't see Tom's", ["didn't", "see", "tom's"]],
+    ["'tis cold", ["'tis", "cold"]],
+    ["‘didn’t go’ home", ["didn't go", "home"]],
+    ['rain "green tea" "old shed"', ["rain", "green tea", "old shed"]],
+    ['""', []]
+  ])("among other words in %s", (query, expectedTerms) => {
+    expect(parseQuery(query)).toEqual(expectedTerms);
+  });
+
+  test.each([
+    ["A pot of Green tea.", true],
+    ["green, green\n  tea", true],
+    ["tea on the green", false],
+    ["greentea", false]
+  ])("in %j is found: %s", async (body, isExpected) => {
+    expect(await isFound('"green tea"', body)).toBe(isExpected);
+  });
+});
+
 describe("criteria", () => {
   const entries = [
     { title: "Soup", body: "rain", mood: "sad" },
@@ -73,11 +114,13 @@ describe("criteria", () => {
   ])("%s", async (_description, criteria, expectedIndexes) => {
     const matches = await searchEntries(entries, criteria);
 
-    expect(matches.map((entry) => entries.indexOf(entry))).toEqual(expectedIndexes);
+    expect(matches.entries.map((entry) => entries.indexOf(entry))).toEqual(expectedIndexes);
   });
 
   test("an aborted search has no result", async () => {
-    expect(await searchEntries(entries, { terms: ["rain"] }, AbortSignal.abort())).toBeNull();
+    expect(
+      await searchEntries(entries, { terms: ["rain"] }, { signal: AbortSignal.abort() })
+    ).toBeNull();
   });
 });
 
@@ -91,6 +134,14 @@ describe("highlighting", () => {
     ["… ﬁne 🌙 day", "🌙 fine", "… [ﬁne] [🌙] day"]
   ])("%s with query %s", (text, query, expectedText) => {
     expect(markMatches(text, query)).toBe(expectedText);
+  });
+
+  test("of whole words skips the same letters inside a word", () => {
+    expect(markMatches("Tea instead", "tea", true)).toBe("[Tea] instead");
+  });
+
+  test("covers a phrase across a line break", () => {
+    expect(markMatches("a green\ntea, green", '"green tea"')).toBe("a [green\ntea], green");
   });
 
   test("covers exactly the match between any surrounding characters", () => {

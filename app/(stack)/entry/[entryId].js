@@ -1,17 +1,19 @@
 import { useLocalSearchParams } from "expo-router";
-import { goBack } from "../../../components/common/navigation";
 import Screen from "../../../components/common/Screen";
-import EntryDetail from "../../../components/Detail/EntryDetail";
+import EntryReader from "../../../components/Detail/EntryReader";
 
 export default function EntryScreen() {
-  const { entryId, section } = useLocalSearchParams();
+  const { entryId, letterRequestId, query, moodList, anniversary } = useLocalSearchParams();
   return (
     <Screen>
-      <EntryDetail
-        key={entryId}
-        entryId={entryId}
-        startsAtLetter={section === "letter"}
-        onClose={goBack}
+      <EntryReader
+        // Each request starts over on its entry, also after the reader has turned the page.
+        key={`${entryId}:${letterRequestId}`}
+        initialEntryId={entryId}
+        startsAtLetter={letterRequestId !== undefined}
+        query={query}
+        moodList={moodList}
+        anniversary={anniversary}
       />
     </Screen>
   );

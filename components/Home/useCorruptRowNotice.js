@@ -1,24 +1,22 @@
 import { router } from "expo-router";
 import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
 import { formatCount } from "../../utils/text";
-import NoticeCard from "../common/NoticeCard";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const DISMISSED_COUNT_NAME = "dismissedCorruptRowCount";
 
-export default function CorruptRowNotice() {
+export function useCorruptRowNotice() {
   const handleWriteError = useWriteErrorHandler("dismissCorruptRowNotice");
   const { store } = useRuntime();
   const count = useStoreValue(() => store.getCorruptRowCount());
   const dismissedCount = useStoreValue(() => store.getLocalValue(DISMISSED_COUNT_NAME));
   if (count === 0 || count === dismissedCount) return null;
-  return (
-    <NoticeCard
-      stamp={{ icon: "file-alert-outline", mood: "angry" }}
-      title={`${formatCount(count, "item")} couldn't be read`}
-      message="Set aside, not erased. The rest of your diary is here, and a backup can fill the gap."
-      onPress={() => router.navigate("/settings/backup")}
-      onDismiss={() => store.writeLocalValue(DISMISSED_COUNT_NAME, count).catch(handleWriteError)}
-    />
-  );
+  return {
+    stamp: { icon: "file-alert-outline", tint: "coral" },
+    title: `${formatCount(count, "item")} couldn't be read`,
+    message:
+      "Set aside, not erased. The rest of your diary is here, and a backup can fill the gap.",
+    onPress: () => router.navigate("/settings/backup"),
+    onDismiss: () => store.writeLocalValue(DISMISSED_COUNT_NAME, count).catch(handleWriteError)
+  };
 }

@@ -1,0 +1,57 @@
+import { useIsFocused } from "expo-router";
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import MonthListWindow from "./MonthListWindow";
+
+/**
+ * `entries` under month headings, with the current month pinned. `renderRow({ entries, index })`
+ * draws up to `columnCount` of them, and `section` is `{ startIndex, caption }` for a second run of
+ * months. `ref` has `showIndex(index)`, which jumps anywhere, and `revealEntry(entryId)` for one
+ * nearby.
+ */
+export default function MonthList({ ref, entries, ...props }) {
+  const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const windowRef = useRef(null);
+  const topEntryIdRef = useRef(null);
+  // Each jump mounts a new window, which is laid out for one width.
+  const [jump, setJump] = useState({ id: 0, index: 0, width });
+  const isLayoutStale = jump.width !== width;
+
+  function showIndex(index) {
+    topEntryIdRef.current = entries[index]?.id ?? null;
+    const isInWindow = index === 0 && jump.index === 0;
+    if (isInWindow) windowRef.current.scrollToTop();
+    setJump({ id: isInWindow ? jump.id : jump.id + 1, index, width });
+  }
+
+  useImperativeHandle(ref, () => ({
+    showIndex,
+    revealEntry: (entryId) => windowRef.current.revealEntry(entryId)
+  }));
+
+  // A new width changes the height of rows, so the same offset would show other entries.
+  const restorePosition = useEffectEvent(() => {
+    const index = entries.findIndex((entry) => entry.id === topEntryIdRef.current);
+    showIndex(Math.max(0, index));
+  });
+  useLayoutEffect(() => {
+    // A hidden list cannot be measured.
+    if (isLayoutStale && isFocused) restorePosition();
+  }, [isLayoutStale, isFocused]);
+
+  function handleTopEntryChange(entryId) {
+    if (isFocused && !isLayoutStale) topEntryIdRef.current = entryId;
+  }
+
+  return (
+    <MonthListWindow
+      key={jump.id}
+      ref={windowRef}
+      entries={entries}
+      initialIndex={jump.index}
+      onTopEntryChange={handleTopEntryChange}
+      {...props}
+    />
+  );
+}
