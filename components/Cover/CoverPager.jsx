@@ -5,6 +5,8 @@ import { useEntryCursor, useUnindexedEntry } from "../../contexts/useEntryIndex"
 import { useMeasuredSize } from "../../contexts/useMeasuredSize";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { findMonthIndex } from "../../features/diary/monthSummary";
+import SupportNote from "../Support/SupportNote";
+import { useHasSupportNote } from "../Support/supportNotes";
 import CoverCarousel from "./CoverCarousel";
 import CoverCounter from "./CoverCounter";
 
@@ -20,6 +22,7 @@ export default function CoverPager({ entries, savedEntryId, savedAt }) {
   }
   useTabReselect(() => selectEntry(null));
 
+  const hasSupportNote = useHasSupportNote(entries[index].id);
   const isPositionKnown = useUnindexedEntry() !== entries[index];
   const pageCount = isPositionKnown ? entryCount : 1;
   const pageIndex = isPositionKnown ? entryCount - 1 - index : 0;
@@ -41,6 +44,11 @@ export default function CoverPager({ entries, savedEntryId, savedAt }) {
             getEntry={getEntry}
             onPageChange={selectPage}
           />
+        )}
+        {hasSupportNote && (
+          <View className="absolute inset-x-5 bottom-2 max-h-full items-center">
+            <SupportNote entry={entries[index]} className="max-w-[460px] border border-line" />
+          </View>
         )}
       </View>
       <CoverCounter

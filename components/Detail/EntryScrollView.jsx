@@ -7,6 +7,7 @@ import { usePageWidth } from "../../contexts/usePageWidth";
 import EntryPage from "../Entry/EntryPage";
 import EntryLetter from "../Letter/EntryLetter";
 import PaperScrollView from "../Paper/PaperScrollView";
+import SupportNote from "../Support/SupportNote";
 import TrashActions from "../Trash/TrashActions";
 import { useSearchMarks } from "./useSearchMarks";
 
@@ -48,6 +49,7 @@ export default function EntryScrollView({ entry, searchTerms, startsAtLetter, on
         <SearchMarksContext value={pageMarks}>
           <EntryPage entry={entry} photos={photos} />
         </SearchMarksContext>
+        <SupportNote entry={entry} />
         <View onLayout={startsAtLetter || isInUnreadLetter ? scrollToLetter : undefined}>
           <SearchMarksContext value={letterMarks}>
             <EntryLetter entryId={entry.id} />

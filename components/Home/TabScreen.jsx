@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import IconAction from "../common/IconAction";
 import Wordmark from "../common/Wordmark";
+import MailboxButton from "../Letter/MailboxButton";
 import NewEntryButton from "./NewEntryButton";
 
 /** The frame of a tab. On tablets the side rail holds Settings and "New entry". */
@@ -10,10 +11,10 @@ export default function TabScreen({ children }) {
   const { isTablet } = useWindowLayout();
   return (
     <View className="flex-1">
-      <View
-        className={`flex-row items-center justify-between pl-4 pr-3 ${isTablet ? "h-[76px]" : "h-14"}`}
-      >
+      <View className={`flex-row items-center pl-4 pr-3 ${isTablet ? "h-[76px]" : "h-14"}`}>
         <Wordmark />
+        <View className="flex-1" />
+        <MailboxButton />
         {!isTablet && (
           <IconAction
             icon="cog-outline"

@@ -49,7 +49,7 @@ export default function YearSummary({ year, selectedMonthKey, maxDateKey, onChoo
 
   return (
     <>
-      <Card className={isTablet ? "gap-2 p-6" : "px-2.5 pb-2 pt-3"}>
+      <Card className={isTablet ? "gap-2 p-6" : "gap-1.5 px-2.5 pb-2 pt-3.5"}>
         {splitIntoChunks(months, isTablet ? 4 : 3).map((row, rowIndex) => (
           <View key={rowIndex} className={`flex-row ${isTablet ? "gap-3" : ""}`}>
             {row.map(renderMonth)}
