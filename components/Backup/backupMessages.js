@@ -27,7 +27,7 @@ export function showRestoreError(error) {
     showErrorToast("This backup is from a newer Dear Morrow", "Update the app, then try again.");
     return;
   }
-  const title = reason ? "Backup couldn't be read" : "Backup couldn't be restored";
+  const title = error.reason ? "Backup couldn't be read" : "Backup couldn't be restored";
   showErrorToast(title, `${describeFailure(error)} Your diary is unchanged.`);
 }
 

@@ -1,14 +1,16 @@
 import { useState } from "react";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { exportBackup } from "../../features/backup/exportBackup";
+import { useFileSharing } from "../common/useFileSharing";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import { useOwnerConfirmation } from "../Lock/useOwnerConfirmation";
 import { showExportError, showIncompleteExport } from "./backupMessages";
 
 /** Exports a backup to the share sheet. `runTask` comes from useProgressTask. */
 export function useBackupExport(runTask) {
-  const { store, clock, files, photoCleaner, sharing, appLock, errorReporter } = useRuntime();
+  const { store, clock, files, photoCleaner, errorReporter } = useRuntime();
   const handleWriteError = useWriteErrorHandler("confirmExport");
+  const shareFile = useFileSharing();
   const confirmOwner = useOwnerConfirmation();
   // The share sheet does not tell a save from a cancel, so the user is asked.
   const [unconfirmedExportAt, setUnconfirmedExportAt] = useState(null);
@@ -19,7 +21,7 @@ export function useBackupExport(runTask) {
       exportBackup({ store, files, clock, photoCleaner, errorReporter }, options)
     );
     const file = { uri: await files.resolveUri(path), fileName: path.split("/").pop() };
-    await appLock.runWithSystemUi(() => sharing.shareFile(file));
+    await shareFile(file);
     setUnconfirmedExportAt(startedAt);
     if (absentFileCount > 0) showIncompleteExport(absentFileCount);
   }
