@@ -1,4 +1,5 @@
 import { listStoredDrafts } from "../../features/diary/draftStorage";
+import { LATEST_READING_NAME } from "../../features/diary/retention";
 import { listPenPals } from "../../features/letters/penPals";
 import { buildRecordSet } from "../../features/store/records";
 import { seedEntries } from "../../test/support/seedEntries";
@@ -29,6 +30,10 @@ export function createDevApi(runtime) {
 
   async function skipTo(isoInstant) {
     setFlags({ clockOffsetMs: new Date(isoInstant).getTime() - Date.now() });
+    // Setting the time of an empty diary is set-up, and must not look like a wrong clock.
+    if (store.listRecords("entries").length === 0) {
+      await store.writeLocalValue(LATEST_READING_NAME, null);
+    }
     await runtime.runDueTasks();
   }
 

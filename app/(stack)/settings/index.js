@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import ScrollScreen from "../../../components/common/ScrollScreen";
 import LettersSection from "../../../components/Settings/LettersSection";
 import LookSection from "../../../components/Settings/LookSection";
+import PastPagesRow from "../../../components/Settings/PastPagesRow";
 import ReminderRows from "../../../components/Settings/ReminderRows";
 import SafetySection from "../../../components/Settings/SafetySection";
 import SettingsRow from "../../../components/Settings/SettingsRow";
@@ -13,6 +14,7 @@ export default function SettingsScreen() {
       <LookSection />
       <LettersSection />
       <SettingsSection title="Each day">
+        <PastPagesRow />
         <ReminderRows />
       </SettingsSection>
       <SafetySection />
