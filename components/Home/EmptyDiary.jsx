@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import Button from "../common/Button";
 import MessageSheet from "../common/MessageSheet";
 import { openEditor } from "../common/navigation";
 
@@ -7,6 +9,13 @@ export default function EmptyDiary() {
       icon="feather"
       title="What would you like your future self to know about today?"
       action={{ label: "Write the first page", onPress: () => openEditor() }}
-    />
+    >
+      <Button
+        label="Bring a diary"
+        variant="text"
+        className="mt-3"
+        onPress={() => router.navigate("/settings/import")}
+      />
+    </MessageSheet>
   );
 }

@@ -14,7 +14,7 @@ export async function processFiles(files, { signal, onProgress } = {}, processFi
     if (index % filesPerReport === 0) {
       onProgress?.({ completedCount: index, totalCount: files.length });
     }
-    await processFile(file);
+    await processFile(file, index);
     await yieldWhenDue();
   }
   if (signal?.aborted) throw new BackupError("cancelled");

@@ -35,6 +35,12 @@ async function readRecord(fileReader, record, offset) {
   return values;
 }
 
+/** An archive without files starts with its end record. */
+export async function startsAsZip(fileReader) {
+  const signature = readUint(await fileReader.readRange(0, 4), 0, 4);
+  return signature === LOCAL_HEADER.signature || signature === END_RECORD.signature;
+}
+
 async function readEndRecord(fileReader) {
   if (fileReader.byteCount === 0) throw new BackupError("empty");
   const tailLength = Math.min(fileReader.byteCount, MAX_TAIL_BYTES);
@@ -46,8 +52,7 @@ async function readEndRecord(fileReader) {
     const locator = decodeRecord(ZIP64_LOCATOR, tail, start - ZIP64_LOCATOR.byteCount);
     return locator ? readRecord(fileReader, ZIP64_END_RECORD, locator.endRecordOffset) : endRecord;
   }
-  const startsAsZip = readUint(await fileReader.readRange(0, 4), 0, 4) === LOCAL_HEADER.signature;
-  throw new BackupError(startsAsZip ? "truncated" : "notAZip");
+  throw new BackupError((await startsAsZip(fileReader)) ? "truncated" : "notAZip");
 }
 
 /** Replaces each overflowed field of `header` with its value from the zip64 extra field. */

@@ -85,3 +85,15 @@ export function createZipWriter(fileWriter, startOffset = 0) {
 
   return { addFile, finishArchive };
 }
+
+/** Writes the zip that `addFiles(addFile)` fills to `path`. A failure leaves no file behind. */
+export async function writeZipFile(files, path, addFiles) {
+  const fileWriter = await files.openWriter(path);
+  const { addFile, finishArchive } = createZipWriter(fileWriter);
+  try {
+    await addFiles(addFile).then(finishArchive).finally(fileWriter.closeFile);
+  } catch (error) {
+    await files.deleteFile(path);
+    throw error;
+  }
+}

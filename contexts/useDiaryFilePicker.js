@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { PICKED_FILE_PATH, receivePickedFile } from "../features/import/pickedFile";
+import { useRuntime } from "./RuntimeContext";
+
+/**
+ * The picker of the two settings screens that read a diary, `screenName` "backup" or "import".
+ * Returns a function that resolves to `{ uri, name }`, or to null when the user cancels or the file
+ * is handed over to the other screen. That screen's `onHandOver` is called, and its next pick
+ * resolves to the same file.
+ */
+export function useDiaryFilePicker(screenName, onHandOver) {
+  const { files, appLock, documentPicker } = useRuntime();
+  // Only the name is a route parameter: a link must not be able to point the app at a file.
+  const { pickedName } = useLocalSearchParams();
+  const handedNameRef = useRef(pickedName);
+  const handleHandOver = useEffectEvent(onHandOver);
+
+  useEffect(() => {
+    if (handedNameRef.current) handleHandOver();
+  }, []);
+
+  async function pickFileName() {
+    const document = await appLock.runWithSystemUi(documentPicker.pickDocument);
+    if (!document) return null;
+    const format = await receivePickedFile({ files }, document);
+    const readerName = format === "backup" ? "backup" : "import";
+    if (format === null || readerName === screenName) return document.name;
+    router.replace({ pathname: `/settings/${readerName}`, params: { pickedName: document.name } });
+    return null;
+  }
+
+  return async function pickDiaryFile() {
+    const handedName = handedNameRef.current;
+    handedNameRef.current = null;
+    const name = handedName ?? (await pickFileName());
+    const uri = name && (await files.resolveUri(PICKED_FILE_PATH));
+    return uri ? { uri, name } : null;
+  };
+}

@@ -1,0 +1,72 @@
+import MarkdownIt from "markdown-it";
+import { getFileKind } from "./fileKinds";
+import { convertHtmlToText, escapeStrayBrackets } from "./htmlToText";
+
+const WIKI_LINK_PATTERN = /(!?)\[\[([^[\]|\n]+)(?:\|([^[\]\n]*))?\]\]/g;
+// Day One's and Obsidian's ==highlight== and ++underline++.
+const EXTRA_EMPHASIS_PATTERN = /(^|\s)(==|\+\+)([^\s=+][^\n=+]*)\2/g;
+const TASK_PATTERN = /^( *)• \[([ xX])\] /gm;
+const TITLE_PATTERN = /^\s*# +(.*)/;
+
+const ESCAPE_PATTERN = /\\(?=[!-/:-@[\]-`{-~])/g;
+const INLINE_MARKUP_PATTERN = /[*_`~[<&|=+](?<!\\.)/;
+const BLOCK_MARKUP_PATTERN = /^([-#>:]|\d+[.)])/;
+
+// The disabled rules would drop "[note]: text" and HTML comments, and treat indented prose as code.
+const parser = new MarkdownIt({ html: true, breaks: true }).disable([
+  "reference",
+  "html_block",
+  "code"
+]);
+parser.renderer.rules.html_inline = (tokens, index) => escapeStrayBrackets(tokens[index].content);
+// Keeps the number that was typed. HTML would count on from the first.
+parser.renderer.rules.list_item_open = (tokens, index) =>
+  tokens[index].info ? `<li value="${tokens[index].info}">` : "<li>";
+// Keeps the words on the line of an opening fence, as in "~~~ evening ~~~".
+parser.renderer.rules.fence = (tokens, index) => {
+  const { info, content } = tokens[index];
+  return `<pre>${parser.utils.escapeHtml(`${info.replace(/~/g, "").trim()}\n${content}`)}</pre>`;
+};
+
+function replaceWikiLink(_link, embedMark, target, label) {
+  return embedMark && getFileKind(target) ? `![](<${target}>)` : label || target;
+}
+
+export function parseMarkdown(markdown) {
+  const standardMarkdown = markdown
+    .replace(WIKI_LINK_PATTERN, replaceWikiLink)
+    .replace(EXTRA_EMPHASIS_PATTERN, "$1$3");
+  const html = parser.render(standardMarkdown);
+  const { text, mediaReferences } = convertHtmlToText(html, { separatesParagraphs: true });
+  const replaceTask = (_task, indent, state) => `${indent}${state === " " ? "☐" : "✓"} `;
+  return { text: text.replace(TASK_PATTERN, replaceTask), mediaReferences };
+}
+
+function isProseLine(line) {
+  const hasLiteralBackslash = line.includes("\\\\") || line.endsWith("\\");
+  return !(
+    hasLiteralBackslash ||
+    BLOCK_MARKUP_PATTERN.test(line) ||
+    INLINE_MARKUP_PATTERN.test(line)
+  );
+}
+
+/**
+ * `{ text, mediaReferences }`, as parseMarkdown gives. Most entries are prose whose only markup is
+ * backslashes, and those skip the parser, which is slow without a JIT.
+ */
+export function convertMarkdownToText(markdown) {
+  const lines = markdown.split("\n").map((line) => line.trim());
+  if (!lines.every(isProseLine)) return parseMarkdown(markdown);
+  const text = lines.filter((line, index) => line !== "" || lines[index - 1]).join("\n");
+  return { text: text.replace(ESCAPE_PATTERN, "").trim(), mediaReferences: [] };
+}
+
+/** Like convertMarkdownToText, with a leading "# " line as the `title`. */
+export function convertTitledMarkdown(markdown) {
+  const [titleLine, titleMarkdown] = TITLE_PATTERN.exec(markdown) ?? ["", ""];
+  const title = convertMarkdownToText(titleMarkdown);
+  const body = convertMarkdownToText(markdown.slice(titleLine.length));
+  const mediaReferences = [...title.mediaReferences, ...body.mediaReferences];
+  return { title: title.text, text: body.text, mediaReferences };
+}
