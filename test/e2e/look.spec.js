@@ -1,7 +1,32 @@
 import { expect, test } from "../support/e2eFixtures";
-import { TTF_BYTES } from "../support/fontFiles.cjs";
+import { SYMBOL_FONT_BYTES, TTF_BYTES } from "../support/fontFiles.cjs";
 
 const LINE_COUNT = 500;
+const CREAM_PAGE = "rgb(249, 243, 232)";
+const LAMPLIGHT_PAGE = "rgb(29, 24, 20)";
+const SAMPLE_PATTERN = /how your pages/;
+
+async function importFont(app, buffer) {
+  await app.chooseFiles("Import a font…", { name: "Hand.TTF", mimeType: "font/ttf", buffer });
+  await expect(app.getControl("Yours", "radio")).toBeChecked();
+}
+
+/** Runs in the page: the height of an "x" in the font of `element`. */
+function measureXHeight(element) {
+  const { fontFamily, fontSize } = getComputedStyle(element);
+  const context = new OffscreenCanvas(1, 1).getContext("2d");
+  context.font = `200px ${fontFamily}`;
+  return (context.measureText("x").actualBoundingBoxAscent / 200) * parseFloat(fontSize);
+}
+
+/** Runs in the page: the text of those `elements` that have no other beside them. */
+function listLoneLabels(elements) {
+  const getTop = (element) => element.getBoundingClientRect().top;
+  const countOnRow = (top) => elements.filter((element) => getTop(element) === top).length;
+  return elements
+    .filter((element) => countOnRow(getTop(element)) === 1)
+    .map((element) => element.textContent);
+}
 
 /** Runs in the page: the distance from the baseline of line `lineIndex` to the nearest rule. */
 function measureRuleGap(element, { lineIndex, lineCount }) {
@@ -35,9 +60,16 @@ async function expectTextOnRules(locator) {
   }
 }
 
-for (const fontKind of ["serif", "rounded", "system"]) {
-  test(`${fontKind} text sits on the rules from line 1 to line 500`, async ({ app }) => {
-    await app.callDev("updateSettings", { fontKind });
+for (const [fontKind, textScale] of [
+  ["serif", 1],
+  ["serif", 1.5],
+  ["rounded", 0.9],
+  ["system", 1.15]
+]) {
+  test(`${fontKind} text at ${textScale}× sits on the rules from line 1 to line 500`, async ({
+    app
+  }) => {
+    await app.callDev("updateSettings", { fontKind, textScale });
     const body = Array(LINE_COUNT).fill("A line").join("\n");
     await app.callDev("addEntries", [{ entryDate: "2027-01-07", title: "Long", body }]);
 
@@ -56,22 +88,61 @@ test("a theme survives a relaunch", async ({ app, page }) => {
 
   await app.relaunchApp();
 
-  await expect(page.locator("body")).toHaveCSS("background-color", "rgb(29, 24, 20)");
+  await expect(page.locator("body")).toHaveCSS("background-color", LAMPLIGHT_PAGE);
 });
 
-test("an imported font renders after a relaunch", async ({ app, page }) => {
-  await app.tapControl("Settings");
-  await app.chooseFiles("Import a font…", {
-    name: "Hand.TTF",
-    mimeType: "font/ttf",
-    buffer: TTF_BYTES
+test.describe("on a dark device", () => {
+  test.use({ colorScheme: "dark" });
+
+  test("a new install is in Lamplight until the switch is turned off", async ({ app, page }) => {
+    await expect(page.locator("body")).toHaveCSS("background-color", LAMPLIGHT_PAGE);
+
+    await app.tapControl("Settings");
+    await app.tapControl("Lamplight when the device is dark", "switch");
+
+    await expect(page.locator("body")).toHaveCSS("background-color", CREAM_PAGE);
   });
-  await expect(app.getControl("Yours", "radio")).toBeChecked();
+});
 
-  await app.relaunchApp();
+test.describe("an imported font", () => {
+  test("sets a page after a relaunch", async ({ app, page }) => {
+    await app.tapControl("Settings");
+    await importFont(app, TTF_BYTES);
 
-  await expect(app.getText("Write the first page")).toHaveCSS("font-family", /Imported-/);
-  const getFontStatus = () =>
-    [...document.fonts].find((font) => font.family.includes("Imported-")).status;
-  await expect.poll(() => page.evaluate(getFontStatus)).toBe("loaded");
+    await app.openPath("/settings");
+
+    await expect(app.getText(SAMPLE_PATTERN)).toHaveCSS("font-family", /Imported-/);
+    const getFontStatus = () =>
+      [...document.fonts].find((font) => font.family.includes("Imported-")).status;
+    await expect.poll(() => page.evaluate(getFontStatus)).toBe("loaded");
+  });
+
+  test("has lowercase letters as tall as the serif's", async ({ app }) => {
+    await app.tapControl("Settings");
+    const serifHeight = await app.getText(SAMPLE_PATTERN).evaluate(measureXHeight);
+
+    await importFont(app, TTF_BYTES);
+
+    const importedHeight = await app.getText(SAMPLE_PATTERN).evaluate(measureXHeight);
+    expect(Math.abs(importedHeight / serifHeight - 1)).toBeLessThan(0.08);
+  });
+
+  test("leaves every control in the serif", async ({ app, page }) => {
+    await app.tapControl("Settings");
+
+    await importFont(app, SYMBOL_FONT_BYTES);
+
+    await expect(page.locator("[style*=Imported-]")).toHaveText([SAMPLE_PATTERN]);
+  });
+});
+
+test("no choice in Settings is alone on a row at 320, 360 or 390 wide", async ({ app, page }) => {
+  await app.tapControl("Settings");
+  await importFont(app, TTF_BYTES);
+
+  for (const width of [320, 360, 390]) {
+    await page.setViewportSize({ width, height: 800 });
+
+    expect(await page.getByRole("radio").evaluateAll(listLoneLabels)).toEqual([]);
+  }
 });

@@ -2,6 +2,7 @@ const { SYNC_LOGIN } = require("../../dev/testLogins.cjs");
 
 const GESTURE_STEP_COUNT = 10;
 const FRAME_DURATION_MS = 16;
+const DOUBLE_TAP_STEP_SECONDS = 0.05;
 
 /** Drives the preview in `page` by touch. Shared by the tests, screenshots and benchmarks. */
 class AppDriver {
@@ -37,6 +38,23 @@ class AppDriver {
 
   tapControl(name, role) {
     return this.getControl(name, role).tap();
+  }
+
+  /** Touches the same point twice, whatever is there the second time. */
+  async doubleTap(locator) {
+    await locator.tap({ trial: true });
+    const { x, y, width, height } = await locator.boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    const startSeconds = Date.now() / 1000;
+    // The events carry their own times, so a slow machine cannot stretch the interval.
+    for (const [index, type] of ["touchStart", "touchEnd", "touchStart", "touchEnd"].entries()) {
+      await session.send("Input.dispatchTouchEvent", {
+        type,
+        touchPoints: type === "touchEnd" ? [] : [{ x: x + width / 2, y: y + height / 2 }],
+        timestamp: startSeconds + index * DOUBLE_TAP_STEP_SECONDS
+      });
+    }
+    await session.detach();
   }
 
   /** Taps each of the buttons `names` in turn. */
