@@ -1,5 +1,6 @@
+import { sumBy } from "../../utils/collections";
 import { isOutOfSpaceError } from "../errors/failures";
-import { BYTES_PER_PIXEL, computeArea, listPrintSizes, sumBy } from "./bookSize";
+import { BYTES_PER_PIXEL, computeArea, listPrintSizes } from "./bookSize";
 
 const MAX_PHOTO_DPI = 300;
 const MIN_PHOTO_EDGE_PX = 160;

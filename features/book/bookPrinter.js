@@ -1,8 +1,9 @@
 import { TEMP_DIRECTORY } from "../../constants/paths";
+import { sumBy } from "../../utils/collections";
 import { loadBookFonts } from "./bookFonts";
 import { renderSingleEntry, renderVolume } from "./bookHtml";
 import { encodeBookPhotos } from "./bookPhotos";
-import { computeCapacity, estimateTextBytes, sumBy } from "./bookSize";
+import { computeCapacity, estimateTextBytes } from "./bookSize";
 import { buildStyleSheet } from "./bookStyles";
 import { buildFileName } from "./dateRange";
 import { PAGE_MARGINS, PAGE_SIZE } from "./pageGeometry";

@@ -1,3 +1,4 @@
+import { sumBy } from "../../utils/collections";
 import { computePhotoLayout } from "../photos/photoLayout";
 import { POINTS_PER_INCH, TEXT_WIDTH } from "./pageGeometry";
 
@@ -16,10 +17,6 @@ const PLANNED_PHOTO_DPI = 200;
 
 /** Typical of a detailed photo at the book's JPEG quality. */
 export const BYTES_PER_PIXEL = 0.24;
-
-export function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 /** What one volume has left for entries once the fonts of `typeface` are inlined. */
 export function computeCapacity({ importedFile }) {

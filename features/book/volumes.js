@@ -1,6 +1,7 @@
+import { sumBy } from "../../utils/collections";
 import { toMonthKey } from "../../utils/dates";
 import { groupByDate } from "./bookEntries";
-import { computeCapacity, estimateEntryBytes, sumBy } from "./bookSize";
+import { computeCapacity, estimateEntryBytes } from "./bookSize";
 import { getMonthRange } from "./dateRange";
 
 /** Bounds the pages that the printer lays out at once. A year of two entries a day fits. */
