@@ -1,4 +1,4 @@
-import { getRevisionId, joinRevisionIds, markRevisionAsSeen } from "../diary/revisions";
+import { getRevisionId, joinRevisionIds, markRevisionsAsSeen } from "../diary/revisions";
 import { getPartVersion, PART_NAMES, setPartVersions } from "../store/entryParts";
 import { buildRecordSet, hasContent } from "../store/records";
 import { parseRecord } from "../store/schema";
@@ -19,10 +19,10 @@ export function rankPartsAbove(entry, replacedEntry, partNames, crypto) {
     versions.text && hasContent(entry) && getRevisionId(entry) !== getRevisionId(replacedEntry);
   if (!replacesText) return parseRecord("entries", ranked);
 
-  // The text descends from the one that it replaces, so sync sees an edit and not a conflict.
+  // Under its old revision id, other devices would take the text for one that was overwritten.
   return parseRecord("entries", {
     ...ranked,
-    revisionIds: joinRevisionIds([entry, replacedEntry], crypto.createUuid()),
+    revisionIds: joinRevisionIds([entry], crypto.createUuid()),
     restoredRevisionId: entry.restoredRevisionId ?? getRevisionId(entry)
   });
 }
@@ -41,7 +41,7 @@ function rankLaterWrites(tableName, record, other, crypto) {
   const supersedesRestoredText =
     partNames.includes(record.purged ? "existence" : "text") &&
     record.revisionIds.includes(other.restoredRevisionId);
-  return supersedesRestoredText ? markRevisionAsSeen(ranked, getRevisionId(other)) : ranked;
+  return supersedesRestoredText ? markRevisionsAsSeen(ranked, [getRevisionId(other)]) : ranked;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { BACKUP_SETTING_NAMES, DEFAULT_SETTINGS } from "../../constants/settings";
-import { getRevisionId, hasSameText, markRevisionAsSeen } from "../diary/revisions";
+import { hasSameText, markRevisionsAsSeen } from "../diary/revisions";
 import { buildTrashCopy, UNWRITTEN_VERSION } from "../diary/trashCopies";
 import { getPartVersion, isPartEqual, PART_NAMES, setPartVersions } from "../store/entryParts";
 import { buildRecordSet, hasContent, hasSameFields } from "../store/records";
@@ -26,13 +26,13 @@ function buildTrashedEntry(entry, deletedAt) {
 }
 
 function rankEntryAbove(entry, stored, crypto) {
-  if (stored.purged) return rankPartsAbove(entry, stored, PART_NAMES, crypto);
-  const partNames = PART_NAMES.filter((name) =>
-    name === "text" ? !hasSameText(entry, stored) : !isPartEqual(entry, stored, name)
-  );
-  const ranked = rankPartsAbove(entry, stored, partNames, crypto);
-  // The stored text gets a "replaced" copy, so it needs no conflict copy.
-  return partNames.includes("text") ? markRevisionAsSeen(ranked, getRevisionId(stored)) : ranked;
+  const isReplaced = (partName) =>
+    stored.purged ||
+    !(partName === "text" ? hasSameText(entry, stored) : isPartEqual(entry, stored, partName));
+  const ranked = rankPartsAbove(entry, stored, PART_NAMES.filter(isReplaced), crypto);
+  // Expired text gets no "replaced" copy, so a device that still holds it must see a conflict.
+  const accountsForStoredText = isReplaced("text") && !stored.isExpired;
+  return accountsForStoredText ? markRevisionsAsSeen(ranked, stored.revisionIds) : ranked;
 }
 
 /** The records of the backup, each ranked above the stored version from which it differs. */

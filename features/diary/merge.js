@@ -10,7 +10,7 @@ import {
   mergeVersions
 } from "./mergeVersions";
 import { startRetention } from "./retention";
-import { getRevisionId } from "./revisions";
+import { getRevisionId, hasSameText } from "./revisions";
 import { buildRecoveredPhotoHolder, buildRecoveredText, putConflictCopy } from "./trashCopies";
 
 /** The stored version, when there is one, and those of `incomingVersions` that differ from it. */
@@ -94,6 +94,20 @@ function listEntryChanges(transaction, entryIds) {
     .filter(({ previous, entry }) => previous !== entry);
 }
 
+/** The entries that have entered the trash, or have received new text or a photo in it. */
+function listTrashArrivals(transaction, changes, incomingPhotos) {
+  const isArrival = ({ previous, entry }) =>
+    !isInTrash(previous) || previous.deletedAt !== entry.deletedAt || !hasSameText(previous, entry);
+  const newPhotos = incomingPhotos.filter(
+    (photo) => hasContent(photo) && !transaction.committed.getRecord("photos", photo.id)
+  );
+  const entryIds = new Set([
+    ...changes.filter(isArrival).map(({ entry }) => entry.id),
+    ...newPhotos.map((photo) => photo.entryId)
+  ]);
+  return [...entryIds].map((id) => transaction.getRecord("entries", id)).filter(isInTrash);
+}
+
 /** Merges validated records from sync or a backup. `recordSet` may hold several versions of one. */
 export function mergeRecords(transaction, recordSet) {
   const entryVersions = groupVersionsById(recordSet.entries);
@@ -120,11 +134,7 @@ export function mergeRecords(transaction, recordSet) {
   changes
     .filter(({ previous, entry }) => isInTrash(previous) && isLiveRecord(entry))
     .forEach(({ entry }) => reviveAttachments(transaction, entry));
-  const trashedEntries = changes
-    .filter(({ previous, entry }) => !isInTrash(previous) || previous.deletedAt !== entry.deletedAt)
-    .map(({ entry }) => entry)
-    .filter(isInTrash);
-  startRetention(transaction, trashedEntries);
+  startRetention(transaction, listTrashArrivals(transaction, changes, recordSet.photos));
   refreshMemories(transaction);
 }
 

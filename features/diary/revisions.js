@@ -20,7 +20,6 @@ export function joinRevisionIds(entries, currentId) {
   return [...[...ids].sort(), currentId].filter(Boolean);
 }
 
-export function markRevisionAsSeen(entry, revisionId) {
-  const seen = { revisionIds: [revisionId] };
-  return { ...entry, revisionIds: joinRevisionIds([entry, seen], getRevisionId(entry)) };
+export function markRevisionsAsSeen(entry, revisionIds) {
+  return { ...entry, revisionIds: joinRevisionIds([entry, { revisionIds }], getRevisionId(entry)) };
 }
