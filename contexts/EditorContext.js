@@ -4,16 +4,28 @@ import { createEditorSession } from "../features/editor/editorSession";
 import { useObservable, useRuntime } from "./RuntimeContext";
 import { useAppStateChange } from "./useAppStateChange";
 
+const TYPING_PAUSE_MS = 1000;
+
 const EditorContext = createContext(null);
 
-/** Owns one editor session and stores its draft on an interval and whenever the app leaves. */
+/** Owns one editor session and stores its draft: after a pause, on an interval and on leaving. */
 export function EditorProvider({ target, children }) {
   const runtime = useRuntime();
   const [session] = useState(() => createEditorSession(runtime, target));
 
   useEffect(() => {
     const intervalId = setInterval(session.storeDraft, DRAFT_AUTOSAVE_INTERVAL_MS);
+    let pauseTimerId;
+    let latestFields = session.getFields();
+    const unsubscribe = session.subscribe(({ draft }) => {
+      if (draft.fields === latestFields) return;
+      latestFields = draft.fields;
+      clearTimeout(pauseTimerId);
+      pauseTimerId = setTimeout(session.storeDraft, TYPING_PAUSE_MS);
+    });
     return () => {
+      unsubscribe();
+      clearTimeout(pauseTimerId);
       clearInterval(intervalId);
       // Covers an unmount that no dialog preceded, such as a render error.
       session.storeDraft();

@@ -1,27 +1,17 @@
-import { ActivityIndicator } from "react-native";
-import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
-import { useAppearance } from "../../contexts/AppearanceContext";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 
-export default function AddPhotoTile({ icon, label, caption, isBusy = false, onPress }) {
-  const { colors } = useAppearance();
+export default function AddPhotoTile({ icon, label, onPress }) {
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      disabled={isBusy}
-      className="m-1 h-20 w-20 items-center justify-center gap-1 rounded-photo border border-dashed border-inkSoft"
+      className="min-h-20 flex-1 items-center justify-center gap-1 rounded-card bg-well p-2"
       onPress={onPress}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon name={icon} />}
-      <AppText
-        variant="label"
-        className="text-center"
-        maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
-      >
-        {caption}
+      <Icon name={icon} />
+      <AppText variant="secondary" color="ink" className="text-center">
+        {label}
       </AppText>
     </Touchable>
   );

@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
-import { shiftDateKey, shiftMonthKey, toMonthKey } from "../../utils/dates";
+import { shiftDateKey, toMonthKey } from "../../utils/dates";
 import MonthGrid from "../Calendar/MonthGrid";
 import MonthHeader from "../Calendar/MonthHeader";
-import MonthSwipeArea from "../Calendar/MonthSwipeArea";
 import Button from "../common/Button";
 import Popup from "../common/Popup";
 
@@ -22,12 +21,17 @@ export default function DatePicker({ dateKey, onChange, onClose }) {
       <View className="gap-2 px-2 py-4">
         <MonthHeader
           monthKey={monthKey}
+          maxDateKey={todayKey}
           onMonthChange={setMonthKey}
           onShowToday={() => setMonthKey(toMonthKey(todayKey))}
         />
-        <MonthSwipeArea onStep={(step) => setMonthKey(shiftMonthKey(monthKey, step))}>
-          <MonthGrid monthKey={monthKey} selectedDateKey={dateKey} onSelectDate={selectDate} />
-        </MonthSwipeArea>
+        <MonthGrid
+          monthKey={monthKey}
+          maxDateKey={todayKey}
+          selectedDateKey={dateKey}
+          onSelectDate={selectDate}
+          onMonthChange={setMonthKey}
+        />
         <View className="flex-row flex-wrap items-center gap-2 px-2 pt-1">
           <Button
             label="Yesterday"

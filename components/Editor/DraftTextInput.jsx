@@ -11,12 +11,15 @@ export default function DraftTextInput({ fieldName, className = "", ...props }) 
   return (
     <AppTextInput
       value={useDraftField(fieldName)}
+      isDiaryText
       multiline
       scrollEnabled={false}
       textAlignVertical="top"
+      textBreakStrategy="simple"
       importantForAutofill="no"
       className={`p-0 ${className}`}
       onChangeText={(text) => session.updateText(fieldName, text)}
+      onFocus={() => session.selectPhoto(null)}
       {...props}
     />
   );

@@ -11,10 +11,12 @@ import IconAction from "../common/IconAction";
 import { goBack } from "../common/navigation";
 import Touchable from "../common/Touchable";
 import DatePicker from "./DatePicker";
+import { useEditorExit } from "./useEditorExit";
 
-export default function EditorHeader({ onSave }) {
+export default function EditorHeader() {
   const dates = useDates();
   const session = useEditorSession();
+  const { saveAndExit, dialog } = useEditorExit();
   const entryDate = useDraftField("entryDate");
   const errorMessage = useEditorState((state) => state.errorMessage);
   const isSaving = useEditorState((state) => state.phase === "saving");
@@ -50,17 +52,28 @@ export default function EditorHeader({ onSave }) {
           isBusy={isSaving}
           disabled={isImporting}
           maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
-          onPress={onSave}
+          onPress={saveAndExit}
         />
       </View>
+      {session.isRecovered && !errorMessage && (
+        <AppText
+          variant="label"
+          face="italic"
+          className="-mt-2 pb-1.5 text-center"
+          maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
+        >
+          Your unfinished page is back
+        </AppText>
+      )}
       <ErrorText message={errorMessage} className="justify-center px-6 pb-2" />
       {isPickerOpen && (
         <DatePicker
           dateKey={entryDate}
-          onChange={(dateKey) => session.updateFields({ entryDate: dateKey })}
+          onChange={session.setEntryDate}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
+      {dialog}
     </View>
   );
 }

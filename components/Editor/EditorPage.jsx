@@ -1,34 +1,74 @@
 import { useRef } from "react";
-import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { useAppearance } from "../../contexts/AppearanceContext";
-import { useEditorState } from "../../contexts/EditorContext";
+import { useDraftField, useEditorSession, useEditorState } from "../../contexts/EditorContext";
 import { useLineMetrics } from "../../contexts/useLineMetrics";
-import { useLockState } from "../../contexts/useLockState";
-import AppText from "../common/AppText";
+import Touchable from "../common/Touchable";
+import QuestionSlip from "../Letter/QuestionSlip";
+import PageLayout from "../Page/PageLayout";
 import PaperScrollView from "../Paper/PaperScrollView";
-import RuledArea from "../Paper/RuledArea";
 import Sheet from "../Paper/Sheet";
-import DraftTextInput from "./DraftTextInput";
+import BodyInput from "./BodyInput";
+import DateSuggestion from "./DateSuggestion";
+import EditorPhotos from "./EditorPhotos";
 import LengthCounter from "./LengthCounter";
+import TitleInput from "./TitleInput";
+import { usePageViewport } from "./usePageViewport";
+import { usePhotoDrag } from "./usePhotoDrag";
 
 const CONTENT_STYLE = { flexGrow: 1 };
-const TITLE_STYLE = { fontSize: 23, lineHeight: 34 };
+
+function selectHasPhotosBelow(state) {
+  return state.draft.fields.photos.some((photo) => photo.position === "below");
+}
 
 /** The sheet that is written on. `toolbarHeight` is the gap between it and the keyboard. */
 export default function EditorPage({ keyboardHeight, toolbarHeight, footer }) {
   const { paper } = useAppearance();
-  const { fontSize, lineHeight, linePitch, inputShift } = useLineMetrics();
-  const isNew = useEditorState((state) => state.draft.isNew);
-  // A link can open the Editor behind the lock screen, where it must not raise the keyboard.
-  const { isLocked } = useLockState();
+  const { linePitch } = useLineMetrics();
+  const session = useEditorSession();
+  const answeredLetterId = useDraftField("answeredLetterId");
+  const hasPhotosBelow = useEditorState(selectHasPhotosBelow);
+  const pageViewport = usePageViewport();
+  const photoDrag = usePhotoDrag(pageViewport);
+  const { setScrollView, setContentView, handleScroll } = pageViewport;
   const bodyRef = useRef(null);
+  const hasLaidOutRef = useRef(false);
+  const focusBody = () => bodyRef.current.focus();
+
+  function handleLayout(event) {
+    pageViewport.handleLayout(event);
+    if (!hasLaidOutRef.current) pageViewport.revealBottomEdge(bodyRef.current, 2 * linePitch);
+    hasLaidOutRef.current = true;
+  }
+
+  const header = (
+    <>
+      {answeredLetterId && (
+        <QuestionSlip
+          letterId={answeredLetterId}
+          onDismiss={() => session.updateFields({ answeredLetterId: null })}
+        />
+      )}
+      <DateSuggestion />
+      <TitleInput onSubmit={focusBody} />
+      <LengthCounter fieldName="title" maxLength={MAX_TITLE_LENGTH} className="pt-1" />
+      <EditorPhotos position="above" pageViewport={pageViewport} photoDrag={photoDrag} />
+    </>
+  );
+  const photosBelow = hasPhotosBelow && (
+    <>
+      <EditorPhotos position="below" pageViewport={pageViewport} photoDrag={photoDrag} />
+      <Touchable aria-hidden role="none" tabIndex={-1} className="grow" onPress={focusBody} />
+    </>
+  );
 
   return (
     <Sheet texture={paper.texture} className="flex-1">
       <PaperScrollView
         as={KeyboardAwareScrollView}
+        ref={setScrollView}
         testID="editor-scroll"
         bottomOffset={toolbarHeight + linePitch * 1.5}
         // The sheet already ends above the keyboard, so three lines of inset replace its height.
@@ -36,35 +76,14 @@ export default function EditorPage({ keyboardHeight, toolbarHeight, footer }) {
         // The page stays where the writer left it instead of scrolling back.
         disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
+        scrollEnabled={!photoDrag.activeDrag}
         contentContainerStyle={CONTENT_STYLE}
+        onLayout={handleLayout}
+        onScroll={handleScroll}
       >
-        <View className="grow p-[22px]">
-          <DraftTextInput
-            fieldName="title"
-            aria-label="Title"
-            placeholder="Title, if you like"
-            face="semibold"
-            style={TITLE_STYLE}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => bodyRef.current.focus()}
-          />
-          <LengthCounter fieldName="title" maxLength={MAX_TITLE_LENGTH} className="pt-1" />
-          <AppText variant="handwriting" className="pb-0.5 pt-2">
-            Dear future me,
-          </AppText>
-          <RuledArea className="grow">
-            <DraftTextInput
-              ref={bodyRef}
-              fieldName="body"
-              aria-label="Entry text"
-              autoFocus={isNew && !isLocked}
-              allowFontScaling={false}
-              className="grow"
-              style={{ fontSize, lineHeight, top: inputShift, minHeight: linePitch * 2 }}
-            />
-          </RuledArea>
-        </View>
+        <PageLayout ref={setContentView} header={header} footer={photosBelow}>
+          <BodyInput ref={bodyRef} fillsSheet={!hasPhotosBelow} />
+        </PageLayout>
         {footer}
       </PaperScrollView>
       <LengthCounter fieldName="body" maxLength={MAX_BODY_LENGTH} className="px-6 pb-1.5" />

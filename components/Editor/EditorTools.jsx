@@ -1,37 +1,57 @@
-import { useState } from "react";
-import { View } from "react-native";
-import { useDraftField } from "../../contexts/EditorContext";
+import { useWindowDimensions, View } from "react-native";
 import AppText from "../common/AppText";
+import IconAction from "../common/IconAction";
+import PenPalIntroduction from "../Letter/PenPalIntroduction";
+import AddPhotoTile from "./AddPhotoTile";
 import MoodPicker from "./MoodPicker";
-import PhotoOptions from "./PhotoOptions";
-import PhotoStrip from "./PhotoStrip";
 import ReplySwitch from "./ReplySwitch";
+
+// With less than this beside the photo buttons, the reply switch wraps to a row of its own.
+const MIN_REPLY_WIDTH = 224;
 
 /** Mood, photos and reply: under the page on phones, and beside it (`isSidebar`) on tablets. */
 export default function EditorTools({ photoSources, isSidebar }) {
-  const photos = useDraftField("photos");
-  const [selectedPhotoId, setSelectedPhotoId] = useState(null);
-  const selectedPhoto = photos.find((photo) => photo.id === selectedPhotoId) ?? photos[0];
-
-  const renderHeading = (text) =>
-    isSidebar && (
-      <AppText role="heading" variant="handwriting" className="px-6 pt-2">
-        {text}
-      </AppText>
-    );
+  const { fontScale } = useWindowDimensions();
+  const PhotoButton = isSidebar ? AddPhotoTile : IconAction;
+  const photoButtons = (
+    <View className={`flex-row ${isSidebar ? "gap-3" : "-ml-2.5"}`}>
+      <PhotoButton
+        icon="image-outline"
+        label="Add photos"
+        onPress={() => photoSources.addPhotos("library")}
+      />
+      {photoSources.hasCamera && (
+        <PhotoButton
+          icon="camera-outline"
+          label="Take a photo"
+          onPress={() => photoSources.addPhotos("camera")}
+        />
+      )}
+    </View>
+  );
 
   return (
-    <View className="gap-2 py-3">
-      {renderHeading("How did it feel?")}
-      <MoodPicker isWrapped={isSidebar} />
-      {renderHeading("What did it look like?")}
-      <PhotoStrip
-        photoSources={photoSources}
-        selectedPhotoId={selectedPhoto?.id}
-        onSelectPhoto={setSelectedPhotoId}
-      />
-      {selectedPhoto && <PhotoOptions photo={selectedPhoto} />}
-      <ReplySwitch />
+    <View className="pb-3">
+      <MoodPicker isGrid={isSidebar} />
+      <View className="gap-2 px-5">
+        {isSidebar ? (
+          <>
+            <AppText variant="handwriting" className="pt-2">
+              What did it look like?
+            </AppText>
+            <View className="pb-4">{photoButtons}</View>
+            <ReplySwitch />
+          </>
+        ) : (
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {photoButtons}
+            <View className="shrink grow" style={{ flexBasis: MIN_REPLY_WIDTH * fontScale }}>
+              <ReplySwitch />
+            </View>
+          </View>
+        )}
+        <PenPalIntroduction />
+      </View>
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useRuntime } from "../../contexts/RuntimeContext";
-import { ignoreError } from "../../utils/async";
 import Dialog from "../common/Dialog";
 
 const TEXTS = {
@@ -14,13 +13,15 @@ const TEXTS = {
 };
 
 export default function PermissionDialog({ source, onClose }) {
-  const { systemSettings } = useRuntime();
+  const { systemSettings, errorReporter } = useRuntime();
   return (
     <Dialog
       {...TEXTS[source]}
       cancelLabel="Not now"
       confirmLabel="Open Settings"
-      onConfirm={() => systemSettings.openSettings().catch(ignoreError)}
+      onConfirm={() =>
+        systemSettings.openSettings().catch(errorReporter.createHandler("openSystemSettings"))
+      }
       onClose={onClose}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { useEditorSession } from "../../contexts/EditorContext";
-import { removePhoto, updatePhotoLayout } from "../../features/editor/draftPhotos";
+import { useDraftField, useEditorSession } from "../../contexts/EditorContext";
+import { updatePhotoLayout } from "../../features/editor/draftPhotos";
 import IconAction from "../common/IconAction";
 import SegmentedControl from "../common/SegmentedControl";
 
@@ -15,13 +15,15 @@ const POSITION_OPTIONS = [
 
 export default function PhotoOptions({ photo }) {
   const session = useEditorSession();
+  const photoNumber = useDraftField("photos").indexOf(photo) + 1;
+  const isCover = useDraftField("coverPhotoId") === photo.id;
 
   function changeLayout(layout) {
     session.updateFields(updatePhotoLayout(session.getFields(), photo.id, layout));
   }
 
   return (
-    <View className="flex-row flex-wrap items-center gap-2 pl-5 pr-2.5">
+    <View className="-mx-3 flex-row flex-wrap items-center justify-center gap-1 pt-2.5">
       <SegmentedControl
         label="Photo size"
         options={SIZE_OPTIONS}
@@ -34,12 +36,21 @@ export default function PhotoOptions({ photo }) {
         value={photo.position}
         onChange={(position) => changeLayout({ position })}
       />
-      <IconAction
-        icon="trash-can-outline"
-        label="Remove photo"
-        className="ml-auto"
-        onPress={() => session.updateFields(removePhoto(session.getFields(), photo.id))}
-      />
+      <View className="flex-row">
+        <IconAction
+          role="radio"
+          aria-checked={isCover}
+          icon={isCover ? "star" : "star-outline"}
+          color={isCover ? "accent" : "inkSoft"}
+          label={`Star photo ${photoNumber} as the cover`}
+          onPress={() => session.updateFields({ coverPhotoId: photo.id })}
+        />
+        <IconAction
+          icon="trash-can-outline"
+          label="Remove photo"
+          onPress={session.removeSelectedPhoto}
+        />
+      </View>
     </View>
   );
 }

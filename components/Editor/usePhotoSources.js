@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 import { MAX_PHOTOS_PER_ENTRY } from "../../constants/limits";
 import { useEditorSession } from "../../contexts/EditorContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { getRecoveryAdvice } from "../../features/errors/failures";
 import { UnreadableImageError } from "../../features/photos/photoStorage";
-import { ignoreError } from "../../utils/async";
 import { formatCount } from "../../utils/text";
 import { showErrorToast } from "../common/toast";
 
@@ -13,10 +14,10 @@ function showPhotoLimit() {
 
 function reportImportResult({ errors, skippedCount }) {
   if (errors.length > 0) {
-    const isUnreadable = errors.every((error) => error instanceof UnreadableImageError);
+    const writeError = errors.find((error) => !(error instanceof UnreadableImageError));
     showErrorToast(
       `${formatCount(errors.length, "photo")} couldn't be added`,
-      isUnreadable ? "The picture couldn't be read." : "Free some space, then try again."
+      writeError ? getRecoveryAdvice(writeError) : "The picture couldn't be read."
     );
   } else if (skippedCount > 0) {
     showPhotoLimit();
@@ -25,20 +26,15 @@ function reportImportResult({ errors, skippedCount }) {
 
 /** Adds photos to the draft from a `source`, which is "library" or "camera". */
 export function usePhotoSources() {
-  const { appLock, photoPicker, photoPermissions } = useRuntime();
+  const { appLock, photoPicker, photoPermissions, errorReporter } = useRuntime();
   const session = useEditorSession();
-  const [hasCamera, setHasCamera] = useState(false);
+  // Nearly every device has one, so assuming it saves a second render and a jump in the layout.
+  const [hasCamera, setHasCamera] = useState(true);
   const [deniedSource, setDeniedSource] = useState(null);
 
-  const importPhotos = useCallback(
-    async (sourceUris) => reportImportResult(await session.importPhotos(sourceUris)),
-    [session]
-  );
-
   useEffect(() => {
-    photoPermissions.hasCamera().then(setHasCamera, ignoreError);
-    photoPicker.takePendingResult().then(importPhotos, ignoreError);
-  }, [photoPermissions, photoPicker, importPhotos]);
+    photoPermissions.hasCamera().then(setHasCamera, errorReporter.createHandler("detectCamera"));
+  }, [photoPermissions, errorReporter]);
 
   async function pickPhotoUris(source) {
     const isCamera = source === "camera";
@@ -53,22 +49,29 @@ export function usePhotoSources() {
     return photoPicker.pickFromLibrary(session.countFreePhotoSlots());
   }
 
+  function handlePickerError(error) {
+    errorReporter.reportError("pickPhotos", error);
+    showErrorToast(
+      "No photo was added",
+      "One couldn't be opened. Try again, or choose fewer at once."
+    );
+    return [];
+  }
+
   async function addPhotos(source) {
     if (session.getState().photoProgress) return;
     if (session.countFreePhotoSlots() === 0) {
       showPhotoLimit();
       return;
     }
-    // The system may end the app while a picker is in front of it.
-    await session.storeDraft();
-    await appLock
+    // Without the keyboard, the page shows the photos as they are added.
+    Keyboard.dismiss();
+    await session.setAwaitingPicker(true);
+    const sourceUris = await appLock
       .runWithSystemUi(() => pickPhotoUris(source))
-      .then(importPhotos, () =>
-        showErrorToast(
-          "No photo was added",
-          "One couldn't be opened. Try again, or choose fewer at once."
-        )
-      );
+      .catch(handlePickerError);
+    session.setAwaitingPicker(false);
+    reportImportResult(await session.importPhotos(sourceUris));
   }
 
   return { hasCamera, addPhotos, deniedSource, clearDeniedSource: () => setDeniedSource(null) };

@@ -1,43 +1,36 @@
 import { memo, useId } from "react";
 import { View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
-import { useAppearance } from "../../contexts/AppearanceContext";
-import { TEXTURE_PATTERNS } from "./texturePatterns";
+import { PAPER_FIBER_COLOR } from "../../constants/papers";
+import { TEXTURE_LAYERS, TEXTURE_SIZE } from "./texturePatterns";
 
 /** Fills its parent with the paper grain and, if given, `texture` ("linen" or "laid"). */
 function PaperTexture({ texture }) {
-  const { colors } = useAppearance();
-  const idPrefix = useId();
-  const patternNames = texture ? ["grain", texture] : ["grain"];
+  const patternId = useId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       <Svg width="100%" height="100%">
         <Defs>
-          {patternNames.map((name) => (
-            <Pattern
-              key={name}
-              id={idPrefix + name}
-              width={TEXTURE_PATTERNS[name].size}
-              height={TEXTURE_PATTERNS[name].size}
-              patternUnits="userSpaceOnUse"
-            >
-              {TEXTURE_PATTERNS[name].layers.map((layer, index) => (
-                <Path
-                  key={index}
-                  d={layer.path}
-                  fill="none"
-                  stroke={colors.inkSoft}
-                  strokeLinecap="round"
-                  strokeOpacity={layer.opacity}
-                  strokeWidth={layer.strokeWidth}
-                />
-              ))}
-            </Pattern>
-          ))}
+          <Pattern
+            id={patternId}
+            width={TEXTURE_SIZE}
+            height={TEXTURE_SIZE}
+            patternUnits="userSpaceOnUse"
+          >
+            {TEXTURE_LAYERS[texture ?? "grain"].map((layer, index) => (
+              <Path
+                key={index}
+                d={layer.path}
+                fill="none"
+                stroke={PAPER_FIBER_COLOR}
+                strokeLinecap="round"
+                strokeOpacity={layer.opacity}
+                strokeWidth={layer.strokeWidth}
+              />
+            ))}
+          </Pattern>
         </Defs>
-        {patternNames.map((name) => (
-          <Rect key={name} width="100%" height="100%" fill={`url(#${idPrefix}${name})`} />
-        ))}
+        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
     </View>
   );

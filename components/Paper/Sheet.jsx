@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { SHADOWS } from "../../constants/themes";
 import PaperTexture from "./PaperTexture";
-import { TEXTURE_TILE_HEIGHT } from "./texturePatterns";
-import TiledBackground from "./TiledBackground";
+import { TEXTURE_SIZE } from "./texturePatterns";
+import TiledBackground, { computeTileHeight } from "./TiledBackground";
 
 /** A sheet of paper. One that can be taller than the window must be inside a PaperScrollView. */
 export default function Sheet({ texture, className = "", children }) {
@@ -11,7 +11,7 @@ export default function Sheet({ texture, className = "", children }) {
       className={`overflow-hidden rounded-sheet border border-line bg-sheet ${className}`}
       style={{ boxShadow: SHADOWS.sheet }}
     >
-      <TiledBackground tileHeight={TEXTURE_TILE_HEIGHT}>
+      <TiledBackground tileHeight={computeTileHeight(TEXTURE_SIZE)}>
         <PaperTexture texture={texture} />
       </TiledBackground>
       {children}

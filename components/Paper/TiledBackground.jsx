@@ -3,25 +3,37 @@ import { useWindowDimensions, View } from "react-native";
 import { createRange } from "../../utils/collections";
 import { ScrollEventsContext } from "./PaperScrollView";
 
+// One tile covers the sheet of a short page on a phone.
+const MIN_TILE_HEIGHT = 720;
+// How far beyond the window tiles exist, so that a fling does not outrun them.
+const OVERSCAN_HEIGHT = 400;
+
+/** A tile height that is a multiple of the pattern's `period`, so tiles join without a seam. */
+export function computeTileHeight(period) {
+  return Math.ceil(MIN_TILE_HEIGHT / period) * period;
+}
+
 /**
- * Fills its parent with copies of `children`, each `tileHeight` tall. Android draws every SVG into
- * a bitmap of its own size, so only the tiles near the window exist, and scrolling reuses them.
+ * Fills its parent, from `top` down, with copies of `children`, each `tileHeight` tall. Android
+ * draws every SVG into a bitmap of its own size, so only the tiles near the window exist, and
+ * scrolling reuses them.
  */
-export default function TiledBackground({ tileHeight, children }) {
+export default function TiledBackground({ tileHeight, top = 0, children }) {
   const containerRef = useRef(null);
   const scrollEvents = useContext(ScrollEventsContext);
   const { height: windowHeight } = useWindowDimensions();
   const [totalCount, setTotalCount] = useState(1);
   const [firstIndex, setFirstIndex] = useState(0);
-  // The window, one tile on either side of it, and one for misalignment.
-  const poolSize = Math.ceil(windowHeight / tileHeight) + 3;
+  // The extra tile covers the misalignment between the tiles and the window.
+  const poolSize = Math.ceil((windowHeight + 2 * OVERSCAN_HEIGHT) / tileHeight) + 1;
 
   const updateTiles = useCallback(() => {
     containerRef.current?.measureInWindow((_x, y, _width, height) => {
       if (height === 0) return;
       const count = Math.ceil(height / tileHeight);
+      const firstNeededIndex = Math.floor((-y - OVERSCAN_HEIGHT) / tileHeight);
       setTotalCount(count);
-      setFirstIndex(Math.max(0, Math.min(Math.floor(-y / tileHeight) - 1, count - poolSize)));
+      setFirstIndex(Math.max(0, Math.min(firstNeededIndex, count - poolSize)));
     });
   }, [tileHeight, poolSize]);
 
@@ -31,7 +43,8 @@ export default function TiledBackground({ tileHeight, children }) {
     <View
       ref={containerRef}
       aria-hidden
-      className="pointer-events-none absolute inset-0 overflow-hidden"
+      className="pointer-events-none absolute inset-x-0 bottom-0 overflow-hidden"
+      style={{ top }}
       onLayout={updateTiles}
     >
       {createRange(Math.min(totalCount, poolSize)).map((slot) => {

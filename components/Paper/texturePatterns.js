@@ -1,62 +1,54 @@
 import { createRange } from "../../utils/collections";
 import { createSeededRandom } from "../../utils/random";
 
-// A pattern is `{ size, layers }`: a square tile and the merged paths stroked on it in ink.
+// A texture is a list of layers: merged paths that are stroked on one repeating square.
 
-/** A multiple of every pattern's size, so stacked tiles join without a seam. */
-export const TEXTURE_TILE_HEIGHT = 480;
+export const TEXTURE_SIZE = 160;
 
-function buildGrainPattern() {
-  const size = 160;
+function buildGrainLayers() {
   const getRandom = createSeededRandom(7);
-  const getCoordinate = () => (6 + getRandom() * (size - 12)).toFixed(1);
+  const getCoordinate = () => (6 + getRandom() * (TEXTURE_SIZE - 12)).toFixed(1);
   const getOffset = (range) => ((getRandom() - 0.5) * range).toFixed(1);
   const buildFleck = () => `M${getCoordinate()} ${getCoordinate()}l${getOffset(1)} 0.2`;
   const buildFiber = () =>
     `M${getCoordinate()} ${getCoordinate()}q${getOffset(6)} ${getOffset(6)} ${getOffset(12)} ${getOffset(12)}`;
-  return {
-    size,
-    layers: [
-      { path: createRange(70).map(buildFleck).join(""), strokeWidth: 1.1, opacity: 0.14 },
-      { path: createRange(22).map(buildFiber).join(""), strokeWidth: 0.6, opacity: 0.1 }
-    ]
-  };
+  const path = [...createRange(70).map(buildFleck), ...createRange(22).map(buildFiber)].join("");
+  return [{ path, strokeWidth: 0.8, opacity: 0.12 }];
 }
 
-function buildLinenPattern() {
-  const size = 96;
+function buildLinenLayers() {
+  const threadCount = 50;
   const getRandom = createSeededRandom(11);
-  const positions = createRange(size / 3).map((index) => index * 3 + 1.5);
-  const getStart = () => Math.round(getRandom() * (size - 24));
+  const positions = createRange(threadCount).map((index) =>
+    (((index + 0.5) * TEXTURE_SIZE) / threadCount).toFixed(1)
+  );
+  const getStart = () => Math.round(getRandom() * (TEXTURE_SIZE - 12));
   const getLength = () => Math.round(6 + getRandom() * 18);
-  const threads = positions.map((position) => `M0 ${position}h${size}M${position} 0v${size}`);
-  const slubs = positions.map(
+  const threads = positions.map(
+    (position) => `M0 ${position}h${TEXTURE_SIZE}M${position} 0v${TEXTURE_SIZE}`
+  );
+  const slubs = [...positions, ...positions].map(
     (position) =>
       `M${getStart()} ${position}h${getLength()}M${position} ${getStart()}v${getLength()}`
   );
-  return {
-    size,
-    layers: [
-      { path: threads.join(""), strokeWidth: 1, opacity: 0.07 },
-      { path: slubs.join(""), strokeWidth: 1, opacity: 0.07 }
-    ]
-  };
+  return [
+    { path: threads.join(""), strokeWidth: 1, opacity: 0.08 },
+    { path: slubs.join(""), strokeWidth: 1, opacity: 0.07 }
+  ];
 }
 
-function buildLaidPattern() {
-  const size = 60;
-  const laidLines = createRange(size / 4).map((index) => `M0 ${index * 4 + 1.5}h${size}`);
-  return {
-    size,
-    layers: [
-      { path: laidLines.join(""), strokeWidth: 1, opacity: 0.08 },
-      { path: `M30.5 0v${size}`, strokeWidth: 1, opacity: 0.12 }
-    ]
-  };
+// Without the vertical chain lines of real laid paper, which would run through the words.
+function buildLaidLayers() {
+  const lines = createRange(TEXTURE_SIZE / 4).map(
+    (index) => `M0 ${index * 4 + 1.5}h${TEXTURE_SIZE}`
+  );
+  return [{ path: lines.join(""), strokeWidth: 1, opacity: 0.08 }];
 }
 
-export const TEXTURE_PATTERNS = {
-  grain: buildGrainPattern(),
-  linen: buildLinenPattern(),
-  laid: buildLaidPattern()
+const GRAIN_LAYERS = buildGrainLayers();
+
+export const TEXTURE_LAYERS = {
+  grain: GRAIN_LAYERS,
+  linen: [...GRAIN_LAYERS, ...buildLinenLayers()],
+  laid: [...GRAIN_LAYERS, ...buildLaidLayers()]
 };

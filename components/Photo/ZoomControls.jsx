@@ -32,6 +32,7 @@ export default function ZoomControls({ index, count, onShowPage, onToggleZoom, o
           <IconAction
             icon="chevron-left"
             label="Previous photo"
+            allowsRepeat
             color={FIXED_COLORS.viewerForeground}
             onPress={() => onShowPage(index - 1)}
           />
@@ -41,6 +42,7 @@ export default function ZoomControls({ index, count, onShowPage, onToggleZoom, o
           <IconAction
             icon="chevron-right"
             label="Next photo"
+            allowsRepeat
             color={FIXED_COLORS.viewerForeground}
             onPress={() => onShowPage(index + 1)}
           />

@@ -1,18 +1,31 @@
 import { useMemo } from "react";
 import { splitByTextDirection } from "../../utils/text";
-import AppText from "./AppText";
+import MarkedText from "./MarkedText";
 
 const DIRECTION_STYLES = {
   ltr: { writingDirection: "ltr", textAlign: "left" },
   rtl: { writingDirection: "rtl", textAlign: "right" }
 };
+const ZERO_WIDTH_SPACE = "\u200B";
 
-/** Selectable plain text in which each paragraph follows its own writing direction. */
+/** A Text gives an empty last line no height, which would drop a blank line between two blocks. */
+function keepLastLine(text) {
+  return text === "" || text.endsWith("\n") ? text + ZERO_WIDTH_SPACE : text;
+}
+
+/** Selectable diary text in which each paragraph follows its own writing direction. */
 export default function Paragraphs({ text, style, ...props }) {
   const blocks = useMemo(() => splitByTextDirection(text), [text]);
   return blocks.map((block, index) => (
-    <AppText key={index} selectable style={[style, DIRECTION_STYLES[block.direction]]} {...props}>
-      {block.text}
-    </AppText>
+    <MarkedText
+      key={index}
+      text={keepLastLine(block.text)}
+      isDiaryText
+      selectable
+      // Android's Text and TextInput break lines differently unless both are told how.
+      textBreakStrategy="simple"
+      style={[style, DIRECTION_STYLES[block.direction]]}
+      {...props}
+    />
   ));
 }

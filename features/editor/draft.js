@@ -1,5 +1,5 @@
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
-import { describeExcess } from "../../utils/text";
+import { collapseWhitespace, describeExcess, sliceText, truncateText } from "../../utils/text";
 import { findCoverPhoto } from "../diary/entrySummary";
 
 // A draft is `{ entryId, isNew, baseRevisionIds, initialFields, fields }`. `initialFields` is the
@@ -7,6 +7,7 @@ import { findCoverPhoto } from "../diary/entrySummary";
 // flags say why a draft was stored: `isPostponed` ("Finish later") and `isAwaitingPicker`.
 
 const PHOTO_FIELD_NAMES = ["id", "fileName", "width", "height", "size", "position"];
+const MAX_DRAFT_TITLE_LENGTH = 40;
 
 export function createNewDraft({ entryId, entryDate }) {
   const fields = {
@@ -51,6 +52,16 @@ export function isFieldChanged({ fields, initialFields }, fieldName) {
 export function isDraftChanged(draft) {
   return Object.keys(draft.fields).some(
     (fieldName) => fieldName !== "answeredLetterId" && isFieldChanged(draft, fieldName)
+  );
+}
+
+/** What Index calls a draft: its title, else its opening words, else its date. */
+export function getDraftTitle({ fields }, dateFormatter) {
+  const text = fields.title.trim() || fields.body.trim();
+  const opening = collapseWhitespace(sliceText(text, 0, 2 * MAX_DRAFT_TITLE_LENGTH));
+  return (
+    truncateText(opening, MAX_DRAFT_TITLE_LENGTH) ||
+    dateFormatter.formatDayAndMonth(fields.entryDate)
   );
 }
 

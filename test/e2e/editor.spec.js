@@ -37,6 +37,49 @@ test("Yesterday sets the date", async ({ app }) => {
   await expect(app.getControl("Date: Wednesday, 6 January 2027")).toBeVisible();
 });
 
+test("the date picker refuses a day in the future", async ({ app }) => {
+  await app.tapButtons("New entry", /^Date/);
+
+  await expect(app.getControl(/^Friday, 8 January/, "radio")).toBeDisabled();
+});
+
+test("Edit opens with the caret in view at the end of a long page", async ({ app, page }) => {
+  const body = `${"A line\n".repeat(60)}The end`;
+  await app.callDev("addEntries", [{ entryDate: "2027-01-06", title: "Long", body }]);
+  await app.tapButtons(/^Long/, "Edit");
+  const input = app.getControl("Entry text", "textbox");
+  await expect(input).toBeFocused();
+  const viewport = await app.getByTestId("editor-scroll").boundingBox();
+  const getInputBottom = () => input.boundingBox().then(({ y, height }) => y + height);
+  await expect.poll(getInputBottom).toBeLessThan(viewport.y + viewport.height);
+
+  await page.keyboard.type(", at last");
+
+  await expect(input).toHaveValue(`${body}, at last`);
+});
+
+test("Add to today's page continues on a new paragraph", async ({ app, page }) => {
+  await app.callDev("addEntries", [{ entryDate: "2027-01-07", body: "Morning." }]);
+  await app.tapControl("Add to today's page");
+  const input = app.getControl("Entry text", "textbox");
+  await expect(input).toBeFocused();
+
+  await page.keyboard.type("Evening.");
+
+  await expect(input).toHaveValue("Morning.\n\nEvening.");
+});
+
+test("all eight moods are in view at 360 wide, with None last", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await app.tapControl("New entry");
+
+  const options = app.getControl("Mood", "radiogroup").getByRole("radio");
+  await expect(options).toHaveCount(9);
+  await expect(options.last()).toHaveText("None");
+  for (const option of await options.all()) await expect(option).toBeInViewport({ ratio: 1 });
+});
+
 test("Index offers a draft after a relaunch", async ({ app }) => {
   await app.startEntry({ body: "last line" });
   await app.setAppState("background");
@@ -111,7 +154,7 @@ test("resizing from a phone to a tablet keeps the text and the focus", async ({ 
 
   await page.setViewportSize({ width: 1180, height: 820 });
 
-  await expect(app.getText("How did it feel?")).toBeVisible();
+  await expect(app.getText("What did it look like?")).toBeVisible();
   await expect(app.getControl("Entry text", "textbox")).toHaveValue("half a thought");
   await expect(app.getControl("Entry text", "textbox")).toBeFocused();
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { createEditorSession } from "../../features/editor/editorSession";
 import { createFakeServices } from "../support/fakeServices";
@@ -90,19 +90,62 @@ test("a tapped notification does not cover an open Editor", async () => {
 });
 
 describe("the draft", () => {
-  test("is stored after 5 s", async () => {
+  test("is stored after a pause of 1 s", async () => {
     const runtime = await openNewEntry();
-    enterText("Entry text", "five seconds");
+    enterText("Entry text", "a pause");
 
-    await advanceTimers(5000);
+    await advanceTimers(1000);
 
-    expect(await readStoredDraftBody(runtime)).toBe("five seconds");
+    expect(await readStoredDraftBody(runtime)).toBe("a pause");
   });
 
-  test("is stored when the app goes inactive 1 s after typing", async () => {
+  test("is stored once in 6 s of typing without a pause", async () => {
+    const runtime = await openNewEntry();
+    const setMany = jest.spyOn(runtime.storage, "setMany");
+
+    for (let length = 1; length <= 10; length += 1) {
+      enterText("Entry text", "x".repeat(length));
+      await advanceTimers(600);
+    }
+
+    expect(setMany).toHaveBeenCalledTimes(1);
+  });
+
+  test("is stored when the Editor fails to render", async () => {
+    const runtime = await openNewEntry();
+    enterText("Entry text", "typed just before");
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    const failRender = () => {
+      throw new Error("render failed");
+    };
+
+    await useKeyboardState.withImplementation(failRender, async () => {
+      act(() => Dimensions.set({ window: { ...Dimensions.get("window"), width: 400 } }));
+      await advanceTimers();
+    });
+
+    expect(screen.queryByLabelText("Entry text")).toBeNull();
+    expect(await readStoredDraftBody(runtime)).toBe("typed just before");
+  });
+
+  test("of each postponed page is offered on Index", async () => {
+    await renderApp();
+    for (const body of ["First thought", "Second thought"]) {
+      await pressControl("New entry");
+      enterText("Entry text", body);
+      await pressControl("Close");
+      await pressControl("Finish later");
+    }
+
+    await pressControl(/^2 unfinished pages/);
+    await pressControl(/^Second thought/);
+
+    expect(screen.getByLabelText("Entry text")).toHaveDisplayValue("Second thought");
+  });
+
+  test("is stored when the app goes inactive straight after typing", async () => {
     const runtime = await openNewEntry();
     enterText("Entry text", "last line");
-    await advanceTimers(1000);
 
     await setAppState("inactive");
 
@@ -198,6 +241,29 @@ describe("photos", () => {
     await pressControl("Save");
 
     expect(listPhotoContents(runtime, runtime.store.getTimeline()[0].id)).toEqual(["b", "a"]);
+  });
+
+  test("an edit shows no photo controls until one is selected", async () => {
+    const runtime = await launchRuntime();
+    await writeEntry(runtime, { title: "Ridge", photoContents: ["a", "b"] });
+    await renderApp(runtime);
+    await pressControl(/^Ridge/);
+
+    await pressControl("Edit");
+
+    expect(screen.getByRole("button", { name: "Photo 2" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Remove photo" })).toBeNull();
+  });
+
+  test("Undo brings back the one that was removed", async () => {
+    const runtime = await openNewEntry();
+    stubPickedPhotos(runtime, ["a", "b"]);
+    await pressControl("Add photos");
+    await pressControl("Remove photo");
+
+    await pressControl("Undo");
+
+    expect(screen.getByRole("button", { name: "Photo 2" })).toBeSelected();
   });
 
   test("pressing one in Detail opens the viewer", async () => {

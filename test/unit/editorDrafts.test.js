@@ -179,6 +179,7 @@ describe("after the system ends the app behind the camera", () => {
     const sourceUris = await Promise.all(contents.map((text) => createCachedFile(runtime, text)));
     await recoverPickedPhotos({
       store: runtime.store,
+      files: runtime.files,
       photoPicker: { takePendingResult: async () => sourceUris },
       createSession: (target) => createEditorSession(runtime, target)
     });
@@ -196,6 +197,15 @@ describe("after the system ends the app behind the camera", () => {
       ["other", 0],
       ["target", 1]
     ]);
+  });
+
+  test("the cached originals are deleted, also when no page was waiting", async () => {
+    await runtime.disk.writeFile("cache/ImagePicker/original.jpg", new Uint8Array(1));
+    await runtime.disk.writeFile("cache/ImageManipulator/resized.jpg", new Uint8Array(1));
+
+    await relaunchWithResult([]);
+
+    expect([...runtime.disk.contents.keys()]).toEqual([]);
   });
 
   test("a page without changes or a photo leaves no draft", async () => {

@@ -3,9 +3,11 @@ async function tourWriting(app, visitScreen) {
   await visitScreen("detail");
   await app.tapControl("Open photo 2 of 3");
   await visitScreen("zoom");
-  await app.tapButtons("Close photo", "Edit");
+  await app.tapButtons("Close photo", "Edit", "Photo 1");
   await visitScreen("editor");
-  await app.tapControl(/^Date/);
+  await app.tapControl("Remove photo");
+  await visitScreen("photo-removed");
+  await app.tapButtons("Undo", /^Date/);
   await visitScreen("date-picker");
   await app.tapButtons("Today", "Close");
   await visitScreen("discard");
@@ -17,4 +19,19 @@ async function tourWriting(app, visitScreen) {
   await visitScreen("save-failed");
 }
 
-module.exports = [tourWriting];
+async function tourDrafts(app, visitScreen) {
+  const nextLateNight = await app.page.evaluate(() =>
+    new Date(new Date().setHours(25, 30)).toISOString()
+  );
+  await app.callDev("skipTo", nextLateNight);
+  await app.startEntry({ body: "Too wide awake to sleep, so I got up and made toast." });
+  await visitScreen("editor-late-night");
+  await app.tapButtons(/^Still /, "Close", "Finish later");
+  await app.startEntry({ title: "Things to tell Mira" });
+  await app.tapButtons("Close", "Finish later", /^2 unfinished pages/);
+  await visitScreen("drafts");
+  await app.tapControl(/^Too wide awake/);
+  await visitScreen("draft-resumed");
+}
+
+module.exports = [tourWriting, tourDrafts];

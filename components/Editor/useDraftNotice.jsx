@@ -1,0 +1,42 @@
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { useDates } from "../../contexts/DateContext";
+import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
+import { listOfferedDrafts } from "../../features/diary/draftStorage";
+import { getDraftTitle } from "../../features/editor/draft";
+import { openEditor } from "../common/navigation";
+import DraftChooser from "./DraftChooser";
+
+const STAMP = { icon: "fountain-pen-tip", tint: "apricot" };
+
+/** NoticeCard's props for the stored drafts, or null without any. */
+export function useDraftNotice() {
+  const { store } = useRuntime();
+  const dates = useDates();
+  // While the Editor covers Index, its own autosaves must not render this list again.
+  const isFocused = useIsFocused();
+  const listDrafts = (source) => (isFocused ? listOfferedDrafts(source) : []);
+  const draftCount = useStoreValue((source) => listDrafts(source).length);
+  const latestDraft = useStoreValue((source) => listDrafts(source)[0]);
+  const [chooserDrafts, setChooserDrafts] = useState(null);
+  if (!latestDraft) return null;
+
+  const latestTitle = `“${getDraftTitle(latestDraft, dates)}”`;
+  if (draftCount === 1) {
+    return {
+      stamp: STAMP,
+      title: "An unfinished page",
+      message: `Carry on with ${latestTitle}`,
+      onPress: () => openEditor({ entryId: latestDraft.entryId })
+    };
+  }
+  return {
+    stamp: STAMP,
+    title: `${draftCount} unfinished pages`,
+    message: `${latestTitle} and ${draftCount - 1} more`,
+    onPress: () => setChooserDrafts(listOfferedDrafts(store)),
+    children: chooserDrafts && (
+      <DraftChooser drafts={chooserDrafts} onClose={() => setChooserDrafts(null)} />
+    )
+  };
+}
