@@ -1,18 +1,17 @@
 import { MAX_THUMBNAIL_EDGE_PX } from "../../constants/limits";
 import { getPhotoPath, getThumbnailPath } from "../../features/photos/photoStorage";
 import { getPhotoFileName } from "../../features/store/schema";
-import { renderScene } from "./scenes";
-
-const PHOTO_SIZE = { width: 1600, height: 1200 };
+import { getSceneCrop, renderScene } from "./scenes";
 
 const renderedScenes = new Map();
 
 function renderSceneOnce(sceneName) {
   if (!renderedScenes.has(sceneName)) {
-    const widths = [PHOTO_SIZE.width, MAX_THUMBNAIL_EDGE_PX];
+    const { width, height } = getSceneCrop(sceneName);
+    const longEdges = [Math.max(width, height), MAX_THUMBNAIL_EDGE_PX];
     renderedScenes.set(
       sceneName,
-      Promise.all(widths.map((width) => renderScene(sceneName, width)))
+      Promise.all(longEdges.map((longEdge) => renderScene(sceneName, longEdge)))
     );
   }
   return renderedScenes.get(sceneName);
@@ -26,12 +25,12 @@ export function storeScenePhotos({ files, crypto }, sceneNames) {
     const fileName = getPhotoFileName(id);
     await files.writeBytes(getPhotoPath(fileName), photoBytes);
     await files.writeBytes(getThumbnailPath(fileName), thumbnailBytes);
-    // Small photos go in pairs, so an odd one out is the large one.
     const isLarge = index === 0 && sceneNames.length % 2 === 1;
     const layout = isLarge
       ? { size: "large", position: "above" }
       : { size: "small", position: "below" };
-    return { id, fileName, ...PHOTO_SIZE, ...layout };
+    const { width, height } = getSceneCrop(sceneName);
+    return { id, fileName, width, height, ...layout };
   }
   return Promise.all(sceneNames.map(storePhoto));
 }

@@ -4,10 +4,19 @@ import { createSeededRandom } from "../../utils/random";
 const WIDTH = 1600;
 const HEIGHT = 1200;
 
+// The part of the plane that a scene's picture shows.
+const LANDSCAPE = { x: 0, y: 0, width: WIDTH, height: HEIGHT };
+const PORTRAIT = { x: 350, y: 0, width: 900, height: HEIGHT };
+
 const SCENES = {
   dusk: { sky: ["#F3C9A0", "#DF8C80"], sun: "#FFF0CE", layers: ["#A96F7A", "#6F4D68", "#40324E"] },
   dunes: { sky: ["#EFE3C8", "#F4EBD8"], sun: "#E8A85C", layers: ["#CDB178", "#A68A55", "#6B6138"] },
-  hills: { sky: ["#D3E0DC", "#F2E9D4"], sun: "#FFFFFF", layers: ["#9DB3A5", "#688878", "#3A584E"] },
+  hills: {
+    crop: PORTRAIT,
+    sky: ["#D3E0DC", "#F2E9D4"],
+    sun: "#FFFFFF",
+    layers: ["#9DB3A5", "#688878", "#3A584E"]
+  },
   dawn: { sky: ["#3F4C6B", "#DE9A85"], sun: "#F8E3B2", layers: ["#4D5878", "#333E5C", "#1F2740"] },
   forest: {
     sky: ["#E5E3CF", "#F3D9B1"],
@@ -16,6 +25,7 @@ const SCENES = {
     drawDetail: drawPines
   },
   night: {
+    crop: PORTRAIT,
     sky: ["#1D2440", "#59567F"],
     sun: "#F1EBD3",
     layers: ["#434670", "#2D3157", "#181C36"],
@@ -111,13 +121,20 @@ function drawSky(context, scene, getRandom) {
   context.fill();
 }
 
-/** Resolves to the JPEG bytes of a 4:3 picture that is `width` pixels wide. */
-export async function renderScene(sceneName, width) {
+export function getSceneCrop(sceneName) {
+  return SCENES[sceneName].crop ?? LANDSCAPE;
+}
+
+/** Resolves to the JPEG bytes of a picture whose long edge is `longEdge` pixels. */
+export async function renderScene(sceneName, longEdge) {
+  const crop = getSceneCrop(sceneName);
   const scene = SCENES[sceneName];
   const getRandom = createSeededRandom(SCENE_NAMES.indexOf(sceneName) * 977 + 31);
-  const canvas = new OffscreenCanvas(width, (width * HEIGHT) / WIDTH);
+  const scale = longEdge / Math.max(crop.width, crop.height);
+  const canvas = new OffscreenCanvas(crop.width * scale, crop.height * scale);
   const context = canvas.getContext("2d");
-  context.scale(width / WIDTH, width / WIDTH);
+  context.scale(scale, scale);
+  context.translate(-crop.x, -crop.y);
   drawSky(context, scene, getRandom);
 
   scene.layers.forEach((color, depth) => {
