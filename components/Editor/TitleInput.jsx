@@ -31,8 +31,8 @@ export default function TitleInput({ onSubmit }) {
         onSubmitEditing={onSubmit}
       />
       {mood && (
-        <View className="-my-[5px] items-end" style={{ width: SEAL_COLUMN_WIDTH }}>
-          <MoodSeal mood={mood} size={44} />
+        <View className="-mt-2 items-end" style={{ width: SEAL_COLUMN_WIDTH }}>
+          <MoodSeal mood={mood} size={40} />
         </View>
       )}
     </View>

@@ -12,26 +12,38 @@ import { SEAL_COLUMN_WIDTH, useTitleStyle } from "./useTitleStyle";
 const MAX_MOOD_LABEL_SCALE = 1.15;
 
 /** The page's date and the time of writing, with the day of writing if that was another day. */
-function formatDateline({ entryDate, createdAt }, dates) {
-  const date = dates.formatFullDate(entryDate);
+function Dateline({ entry: { entryDate, createdAt } }) {
+  const dates = useDates();
   const time = dates.formatTime(createdAt);
   const createdDate = dates.toDateKey(createdAt);
   const isSameDay =
     createdDate === entryDate ||
     (createdDate === shiftDateKey(entryDate, 1) && isLateNight(createdAt, dates.timeZone));
-  return isSameDay
-    ? `${date}\u00A0·\u00A0${time}`
-    : `${date}\nwritten ${dates.formatShortDate(createdDate)}, ${time}`;
+  // The dot lies in the date's margin, so it is clipped when the time wraps to its own line.
+  return (
+    <View className="flex-row flex-wrap overflow-hidden">
+      <AppText variant="handwriting" className="mr-3 shrink">
+        {dates.formatFullDate(entryDate)}
+      </AppText>
+      <View className="shrink">
+        <AppText aria-hidden variant="handwriting" className="absolute -left-3">
+          ·
+        </AppText>
+        <AppText variant="handwriting">
+          {isSameDay ? time : `written ${dates.formatShortDate(createdDate)}, ${time}`}
+        </AppText>
+      </View>
+    </View>
+  );
 }
 
 /** The date, title and mood of a saved entry. */
 export default function PageHeading({ entry }) {
-  const dates = useDates();
   const titleStyle = useTitleStyle();
   return (
     <View className="flex-row">
       <View className="flex-1">
-        <AppText variant="handwriting">{formatDateline(entry, dates)}</AppText>
+        <Dateline entry={entry} />
         {entry.title !== "" && (
           <Paragraphs role="heading" face="semibold" style={titleStyle} text={entry.title} />
         )}

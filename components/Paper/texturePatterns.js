@@ -42,7 +42,7 @@ function buildLaidLayers() {
   const lines = createRange(TEXTURE_SIZE / 4).map(
     (index) => `M0 ${index * 4 + 1.5}h${TEXTURE_SIZE}`
   );
-  return [{ path: lines.join(""), strokeWidth: 1, opacity: 0.08 }];
+  return [{ path: lines.join(""), strokeWidth: 1, opacity: 0.06 }];
 }
 
 const GRAIN_LAYERS = buildGrainLayers();

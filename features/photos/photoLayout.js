@@ -58,7 +58,7 @@ function splitIntoRows(photos) {
  * The rows of the photos at `position` ("above" or "below"): a large photo has a row to itself,
  * and consecutive small photos share rows.
  */
-export function listPhotoRows(photos, position) {
+function listPhotoRows(photos, position) {
   const groups = [];
   for (const photo of photos.filter((candidate) => candidate.position === position)) {
     const lastGroup = groups[groups.length - 1];

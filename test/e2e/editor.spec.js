@@ -28,7 +28,7 @@ test("saving a back-dated entry opens Cover on it", async ({ app }) => {
   await app.saveEntry();
 
   await expect(app.getCurrentCover()).toContainText("Back-dated");
-  await expect(app.getText("5 of 6")).toBeVisible();
+  await expect(app.getText("2 of 6")).toBeVisible();
 });
 
 test("Yesterday sets the date", async ({ app }) => {

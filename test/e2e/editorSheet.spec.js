@@ -106,7 +106,7 @@ test("a short page fills Detail, with its salutation and the time of writing", a
   await app.getCurrentCover().tap();
 
   const sheet = app.getByTestId("page");
-  await expect(sheet).toHaveText(/7 January 2027\s·\s20:00Dear future me,Pasta\./);
+  await expect(sheet).toHaveText(/7 January 2027·20:00Dear future me,Pasta\./);
   expect((await sheet.boundingBox()).height).toBeGreaterThan(560);
 });
 
