@@ -27,8 +27,7 @@ export function EditorProvider({ target, children }) {
       unsubscribe();
       clearTimeout(pauseTimerId);
       clearInterval(intervalId);
-      // Covers an unmount that no dialog preceded, such as a render error.
-      session.storeDraft();
+      session.interruptSession();
     };
   }, [session]);
 

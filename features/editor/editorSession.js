@@ -36,7 +36,7 @@ export function createEditorSession(
   });
   // Keeps a late autosave from writing the draft back after a save or discard has removed it.
   const enqueueWrite = createTaskQueue();
-  const { deleteUnusedFiles, ...photoActions } = createPhotoActions(
+  const { releaseFiles, ...photoActions } = createPhotoActions(
     { photoStorage, photoCleaner, errorReporter },
     { getState, updateState, getFields, updateFields, storeDraft }
   );
@@ -99,7 +99,7 @@ export function createEditorSession(
 
   function closeSession() {
     updateState({ phase: "closed" });
-    deleteUnusedFiles();
+    releaseFiles();
   }
 
   /** Resolves to the saved entry, or to null with the reason in `errorMessage`. */
@@ -140,6 +140,12 @@ export function createEditorSession(
     return isStored;
   }
 
+  /** For a session that ends without a choice of the user's, such as by a render error. */
+  async function interruptSession() {
+    await storeDraft();
+    releaseFiles();
+  }
+
   function discardDraft() {
     return enqueueWrite(async () => {
       if (getState().storedDraft) {
@@ -166,6 +172,7 @@ export function createEditorSession(
     storeDraft,
     saveEntry,
     postponeDraft,
+    interruptSession,
     discardDraft
   };
 }

@@ -15,6 +15,8 @@ export function createPhotoActions(
   { getState, updateState, getFields, updateFields, storeDraft }
 ) {
   const usedFileNames = getFields().photos.map((photo) => photo.fileName);
+  // Undo needs the file of a removed photo, and Save those of an entry that sync has erased.
+  const releaseFiles = photoCleaner.retainFiles(() => usedFileNames);
   const isClosed = () => getState().phase === "closed";
 
   function countFreePhotoSlots() {
@@ -90,7 +92,6 @@ export function createPhotoActions(
     reorderPhoto,
     removeSelectedPhoto,
     undoPhotoRemoval,
-    // A removed photo keeps its file until the session closes, because Undo needs it.
-    deleteUnusedFiles: () => photoCleaner.deleteUnreferencedFiles(usedFileNames)
+    releaseFiles
   };
 }

@@ -9,6 +9,7 @@ async function importPendingPhotos({ store, photoPicker, createSession }) {
   const session = createSession({ entryId: draft.entryId });
   await session.setAwaitingPicker(false);
   await session.importPhotos(await photoPicker.takePendingResult());
+  await session.interruptSession();
 }
 
 /**
@@ -17,7 +18,9 @@ async function importPendingPhotos({ store, photoPicker, createSession }) {
  * originals, which hold location data. No picker may be open meanwhile.
  */
 export async function recoverPickedPhotos({ store, files, photoPicker, createSession }) {
-  const uriLists = await Promise.all(CACHE_DIRECTORY_NAMES.map((name) => files.listCacheUris(name)));
+  const uriLists = await Promise.all(
+    CACHE_DIRECTORY_NAMES.map((name) => files.listCacheUris(name))
+  );
   try {
     await importPendingPhotos({ store, photoPicker, createSession });
   } finally {

@@ -1,5 +1,5 @@
 import { listOfferedDrafts, migrateDraftRow } from "../../features/diary/draftStorage";
-import { deleteEntry, restoreEntry } from "../../features/diary/trash";
+import { deleteEntry, purgeEntries, restoreEntry } from "../../features/diary/trash";
 import { createEditorSession } from "../../features/editor/editorSession";
 import { canOpenDraft } from "../../features/editor/openDraft";
 import { recoverPickedPhotos } from "../../features/editor/recoverPickedPhotos";
@@ -113,6 +113,18 @@ describe("the interrupted edit of a deleted page", () => {
     expect(entry.body).toBe("saved, and more");
     expect(listPhotoContents(runtime, entry.id)).toEqual(["a", "b"]);
   });
+});
+
+test("an open Editor keeps the photos of a page that is erased meanwhile", async () => {
+  const { id } = await writeEntry(runtime, { photoContents: ["a"] });
+  const session = createEditorSession(runtime, { entryId: id });
+  await deleteEntry(runtime.store, id);
+  await purgeEntries(runtime.store, [id]);
+  await waitForFileCleanup(runtime);
+
+  await session.saveEntry();
+
+  expect(listPhotoContents(runtime, id)).toEqual(["a"]);
 });
 
 describe("continuing today's page", () => {
