@@ -2,5 +2,7 @@
 export const SECRET_NAMES = {
   passcodeHashes: "passcodeHashes",
   passcodeFailures: "passcodeFailures",
-  syncCredentials: "syncCredentials"
+  syncCredentials: "syncCredentials",
+  syncDeviceId: "syncDeviceId",
+  diaryKey: "diaryKey"
 };

@@ -21,8 +21,15 @@ export function normalizeAddress(address) {
   return `${url.origin}${url.pathname.replace(/\/*$/, "/")}`;
 }
 
-/** The URL as given, then where Nextcloud and ownCloud keep a user's files under it. */
+/**
+ * The URL as given, then where Nextcloud and ownCloud keep a user's files under it. The first of
+ * those needs the user's id, which an email address or an LDAP name is not.
+ */
 export function listCandidateUrls(address, userName) {
   const url = normalizeAddress(address);
-  return [url, `${url}remote.php/dav/files/${encodeURIComponent(userName)}/`];
+  return [
+    url,
+    `${url}remote.php/dav/files/${encodeURIComponent(userName)}/`,
+    `${url}remote.php/webdav/`
+  ];
 }

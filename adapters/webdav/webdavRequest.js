@@ -18,21 +18,66 @@ const REASONS_BY_STATUS = {
   507: "storageFull"
 };
 
-function getFailureReason(status) {
+const MULTI_STATUS = 207;
+const WRITE_METHODS = ["PUT", "DELETE", "MKCOL"];
+
+function acceptsBasicLogin(headers) {
+  const challenges = headers.get("WWW-Authenticate");
+  return !challenges || /(^|,)\s*Basic\b/i.test(challenges);
+}
+
+function getFailureReason({ status, headers }) {
+  if (status === 401 && !acceptsBasicLogin(headers)) return "unsupportedLogin";
   if (status in REASONS_BY_STATUS) return REASONS_BY_STATUS[status];
   if (status >= 500) return "busy";
   // The Fetch standard reports an unfollowed redirect as status 0; Expo's fetch reports its 3xx.
   return status < 400 ? "redirected" : "unexpectedResponse";
 }
 
+/** A sign-in page answers any request with 200, and a partly failed DELETE answers with 207. */
+function isFailedWrite(method, { status, headers }, bytes) {
+  if (!WRITE_METHODS.includes(method)) return false;
+  const isWebPage = bytes.length > 0 && /html/i.test(headers.get("Content-Type"));
+  return status === MULTI_STATUS || (status === 200 && isWebPage);
+}
+
+/** On Android, expo/fetch resolves with the bytes that it had when the connection broke. */
+function isTruncated({ headers }, bytes) {
+  return !headers.has("Content-Encoding") && bytes.length < Number(headers.get("Content-Length"));
+}
+
 function buildAuthorization({ userName, password }) {
   return `Basic ${btoa(String.fromCharCode(...encodeText(`${userName}:${password}`)))}`;
 }
 
-async function fetchResponse(url, init) {
+async function fetchWholeResponse(url, init) {
   const response = await fetch(url, init);
-  const { ok, status } = response;
-  return { ok, status, bytes: new Uint8Array(await response.arrayBuffer()) };
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (!WRITE_METHODS.includes(init.method) && isTruncated(response, bytes)) {
+    throw new Error(`The body is shorter than Content-Length: byteCount=${bytes.length}`);
+  }
+  return { response, bytes };
+}
+
+/** Rejects with SyncError after a network failure, a timeout or an abort of `signal`. */
+async function fetchWithTimeout(url, init, signal) {
+  if (signal?.aborted) throw new SyncError("disconnected");
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  signal?.addEventListener("abort", abortRequest);
+  const timeoutMs = ["GET", "PUT"].includes(init.method) ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS;
+  try {
+    const request = fetchWholeResponse(url, { ...init, signal: controller.signal });
+    const result = await runWithTimeout(request, timeoutMs);
+    // Android resolves a request that is aborted while its body arrives.
+    if (signal?.aborted) throw new Error("The request was aborted");
+    return result;
+  } catch (error) {
+    abortRequest();
+    throw new SyncError(signal?.aborted ? "disconnected" : "unreachable", error);
+  } finally {
+    signal?.removeEventListener("abort", abortRequest);
+  }
 }
 
 /**
@@ -40,12 +85,11 @@ async function fetchResponse(url, init) {
  * of `toleratedStatuses`; any other failure rejects with SyncError.
  */
 export async function sendRequest(account, method, path, options = {}) {
-  const { headers, body, toleratedStatuses = [] } = options;
-  const controller = new AbortController();
-  const request = fetchResponse(account.url + path, {
+  const { headers, body, signal, toleratedStatuses = [] } = options;
+  const init = {
     method,
     body,
-    // no-store keeps diary text out of the system's HTTP cache.
+    // no-store keeps responses out of Android's HTTP cache. On iOS the cache is switched off.
     headers: {
       ...headers,
       Authorization: buildAuthorization(account),
@@ -53,16 +97,11 @@ export async function sendRequest(account, method, path, options = {}) {
     },
     // No redirect is followed, so the credentials can reach no other host.
     redirect: "manual",
-    credentials: "omit",
-    signal: controller.signal
-  });
-
-  const timeoutMs = ["GET", "PUT"].includes(method) ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS;
-  const response = await runWithTimeout(request, timeoutMs).catch((error) => {
-    controller.abort();
-    throw new SyncError("unreachable", error);
-  });
+    credentials: "omit"
+  };
+  const { response, bytes } = await fetchWithTimeout(account.url + path, init, signal);
   if (toleratedStatuses.includes(response.status)) return null;
-  if (!response.ok) throw new SyncError(getFailureReason(response.status));
-  return response.bytes;
+  if (!response.ok) throw new SyncError(getFailureReason(response));
+  if (isFailedWrite(method, response, bytes)) throw new SyncError("unexpectedResponse");
+  return bytes;
 }

@@ -1,52 +1,53 @@
 import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
 import { useObservable, useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
-import { toDateKey } from "../../utils/dates";
-import { formatCount, formatNumber } from "../../utils/text";
+import { countUnsentEntries } from "../../features/sync/unsentMarks";
 import Button from "../common/Button";
-import ErrorText from "../common/ErrorText";
 import InlineMessage from "../common/InlineMessage";
 import ProgressBar from "../common/ProgressBar";
 import Sheet from "../Paper/Sheet";
-import { PAUSE_MESSAGES, PHASE_LABELS } from "./syncMessages";
+import {
+  describePendingCounts,
+  describeProgress,
+  describeUnsentEntries,
+  PAUSE_MESSAGES,
+  PHASE_LABELS
+} from "./syncMessages";
+import { useSyncPhase } from "./useSyncPhase";
 
 const OFF_MESSAGE = {
   icon: "cloud-outline",
-  mood: "sad",
+  tint: "sky",
   title: "The same diary on every device",
-  message: "Sync is off. It goes through a cloud of your own, never through us."
+  message: "Sync is off. It goes through a cloud of your own, sealed so that only you can read it."
 };
 
-function describeProgress(progress) {
-  if (!progress) return "Looking for changes.";
-  const verb = progress.direction === "upload" ? "Sending" : "Fetching";
-  return `${verb} photo ${formatNumber(progress.completedCount + 1)} of ${formatNumber(progress.totalCount)}.`;
-}
-
-function describeWaitingChanges(count) {
-  if (count === 0) return "Nothing is lost.";
-  return `${formatCount(count, "change is", "changes are")} waiting safely on this device.`;
-}
+const STAMPS = {
+  syncing: { icon: "cloud-sync", tint: "sky" },
+  incomplete: { icon: "cloud-clock", tint: "gold" },
+  paused: { icon: "cloud-alert", tint: "apricot" },
+  upToDate: { icon: "cloud-check", tint: "mint" }
+};
 
 export default function SyncStatusSheet() {
   const { syncEngine } = useRuntime();
-  const { formatShortDate, formatTime } = useDates();
-  const { phase, progress, pauseReason, syncedAt, unreadableCount } = useObservable(syncEngine);
-  const unsentCount = useStoreValue((store) => store.countUnsentRecords());
+  const { formatShortDate, formatTime, toDateKey } = useDates();
+  const state = useObservable(syncEngine);
+  const phase = useSyncPhase();
+  const unsentEntryCount = useStoreValue((store) =>
+    phase === "paused" ? countUnsentEntries(store) : 0
+  );
 
-  function describePhase() {
-    if (phase === "syncing") {
-      return { icon: "cloud-sync", mood: "sad", message: describeProgress(progress) };
-    }
+  function describePhase({ progress, pendingCounts, pauseReason, syncedAt }) {
+    if (phase === "syncing") return describeProgress(progress);
+    if (phase === "incomplete") return describePendingCounts(pendingCounts);
     if (phase === "paused") {
-      const message = `${PAUSE_MESSAGES[pauseReason]} ${describeWaitingChanges(unsentCount)}`;
-      return { icon: "cloud-alert", mood: "grateful", message };
+      return `${PAUSE_MESSAGES[pauseReason]} ${describeUnsentEntries(unsentEntryCount)}`;
     }
-    const message = `Last synced on ${formatShortDate(toDateKey(syncedAt))} at ${formatTime(syncedAt)}.`;
-    return { icon: "cloud-check", mood: "calm", message };
+    return `Last synced on ${formatShortDate(toDateKey(syncedAt))} at ${formatTime(syncedAt)}.`;
   }
 
-  if (phase === "off" || phase === "starting") {
+  if (!STAMPS[phase]) {
     return (
       <Sheet texture="laid">
         <InlineMessage {...OFF_MESSAGE} className="py-7" />
@@ -55,15 +56,15 @@ export default function SyncStatusSheet() {
   }
   return (
     <Sheet texture="laid">
-      <InlineMessage title={PHASE_LABELS[phase]} {...describePhase()} className="pt-7" />
+      <InlineMessage
+        {...STAMPS[phase]}
+        title={PHASE_LABELS[phase]}
+        message={describePhase(state)}
+        className="pt-7"
+      />
       <View className="gap-4 px-7 pb-6 pt-4">
-        {progress && <ProgressBar label={PHASE_LABELS.syncing} progress={progress} />}
-        {unreadableCount > 0 && (
-          <ErrorText
-            message={`${formatCount(unreadableCount, "damaged file")} in your cloud had to be passed over.`}
-          />
-        )}
-        <Button label="Sync now" isBusy={phase === "syncing"} onPress={syncEngine.syncNow} />
+        {state.progress && <ProgressBar label={PHASE_LABELS.syncing} progress={state.progress} />}
+        <Button label="Sync now" isBusy={state.phase === "syncing"} onPress={syncEngine.checkNow} />
       </View>
     </Sheet>
   );

@@ -1,21 +1,15 @@
 import { mergeRecords } from "../diary/merge";
-import { getPhotoPath } from "../photos/photoStorage";
-import { buildRecordSet, flattenRecordSet, hasContent } from "../store/records";
-import {
-  filterSyncedRecords,
-  markAgainstSnapshot,
-  markAsSent,
-  markUnsentFiles
-} from "./unsentMarks";
+import { buildRecordSet, hasContent, isLiveRecord } from "../store/records";
+import { syncPhotos } from "./photoSync";
+import { invalidatePhotoIndex } from "./remotePhotoIndex";
+import { filterSyncedRecords, markAgainstSnapshot, markAsSent } from "./unsentMarks";
 
 const TOKEN_NAME = "syncToken";
 const CORRUPT_ROW_COUNT_NAME = "syncedCorruptRowCount";
+const NO_RECORDS = buildRecordSet(() => []);
 
-/** A cleanup can delete a file for a tombstone that a concurrent restore then supersedes. */
-async function listUnsentFileNames(photoStorage, { files, isSnapshot, followsCleanup }) {
-  if (!isSnapshot && !followsCleanup) return [];
-  const remoteNames = new Set(await files.listFileNames());
-  return (await photoStorage.listFileNames()).filter((name) => !remoteNames.has(name));
+function areTokensEqual(left, right) {
+  return JSON.stringify(left) === JSON.stringify(right);
 }
 
 /** Null, which asks for a snapshot, when the store may hold a good copy of a corrupt row. */
@@ -26,82 +20,73 @@ function getSinceToken(store) {
     : store.getLocalValue(TOKEN_NAME);
 }
 
-async function pullChanges({ store, syncStore, photoStorage }) {
-  const sinceToken = getSinceToken(store);
-  const pulled = await syncStore.pull(sinceToken);
-  if (!pulled.isSnapshot && JSON.stringify(pulled.token) === JSON.stringify(sinceToken))
-    return pulled;
+/** Whether only a listing can tell if the store has the file of the pulled `photo`. */
+function isFileUncertain(store, photo) {
+  const storedPhoto = store.getRecord("photos", photo.id);
+  if (!hasContent(storedPhoto)) return false;
+  // The sender of a tombstone has deleted the file, although the tombstone has lost here.
+  return photo.purged || !isLiveRecord(store.getRecord("entries", storedPhoto.entryId));
+}
 
+async function pullRecords({ store, syncStore, files }, onProgress) {
+  const sinceToken = getSinceToken(store);
+  const pulled = await syncStore.pull(sinceToken, onProgress);
+  if (!pulled.isSnapshot && areTokensEqual(pulled.token, sinceToken)) return pulled;
+
+  // A store that has lost text may have lost photos too.
+  if (pulled.isSnapshot) await invalidatePhotoIndex(files);
   const recordSet = filterSyncedRecords((tableName) => pulled.records[tableName]);
-  const unsentFileNames = await listUnsentFileNames(photoStorage, pulled);
   await store.runTransaction((transaction) => {
     mergeRecords(transaction, recordSet);
     if (pulled.isSnapshot) markAgainstSnapshot(transaction, recordSet);
     else markAsSent(transaction, recordSet);
-    markUnsentFiles(transaction, unsentFileNames);
     transaction.setLocalValue(TOKEN_NAME, pulled.token);
     transaction.setLocalValue(CORRUPT_ROW_COUNT_NAME, store.getCorruptRowCount());
   });
+
+  if (recordSet.photos.some((photo) => isFileUncertain(store, photo))) {
+    await invalidatePhotoIndex(files);
+  }
   return pulled;
 }
 
-async function listUploads({ files, photoStorage }, photos, onProgress) {
-  const localNames = new Set(await photoStorage.listFileNames());
-  const localPhotos = photos.filter((photo) => localNames.has(photo.fileName));
-  return localPhotos.map(({ fileName }, index) => ({
-    fileName,
-    readBytes() {
-      onProgress({ direction: "upload", completedCount: index, totalCount: localPhotos.length });
-      return files.readBytes(getPhotoPath(fileName));
-    }
-  }));
-}
-
-async function pushRecords({ store, syncStore }, recordSet, uploads) {
-  const token = await syncStore.push(recordSet, uploads);
+async function pushRecords({ store, syncStore }, pulledToken) {
+  const recordSet = store.collectUnsentRecords();
+  const token = await syncStore.push(recordSet, [], pulledToken);
+  if (areTokensEqual(token, pulledToken)) return token;
   await store.runTransaction((transaction) => {
     // A record that changed during the push no longer matches, so it stays unsent.
     markAsSent(transaction, recordSet);
     transaction.setLocalValue(TOKEN_NAME, token);
   });
+  return token;
 }
 
-/** Text and tombstones go first, so a slow or refused photo holds back neither. */
-async function pushChanges(dependencies, { hasPendingCleanup }, onProgress) {
-  const unsentRecords = dependencies.store.collectUnsentRecords();
-  const photos = unsentRecords.photos.filter(hasContent);
-  const photoTombstones = unsentRecords.photos.filter((photo) => photo.purged);
-  const textRecords = { ...unsentRecords, photos: photoTombstones };
-  if (hasPendingCleanup || flattenRecordSet(textRecords).length > 0) {
-    await pushRecords(dependencies, textRecords, []);
-  }
-  if (photos.length > 0) {
-    const uploads = await listUploads(dependencies, photos, onProgress);
-    await pushRecords(dependencies, { ...buildRecordSet(() => []), photos }, uploads);
-  }
-}
+/**
+ * Returns `runSync({ checksPhotos, onProgress })`, which pulls and pushes records, then moves photo
+ * files, and resolves to the counts of what is still to come. Each step is derived from stored
+ * state, so an interrupted run resumes.
+ */
+export function createSyncRunner({ store, syncStore, clock, files, photoStorage, photoCleaner }) {
+  return async function runSync({ checksPhotos, onProgress }) {
+    if (checksPhotos) await invalidatePhotoIndex(files);
+    await store.loadAllRecords();
+    const pulled = await pullRecords({ store, syncStore, files }, onProgress);
 
-async function downloadPhotos({ store, files, photoStorage }, remoteFiles, onProgress) {
-  const localNames = new Set(await photoStorage.listFileNames());
-  const photos = store
-    .listRecords("photos")
-    .filter((photo) => hasContent(photo) && !localNames.has(photo.fileName));
-  for (const [index, { fileName }] of photos.entries()) {
-    onProgress({ direction: "download", completedCount: index, totalCount: photos.length });
-    const bytes = await remoteFiles.readFile(fileName);
-    if (bytes) await photoStorage.addPhotoFile(fileName, (path) => files.writeBytes(path, bytes));
-  }
-}
+    // A store that refuses the records, such as a full one, can still deliver photos.
+    const [push] = await Promise.allSettled([pushRecords({ store, syncStore }, pulled.token)]);
+    if (push.reason?.isTransient) throw push.reason;
+    async function pushFile(file) {
+      if (push.reason) throw push.reason;
+      await syncStore.push(NO_RECORDS, [file], push.value);
+    }
 
-/** Pulls, pushes, then downloads photos. Each step is derived from stored state, so it resumes. */
-export async function runSync(dependencies, onProgress) {
-  const { photoCleaner } = dependencies;
-  const pulled = await pullChanges(dependencies);
-  try {
-    await photoCleaner.runWithoutCleanup(() => pushChanges(dependencies, pulled, onProgress));
-  } finally {
-    // A store that is full can still be read.
-    await downloadPhotos(dependencies, pulled.files, onProgress);
-  }
-  return { unreadableCount: pulled.unreadableCount };
+    const photoCounts = await syncPhotos(
+      { store, clock, files, photoStorage, photoCleaner },
+      { ...pulled.files, pushFile },
+      onProgress
+    );
+    if (push.reason) throw push.reason;
+    return { ...photoCounts, unreadableCount: pulled.unreadableCount };
+  };
 }

@@ -3,29 +3,34 @@
  *
  * status(): resolves to `{ isConfigured }` without making a request.
  *
- * pull(sinceToken): resolves to `{ records, files, token, isSnapshot, unreadableCount }`.
+ * pull(sinceToken, onProgress): resolves to `{ records, files, token, isSnapshot, unreadableCount }`.
  *   `records` is a record set with everything added since `sinceToken`, possibly in several
  *   versions. When `sinceToken` is null, or the store has lost data that the token covers,
  *   `isSnapshot` is true and `records` holds everything in the store. `files` has
- *   `readFile(fileName)`, which resolves to bytes or null, and `listFileNames()`.
- *   A store that deletes purged data adds two flags: `hasPendingCleanup` asks for a push even when
- *   nothing has changed, and `followsCleanup` says that files may be gone since `sinceToken`.
+ *   `readFile(fileName)`, which resolves to the whole file or to null, and
+ *   `listByteCounts(fileNames)`, which resolves to a map with the size of each stored file.
  *
- * push(records, files): stores `files`, each `{ fileName, readBytes() }`, and the record set
- *   `records`. It follows a pull, and resolves to that pull's token extended by what was pushed, or
- *   to null when the next pull must be a snapshot.
+ * push(records, files, token): stores the record set `records` and `files`, each
+ *   `{ fileName, bytes }`; null `bytes` remove the file. `token` is that of the last pull or push,
+ *   whose records the caller has merged, and `records` must hold all that the store still lacks.
+ *   Resolves to `token` extended by what was pushed. Every pull is followed by a push, even an
+ *   empty one, because only then may the store delete what has been superseded.
  *
- * A token is a JSON value that only its store interprets. Failures reject with SyncError.
+ * A token is a JSON value that only its store interprets, and holds all of the store's state.
+ * Failures reject with SyncError. The screens also use `account` and `diaryKey`; see
+ * sealed/sealedStore.js.
  */
 
-const TRANSIENT_REASONS = ["unreachable", "busy"];
+const TRANSIENT_REASONS = ["unreachable", "busy", "damagedFile", "upgradeUnfinished"];
+const KEY_STEP_REASONS = ["newKeyNeeded", "upgradeKeyNeeded", "keyNeeded", "keyChanged"];
 
-/** `reason` selects the message in components/Sync/syncMessages.js. */
+/** `reason` selects the message in components/Sync. */
 export class SyncError extends Error {
   constructor(reason, cause) {
     super(`Sync failed: reason=${reason}`, { cause });
     this.name = "SyncError";
     this.reason = reason;
     this.isTransient = TRANSIENT_REASONS.includes(reason);
+    this.isKeyStep = KEY_STEP_REASONS.includes(reason);
   }
 }

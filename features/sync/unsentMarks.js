@@ -5,7 +5,6 @@ import {
   hasContent,
   isSyncedRecord
 } from "../store/records";
-import { getPhotoId } from "../store/schema";
 
 export function filterSyncedRecords(listTableRecords) {
   return buildRecordSet((tableName) =>
@@ -35,9 +34,9 @@ export function markAgainstSnapshot(transaction, recordSet) {
   }
 }
 
-export function markUnsentFiles(transaction, unsentFileNames) {
-  unsentFileNames
-    .map(getPhotoId)
-    .filter((photoId) => hasContent(transaction.getRecord("photos", photoId)))
-    .forEach((photoId) => transaction.setUnsent("photos", photoId, true));
+/** A page counts once, whether its text, its photos or its letter are unsent. */
+export function countUnsentEntries(store) {
+  const { entries, letters, photos } = store.collectUnsentRecords();
+  const attachedEntryIds = [...letters, ...photos].filter(hasContent).map(({ entryId }) => entryId);
+  return new Set([...entries.map(({ id }) => id), ...attachedEntryIds]).size;
 }

@@ -1,63 +1,89 @@
-import { decodeBatch, encodeBatch, joinBatchRecords } from "../../features/sync/batchFormat";
+import { SECRET_NAMES } from "../../constants/secrets";
+import { DIARY_KEY, SYNC_LOGIN } from "../../dev/testLogins.cjs";
+import { createSealedStore } from "../../features/sync/sealed/sealedStore";
 import { SyncError } from "../../features/sync/syncStore";
 
-const BATCH_DIRECTORY = "sync/batches";
-const PHOTO_DIRECTORY = "sync/photos";
 const DELAY_MS = 4000;
+const ACCOUNT = { url: "https://cloud.example.com/My%20Diary/", userName: SYNC_LOGIN.userName };
+const PRESET_KEY_STATE = { diaryKey: DIARY_KEY, generation: 1, isCreatedHere: true };
 
 /**
- * A SyncStore in the "sync" directory of `files`. It reads `flags.usesFakeCloud`,
- * `flags.cloudDelays`, `flags.cloudFails` and `flags.cloudRefuses` on each call.
+ * A drive in the directory `prefix` of `files`. Each request reads `flags.cloudDelays`,
+ * `flags.cloudFails` and `flags.cloudRefuses`, counts down `flags.requestsUntilOutage`, and awaits
+ * `flags.onCloudRequest({ method, path, bytes })`, which may throw.
  */
-export function createFakeSyncStore({ files, crypto }, flags) {
-  async function injectFaults() {
+function createFolderDrive(files, flags, prefix) {
+  /** Resolves to false for the request during which the connection breaks. */
+  async function startRequest(request) {
     if (flags.cloudDelays) await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
-    if (flags.cloudFails) throw new SyncError("unreachable");
+    await flags.onCloudRequest?.(request);
+    if (!flags.usesFakeCloud) throw new SyncError("disconnected");
+    if (flags.cloudFails || flags.requestsUntilOutage < 0) throw new SyncError("unreachable");
     if (flags.cloudRefuses) throw new SyncError("unauthorized");
+    if (flags.requestsUntilOutage === undefined) return true;
+    flags.requestsUntilOutage -= 1;
+    return flags.requestsUntilOutage >= 0;
   }
 
-  async function readFile(fileName) {
-    await injectFaults();
-    const path = `${PHOTO_DIRECTORY}/${fileName}`;
-    return (await files.hasFile(path)) ? files.readBytes(path) : null;
-  }
-
-  let seenNames = [];
-
-  async function pullChanges(sinceToken) {
-    await injectFaults();
-    const names = await files.listFileNames(BATCH_DIRECTORY);
-    const isSnapshot = !sinceToken || sinceToken.some((name) => !names.includes(name));
-    seenNames = isSnapshot ? [] : [...sinceToken];
-    const batches = [];
-    for (const name of names.filter((candidate) => !seenNames.includes(candidate))) {
-      const batch = decodeBatch(await files.readBytes(`${BATCH_DIRECTORY}/${name}`));
-      if (!batch) continue;
-      batches.push(batch);
-      seenNames.push(name);
-    }
-    return {
-      records: joinBatchRecords(batches),
-      files: { readFile, listFileNames: () => files.listFileNames(PHOTO_DIRECTORY) },
-      token: seenNames,
-      isSnapshot,
-      unreadableCount: names.length - seenNames.length
+  function defineRequest(method, operation) {
+    return async (path) => {
+      if (!(await startRequest({ method, path }))) throw new SyncError("unreachable");
+      return operation(prefix + path);
     };
   }
 
-  async function pushChanges(records, uploads) {
-    for (const { fileName, readBytes } of uploads) {
-      await injectFaults();
-      await files.writeBytes(`${PHOTO_DIRECTORY}/${fileName}`, await readBytes());
-    }
-    await injectFaults();
-    const name = `${crypto.createUuid()}.json`;
-    await files.writeBytes(`${BATCH_DIRECTORY}/${name}`, encodeBatch({ records }));
-    seenNames = [...seenNames, name];
-    return seenNames;
+  // Another device can delete a file at any moment, so a check beforehand would not do.
+  const readIfPresent = (path) => files.readBytes(path).catch(() => null);
+
+  async function listFiles(directory) {
+    const names = (await files.listFileNames(directory)).sort();
+    const contents = await Promise.all(names.map((name) => readIfPresent(`${directory}/${name}`)));
+    return contents.flatMap((bytes, index) =>
+      bytes ? [{ name: names[index], byteCount: bytes.length }] : []
+    );
   }
 
-  const getStatus = async () => ({ isConfigured: Boolean(flags.usesFakeCloud) });
+  /** Like rclone and other servers, keeps the part of an upload that arrived. */
+  async function writeFile(path, bytes) {
+    const isWhole = await startRequest({ method: "PUT", path, bytes });
+    await files.writeBytes(prefix + path, isWhole ? bytes : bytes.slice(0, bytes.length / 2));
+    if (!isWhole) throw new SyncError("unreachable");
+  }
 
-  return { status: getStatus, pull: pullChanges, push: pushChanges };
+  return {
+    listFiles: defineRequest("PROPFIND", listFiles),
+    readFile: defineRequest("GET", readIfPresent),
+    writeFile,
+    deleteFile: defineRequest("DELETE", files.deleteFile),
+    deleteDirectory: defineRequest("DELETE", files.deleteDirectory),
+    readAccount: async () => (flags.usesFakeCloud ? ACCOUNT : null),
+    connectAccount: async () => Object.assign(flags, { usesFakeCloud: true }),
+    changePassword: async () => Object.assign(flags, { cloudRefuses: false }),
+    disconnectAccount: async () => Object.assign(flags, { usesFakeCloud: false })
+  };
+}
+
+/** Keeps the stand-in's key apart from the real store's, and supplies one unless asked not to. */
+function scopeSecrets(secrets, flags) {
+  const getScopedName = (name) => `standIn.${name}`;
+  async function readSecret(name) {
+    const hasPresetKey = name === SECRET_NAMES.diaryKey && !flags.cloudAsksForKey;
+    return (
+      (await secrets.readSecret(getScopedName(name))) ?? (hasPresetKey ? PRESET_KEY_STATE : null)
+    );
+  }
+  return {
+    readSecret,
+    writeSecret: (name, value) => secrets.writeSecret(getScopedName(name), value),
+    deleteSecret: (name) => secrets.deleteSecret(getScopedName(name))
+  };
+}
+
+/**
+ * The sealed store on a local directory, which is configured while `flags.usesFakeCloud` is set.
+ * It skips the key step unless `flags.cloudAsksForKey` is set.
+ */
+export function createFakeSyncStore({ clock, crypto, files, secrets }, flags, prefix = "sync/") {
+  const drive = createFolderDrive(files, flags, prefix);
+  return createSealedStore({ clock, crypto, drive, secrets: scopeSecrets(secrets, flags) });
 }

@@ -1,57 +1,79 @@
-import { createBatchStore } from "../../adapters/webdav/batchStore";
-import { createRemoteLayout } from "../../adapters/webdav/remoteLayout";
-import { SyncError } from "../../features/sync/syncStore";
+import { createHash } from "node:crypto";
+import { DIARY_KEY } from "../../dev/testLogins.cjs";
 import { createFakeFiles, createMemoryDisk } from "../standins/fakeFiles";
 import { createFakeSyncStore } from "../standins/fakeSyncStore";
+import { decryptBytes } from "../standins/seededCrypto";
+import { createFakeServices } from "./fakeServices";
+import { launchRuntime } from "./testRuntime";
 
 // `cloud` is a Map from path to bytes that several devices share.
 
-/** The interface of createWebDavDrive. Once `flags.requestsUntilOutage` runs out, calls fail. */
-function createMemoryDrive(cloud, flags) {
-  const operations = {
-    listFiles: (directory) =>
-      [...cloud]
-        .filter(([path]) => path.startsWith(`${directory}/`))
-        .map(([path, bytes]) => ({ name: path.split("/").pop(), byteCount: bytes.length }))
-        .sort((left, right) => (left.name < right.name ? -1 : 1)),
-    createDirectory: () => {},
-    hasFile: (path) => cloud.has(path),
-    readFile: (path) => cloud.get(path) ?? null,
-    writeFile: (path, bytes) => cloud.set(path, bytes),
-    moveFile(sourcePath, path) {
-      if (!cloud.has(sourcePath)) throw new SyncError("notFound");
-      cloud.set(path, cloud.get(sourcePath)).delete(sourcePath);
-    },
-    deleteFile: (path) => cloud.delete(path)
-  };
-
-  function injectOutage(operation) {
-    return async (...args) => {
-      flags.requestsUntilOutage = (flags.requestsUntilOutage ?? Infinity) - 1;
-      if (flags.cloudFails || flags.requestsUntilOutage < 0) throw new SyncError("unreachable");
-      return operation(...args);
-    };
-  }
-  return Object.fromEntries(
-    Object.entries(operations).map(([name, operation]) => [name, injectOutage(operation)])
-  );
-}
-
-/** Returns `services` with the stand-in SyncStore on `cloud`. */
-export function connectFakeStore(services, cloud) {
+/** Returns `services` with the stand-in SyncStore, which is the sealed store, on `cloud`. */
+export function connectBatchStore(services, cloud) {
   services.flags.usesFakeCloud = true;
   const files = createFakeFiles(createMemoryDisk(cloud));
-  return { ...services, syncStore: createFakeSyncStore({ ...services, files }, services.flags) };
+  return {
+    ...services,
+    syncStore: createFakeSyncStore({ ...services, files }, services.flags, "")
+  };
 }
 
-/** Returns `services` with the WebDAV store's batches and compaction on `cloud`, without HTTP. */
-export function connectBatchStore(services, cloud) {
-  const layout = createRemoteLayout(createMemoryDrive(cloud, services.flags), services);
-  const getStatus = async () => ({ isConfigured: true });
-  return { ...services, syncStore: { ...createBatchStore(layout), status: getStatus } };
+export const connectFakeStore = connectBatchStore;
+
+/** Launches a new device on `cloud`, which includes its first sync. */
+export function launchSyncDevice(cloud, flags = {}) {
+  const services = createFakeServices();
+  Object.assign(services.flags, flags);
+  return launchRuntime(connectBatchStore(services, cloud));
 }
 
-/** Syncs each of `devices` in turn. */
+/** Gives each of `devices` an ordinary run in turn. */
 export async function syncDevices(...devices) {
   for (const device of devices) await device.syncEngine.syncNow();
+}
+
+/** Taps "Sync now" on each of `devices` in turn. */
+export async function checkDevices(...devices) {
+  for (const device of devices) await device.syncEngine.checkNow();
+}
+
+/** Taps "I've kept my key" on a first device, without the run that follows. Resolves to the key. */
+export async function keepNewKey({ syncStore }) {
+  const diaryKey = await syncStore.diaryKey.proposeKey();
+  await syncStore.diaryKey.startFirstCopy(diaryKey);
+  return diaryKey;
+}
+
+export function getSyncPhase({ syncEngine }) {
+  return syncEngine.getState().phase;
+}
+
+/** Returns an array that receives each later request of `device` as `{ method, path, bytes }`. */
+export function recordRequests({ flags }) {
+  const requests = [];
+  flags.onCloudRequest = (request) => requests.push(request);
+  return requests;
+}
+
+export function listBatchPaths(cloud) {
+  return [...cloud.keys()].filter((path) => path.includes(".batch."));
+}
+
+export function listPhotoPaths(cloud) {
+  return [...cloud.keys()].filter((path) => !path.startsWith("batches/"));
+}
+
+/** Every file in `cloud` as text, decrypted as docs/formats.md describes where the key opens it. */
+export async function readCloudText(cloud, diaryKey = DIARY_KEY) {
+  const keyHex = createHash("sha256").update(`dear-morrow/encryption/${diaryKey}`).digest("hex");
+  const texts = [];
+  for (const [path, sealedBytes] of cloud) {
+    const plaintext = await decryptBytes({
+      keyHex,
+      sealedBytes,
+      additionalData: Buffer.from(path)
+    });
+    texts.push(Buffer.from(plaintext ?? sealedBytes).toString());
+  }
+  return texts.join("\n");
 }

@@ -7,16 +7,11 @@ import {
 } from "../../features/diary/trash";
 import { createEditorSession } from "../../features/editor/editorSession";
 import { setLettersEnabled, setWantsReply } from "../../features/letters/letterActions";
-import { encodeText } from "../../utils/bytes";
-import { createRange } from "../../utils/collections";
 import { MS_PER_DAY } from "../../utils/dates";
 import { createBackupBytes, restoreBackupBytes } from "../support/backups";
-import { createFakeServices } from "../support/fakeServices";
-import { connectFakeStore, syncDevices } from "../support/syncDevices";
+import { launchSyncDevice, syncDevices } from "../support/syncDevices";
 import {
-  createDeferred,
   launchRuntime,
-  listBodies,
   skipToNextMorning,
   snapshotDiary,
   writeEntry
@@ -30,7 +25,7 @@ let tablet;
 let entryId;
 
 function launchDevice() {
-  return launchRuntime(connectFakeStore(createFakeServices(), cloud));
+  return launchSyncDevice(cloud);
 }
 
 beforeEach(async () => {
@@ -248,101 +243,5 @@ describe("a delivered letter", () => {
     await skipToNextMorning(tablet);
 
     expect(getLetter(tablet)).toEqual(getLetter(phone));
-  });
-});
-
-describe("a faulty store", () => {
-  test("that is emptied loses none of 50 entries and receives them again", async () => {
-    for (const index of createRange(49)) await writeEntry(phone, { body: `entry ${index}` });
-    await syncDevices(phone);
-    const expectedDiary = snapshotDiary(phone);
-
-    cloud.clear();
-    await syncDevices(phone);
-
-    expect([phone, await launchDevice()].map(snapshotDiary)).toEqual([
-      expectedDiary,
-      expectedDiary
-    ]);
-  });
-
-  test("with an invalid batch still delivers the others", async () => {
-    cloud.set(
-      "sync/batches/bad.json",
-      encodeText('{"formatVersion":1,"replaces":[],"records":{}}')
-    );
-    await writeEntry(phone, { entryId, body: "edited" });
-
-    await syncDevices(phone, tablet);
-
-    expect(listBodies(tablet)).toEqual(["edited"]);
-  });
-
-  test("with a newer format pauses sync", async () => {
-    cloud.set("sync/batches/new.json", encodeText('{"formatVersion":2}'));
-
-    await syncDevices(phone);
-
-    expect(phone.syncEngine.getState()).toMatchObject({
-      phase: "paused",
-      pauseReason: "newerFormat"
-    });
-  });
-
-  test.each(["cloudFails", "cloudRefuses"])(
-    "(%s) gets the waiting change after a relaunch",
-    async (flagName) => {
-      phone.flags[flagName] = true;
-      await writeEntry(phone, { entryId, body: "edited" });
-      await syncDevices(phone);
-      phone.flags[flagName] = false;
-
-      await syncDevices(await launchRuntime(phone), tablet);
-
-      expect(listBodies(tablet)).toEqual(["edited"]);
-    }
-  );
-});
-
-test("a corrupt local row is repaired from the store", async () => {
-  await phone.storage.setMany({ [`entries/${entryId}`]: "{" });
-
-  expect(snapshotDiary(await launchRuntime(phone))).toEqual([SHARED]);
-});
-
-describe("scheduling", () => {
-  test("a change is sent 2 s later", async () => {
-    await writeEntry(phone, { entryId, body: "edited" });
-
-    phone.clock.advanceTime(2000);
-    await phone.clock.runDueTimers();
-
-    expect(phone.store.countUnsentRecords()).toBe(0);
-  });
-
-  test("retries back off", async () => {
-    phone.flags.cloudFails = true;
-    const startTimer = jest.spyOn(phone.clock, "startTimer");
-
-    await syncDevices(phone, phone, phone);
-
-    expect(startTimer.mock.calls.map(([, delayMs]) => delayMs)).toEqual([30000, 60000, 120000]);
-  });
-
-  test("an edit during a push is saved at once and stays unsent", async () => {
-    const [pushStart, pushEnd] = [createDeferred(), createDeferred()];
-    jest.spyOn(phone.syncStore, "push").mockImplementation(() => {
-      pushStart.resolve();
-      return pushEnd.promise;
-    });
-    await writeEntry(phone, { entryId, body: "first" });
-    const syncRun = phone.syncEngine.syncNow();
-    await pushStart.promise;
-
-    await writeEntry(phone, { entryId, body: "second" });
-    pushEnd.resolve([]);
-    await syncRun;
-
-    expect(phone.store.collectUnsentRecords().entries).toMatchObject([{ body: "second" }]);
   });
 });

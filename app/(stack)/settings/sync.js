@@ -1,15 +1,17 @@
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import AccountSection from "../../../components/Sync/AccountSection";
+import ConnectForm from "../../../components/Sync/ConnectForm";
+import KeyStep from "../../../components/Sync/KeyStep";
 import SyncStatusSheet from "../../../components/Sync/SyncStatusSheet";
 import { useObservable, useRuntime } from "../../../contexts/RuntimeContext";
 
 export default function SyncScreen() {
-  const { syncEngine, SyncSetup } = useRuntime();
-  const isOff = useObservable(syncEngine, (state) => state.phase === "off");
+  const { syncEngine, syncStore } = useRuntime();
+  const phase = useObservable(syncEngine, (state) => state.phase);
   return (
     <ScrollScreen title="Sync">
-      <SyncStatusSheet />
-      {/* The key reloads the set-up when sync turns on or off. */}
-      {SyncSetup && <SyncSetup key={isOff} onChange={syncEngine.syncNow} />}
+      {phase === "needsKey" ? <KeyStep /> : <SyncStatusSheet />}
+      {syncStore && (phase === "off" ? <ConnectForm /> : <AccountSection />)}
     </ScrollScreen>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import AppText from "../../components/common/AppText";
-import Button from "../../components/common/Button";
-import TextField from "../../components/common/TextField";
-import { useDiscardGuard } from "../../components/common/useDiscardGuard";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import TextField from "../common/TextField";
+import { useDiscardGuard } from "../common/useDiscardGuard";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { describeRequestError, useSyncRequest } from "./useSyncRequest";
 
 const FIELDS = {
   address: { label: "Address", placeholder: "cloud.example.com", inputMode: "url" },
@@ -26,11 +27,13 @@ const ERRORS_BY_REASON = {
   },
   busy: { address: "The server is busy or having trouble. Try again in a while." },
   storageFull: { address: "The server has no space left." },
-  tooLarge: { address: "The server doesn't accept uploads." },
+  unsupportedLogin: {
+    address:
+      "This server only offers a kind of sign-in that Dear Morrow can't use, such as Digest. Turn on Basic sign-in in its settings."
+  },
   forbidden: { userName: "This user isn't allowed to save files there." },
   unauthorized: { password: "The user name or password isn't right." }
 };
-const SAVE_ERROR = { password: "It couldn't be kept on this device. Try again." };
 
 function findEmptyFieldErrors(login) {
   const emptyNames = Object.keys(FIELDS).filter((name) => login[name].trim() === "");
@@ -39,29 +42,37 @@ function findEmptyFieldErrors(login) {
   );
 }
 
-export default function WebDavForm({ onConnected }) {
-  const { syncStore } = useRuntime();
-  const [login, setLogin] = useState({ address: "", userName: "", password: "" });
-  const [errors, setErrors] = useState({});
-  const [isChecking, setIsChecking] = useState(false);
-  const guard = useDiscardGuard({ hasChanges: Object.values(login).some(Boolean) });
+function findRequestErrors(error) {
+  if (!error) return {};
+  return ERRORS_BY_REASON[error.reason] ?? { password: describeRequestError(error) };
+}
 
-  async function handleConnect() {
-    const emptyFieldErrors = findEmptyFieldErrors(login);
-    setErrors(emptyFieldErrors);
-    if (Object.keys(emptyFieldErrors).length > 0) return;
-    setIsChecking(true);
-    await syncStore
-      .connectAccount(login)
-      .then(onConnected, (error) => setErrors(ERRORS_BY_REASON[error.reason] ?? SAVE_ERROR));
-    setIsChecking(false);
+export default function ConnectForm() {
+  const { syncEngine, syncStore } = useRuntime();
+  const [login, setLogin] = useState({ address: "", userName: "", password: "" });
+  const [emptyFieldErrors, setEmptyFieldErrors] = useState({});
+  const { isBusy, error, runRequest, abortRequest } = useSyncRequest("connectSync");
+  const guard = useDiscardGuard({
+    hasChanges: Object.values(login).some(Boolean),
+    cancelLabel: "Stay here",
+    onDiscard: abortRequest
+  });
+  const errors = { ...findRequestErrors(error), ...emptyFieldErrors };
+
+  function handleConnect() {
+    const nextErrors = findEmptyFieldErrors(login);
+    setEmptyFieldErrors(nextErrors);
+    if (Object.keys(nextErrors).length > 0) return;
+    runRequest(async (signal) => {
+      await syncStore.account.connectAccount(login, signal);
+      await syncEngine.syncNow();
+    });
   }
 
   return (
     <>
       <AppText variant="secondary" className="px-2">
-        Use a server you already have that speaks WebDAV, such as Nextcloud or a NAS. Your diary is
-        kept there as it is, so choose one you trust.
+        Use a server you already have that speaks WebDAV, such as Nextcloud or a NAS.
       </AppText>
       {Object.entries(FIELDS).map(([name, field]) => (
         <TextField
@@ -74,7 +85,7 @@ export default function WebDavForm({ onConnected }) {
           onChangeText={(text) => setLogin((current) => ({ ...current, [name]: text }))}
         />
       ))}
-      <Button label="Connect" className="mt-2" isBusy={isChecking} onPress={handleConnect} />
+      <Button label="Connect" className="mt-2" isBusy={isBusy} onPress={handleConnect} />
       {guard.dialog}
     </>
   );

@@ -1,0 +1,51 @@
+import { buildPropfindOptions, parseListing } from "./webdavListing";
+
+const ROOT_DIRECTORY = "DearMorrow";
+// Some servers answer 409 instead of 404 under a directory that does not exist.
+const MISSING_STATUSES = [404, 409];
+const ALREADY_EXISTS = 405;
+// How servers refuse a PUT into a missing directory: 404 or 409, and 403 on older Apache.
+const MISSING_PARENT_REASONS = ["notFound", "forbidden"];
+
+/** File operations in the app's directory, through `sendRequest(method, path, options)`. */
+export function createWebDavFiles(sendRequest) {
+  function sendFileRequest(method, path, options) {
+    return sendRequest(method, `${ROOT_DIRECTORY}/${path}`, options);
+  }
+
+  function requestIfPresent(method, path, options) {
+    return sendFileRequest(method, path, { ...options, toleratedStatuses: MISSING_STATUSES });
+  }
+
+  async function listFiles(directory) {
+    const bytes = await requestIfPresent("PROPFIND", `${directory}/`, buildPropfindOptions("1"));
+    return bytes ? parseListing(bytes) : [];
+  }
+
+  async function createDirectory(directory) {
+    for (const path of ["", `${directory}/`]) {
+      await sendFileRequest("MKCOL", path, { toleratedStatuses: [ALREADY_EXISTS] });
+    }
+  }
+
+  // There is no PUT and MOVE: behind a TLS proxy, servers refuse MOVE's https Destination.
+  async function writeFile(path, bytes) {
+    const options = { headers: { "Content-Type": "application/octet-stream" }, body: bytes };
+    try {
+      await sendFileRequest("PUT", path, options);
+    } catch (error) {
+      if (!MISSING_PARENT_REASONS.includes(error.reason)) throw error;
+      await createDirectory(path.split("/")[0]);
+      await sendFileRequest("PUT", path, options);
+    }
+  }
+
+  return {
+    listFiles,
+    createDirectory,
+    readFile: (path) => requestIfPresent("GET", path),
+    writeFile,
+    deleteFile: (path) => requestIfPresent("DELETE", path),
+    deleteDirectory: (directory) => requestIfPresent("DELETE", `${directory}/`)
+  };
+}

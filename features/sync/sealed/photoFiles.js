@@ -1,0 +1,47 @@
+import { SEAL_OVERHEAD_BYTES } from "./cloudLayout";
+
+/** Each copy has a directory of photos, named by its id. */
+export function getSealedPhotoPath(copy, fileId) {
+  return `${copy.id}/${fileId}`;
+}
+
+/** The photos of `copy`. `reportedIds` are the file ids that have a damage report. */
+export function createPhotoFiles({ copy, drive }, reportedIds) {
+  async function deleteReport(fileId) {
+    if (!reportedIds.includes(fileId)) return;
+    await drive.deleteFile(copy.getFlagPath("photo-report", fileId));
+  }
+
+  async function readFile(fileName) {
+    const fileId = await copy.deriveFileId(fileName);
+    const file = await copy.readFile(getSealedPhotoPath(copy, fileId));
+    if (!file) return null;
+    if (file.plaintext) await deleteReport(fileId);
+    else if (!reportedIds.includes(fileId)) await copy.writeDamageReport("photo-report", fileId);
+    return file.plaintext;
+  }
+
+  /** A reported file counts as empty, so its size differs from that of any good copy. */
+  async function listByteCounts(fileNames) {
+    const files = await drive.listFiles(copy.id);
+    const sealedByteCounts = new Map(files.map(({ name, byteCount }) => [name, byteCount]));
+    const byteCounts = new Map();
+    for (const fileName of fileNames) {
+      const fileId = await copy.deriveFileId(fileName);
+      if (!sealedByteCounts.has(fileId)) continue;
+      const byteCount = Math.max(0, sealedByteCounts.get(fileId) - SEAL_OVERHEAD_BYTES);
+      byteCounts.set(fileName, reportedIds.includes(fileId) ? 0 : byteCount);
+    }
+    return byteCounts;
+  }
+
+  async function pushFile({ fileName, bytes }) {
+    const fileId = await copy.deriveFileId(fileName);
+    const path = getSealedPhotoPath(copy, fileId);
+    if (bytes) await copy.writeFile(path, bytes);
+    else await drive.deleteFile(path);
+    await deleteReport(fileId);
+  }
+
+  return { readFile, listByteCounts, pushFile };
+}

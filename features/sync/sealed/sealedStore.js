@@ -1,0 +1,107 @@
+import { SyncError } from "../syncStore";
+import { writeBatches } from "./batchFiles";
+import { joinBatchRecords } from "./batchFormat";
+import {
+  classifyDamagedBatches,
+  deleteObsoleteFiles,
+  listResolvedReportNames,
+  listSupersededFiles
+} from "./cleanup";
+import { filterCopyFiles } from "./cloudLayout";
+import { compactBatches } from "./compaction";
+import { createKeyring } from "./keyring";
+import { openCopy } from "./openCopy";
+import { createPhotoFiles } from "./photoFiles";
+import { pullBatches } from "./pullBatches";
+import { createSealedCopy } from "./sealedCopy";
+import { addMergedBatches, createEmptyToken } from "./syncToken";
+
+/**
+ * The encrypted SyncStore on `drive`, a file driver whose calls reject with SyncError:
+ *
+ * listFiles(directory): every file in it as `{ name, byteCount }`; none if it does not exist.
+ * readFile(path): the bytes, or null for a missing file.
+ * writeFile(path, bytes): creates the directory too. A failure may leave part of the file.
+ * deleteFile(path), deleteDirectory(directory): succeed when it does not exist.
+ * readAccount(): `{ url, userName }` or null, without a request.
+ * connectAccount(login, signal), changePassword(password, signal), disconnectAccount().
+ */
+export function createSealedStore({ clock, crypto, drive, secrets }) {
+  const keyring = createKeyring({ crypto, drive, secrets });
+
+  async function getStatus() {
+    return { isConfigured: (await drive.readAccount()) !== null };
+  }
+
+  async function pullChanges(sinceToken, onProgress) {
+    const { copy, listing } = await openCopy({ crypto, drive, keyring, secrets }, onProgress);
+    const isSameCopy = sinceToken?.copyId === copy.id;
+    const baseToken = isSameCopy ? sinceToken : createEmptyToken(copy.id);
+    const pulled = await pullBatches(copy, listing, baseToken);
+
+    const nowMs = clock.getNow().getTime();
+    const damage = classifyDamagedBatches(copy, baseToken, pulled.damagedNames, nowMs);
+    const reportNames = listResolvedReportNames(copy, listing, damage.damagedBatches);
+    const superseded = listSupersededFiles(copy, listing, sinceToken?.copyId);
+    const reportedPhotoIds = filterCopyFiles(listing, copy.id, "photo-report").map(({ id }) => id);
+    const { readFile, listByteCounts } = createPhotoFiles({ copy, drive }, reportedPhotoIds);
+    return {
+      records: joinBatchRecords(pulled.batches),
+      files: { readFile, listByteCounts },
+      token: {
+        ...pulled.token,
+        damagedBatches: damage.damagedBatches,
+        obsoleteDirectories: superseded.directories,
+        obsoleteNames: [...superseded.names, ...damage.replaceableNames, ...reportNames],
+        reportedPhotoIds
+      },
+      isSnapshot: !isSameCopy || pulled.hasLostData,
+      unreadableCount: pulled.unreadableCount - damage.replaceableNames.length
+    };
+  }
+
+  async function reopenCopy(copyId) {
+    const keyState = await keyring.readKeyState();
+    if (!keyState.diaryKey) throw new SyncError("disconnected");
+    const copy = await createSealedCopy({ crypto, drive, secrets }, keyState);
+    if (copy.id !== copyId) throw new SyncError("keyChanged");
+    return copy;
+  }
+
+  async function pushChanges(records, files, token) {
+    const copy = await reopenCopy(token.copyId);
+    const pushedToken = addMergedBatches(token, await writeBatches(copy, records));
+    const photoFiles = createPhotoFiles({ copy, drive }, token.reportedPhotoIds);
+    for (const file of files) await photoFiles.pushFile(file);
+    return compactBatches({ copy, drive }, await deleteObsoleteFiles(drive, pushedToken));
+  }
+
+  async function readAccount() {
+    const account = await drive.readAccount();
+    return account && { ...account, hasKey: (await keyring.readKeyState()).diaryKey !== null };
+  }
+
+  async function connectAccount(login, signal) {
+    // A key that an interrupted disconnect left behind must not skip this account's key step.
+    if (!(await drive.readAccount())) await keyring.deleteKeyState();
+    await drive.connectAccount(login, signal);
+  }
+
+  async function disconnectAccount() {
+    await drive.disconnectAccount();
+    await keyring.deleteKeyState();
+  }
+
+  return {
+    status: getStatus,
+    pull: pullChanges,
+    push: pushChanges,
+    account: {
+      readAccount,
+      connectAccount,
+      changePassword: drive.changePassword,
+      disconnectAccount
+    },
+    diaryKey: keyring.userActions
+  };
+}

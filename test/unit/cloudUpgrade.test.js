@@ -1,0 +1,236 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { DIARY_KEY } from "../../dev/testLogins.cjs";
+import { decodeText, encodeText } from "../../utils/bytes";
+import {
+  getSyncPhase,
+  keepNewKey,
+  launchSyncDevice,
+  recordRequests,
+  syncDevices
+} from "../support/syncDevices";
+import { listBodies } from "../support/testRuntime";
+
+const FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures/v1/cloud");
+const BODY = "Tea at the café 🌙\nكان يوما جميلا.\n今日は晴れ。";
+const MARKER_PATH = "batches/00000000-0000-0000-0000-000000000000.json";
+const LATE_BATCH_PATH = "batches/11111111-1111-4111-8111-111111111111.json";
+
+function readFixtureFiles(directory) {
+  return readdirSync(path.join(FIXTURE_DIRECTORY, directory)).map((name) => [
+    `${directory}/${name}`,
+    Uint8Array.from(readFileSync(path.join(FIXTURE_DIRECTORY, directory, name)))
+  ]);
+}
+
+const [PLAIN_BATCH] = readFixtureFiles("batches");
+const PLAIN_PHOTOS = readFixtureFiles("photos");
+const createPlainCloud = () => new Map([PLAIN_BATCH, ...PLAIN_PHOTOS]);
+
+/** A version 1 batch with one more entry. */
+function buildLateBatch() {
+  const batch = JSON.parse(decodeText(PLAIN_BATCH[1]));
+  const id = "22222222-2222-4222-8222-222222222222";
+  const entry = batch.records.entries.find(({ body }) => body === BODY);
+  batch.records.entries.push({ ...entry, id, revisionIds: [id], coverPhotoId: null, body: "late" });
+  return encodeText(JSON.stringify(batch));
+}
+
+let cloud;
+beforeEach(() => {
+  cloud = createPlainCloud();
+});
+
+const launchWithoutKey = () => launchSyncDevice(cloud, { cloudAsksForKey: true });
+const listPlainPaths = () =>
+  [...cloud.keys()].filter((name) => /\.(json|jpg)$|upload-/.test(name) && name !== MARKER_PATH);
+
+async function launchWithKey(diaryKey) {
+  const device = await launchWithoutKey();
+  await device.syncStore.diaryKey.enterKey(diaryKey);
+  await syncDevices(device);
+  return device;
+}
+
+async function expectWholeSealedCloud(diaryKey = DIARY_KEY) {
+  expect(listPlainPaths()).toEqual([]);
+  const device = await launchWithKey(diaryKey);
+  expect(listBodies(device)).toEqual([BODY]);
+  for (const [name, bytes] of PLAIN_PHOTOS) {
+    expect(Buffer.compare(device.disk.contents.get(name), bytes)).toBe(0);
+  }
+}
+
+/** Runs `finishUpgrade(device)` after an outage at each request of an upgrade in turn. */
+async function interruptAtEachRequest(finishUpgrade) {
+  for (let requestsUntilOutage = 0; requestsUntilOutage < 100; requestsUntilOutage += 1) {
+    cloud = createPlainCloud();
+    const device = await launchSyncDevice(cloud, { requestsUntilOutage });
+    if (getSyncPhase(device) === "upToDate") return expect(requestsUntilOutage).toBeGreaterThan(15);
+    device.flags.requestsUntilOutage = Infinity;
+    await finishUpgrade(device);
+  }
+  throw new Error("The upgrade did not finish within 100 requests");
+}
+
+test("a version 1 cloud waits, untouched, for the key step", async () => {
+  const device = await launchWithoutKey();
+
+  expect(device.syncEngine.getState()).toMatchObject({
+    phase: "needsKey",
+    keyStep: "upgradeKeyNeeded"
+  });
+  expect(cloud).toEqual(createPlainCloud());
+});
+
+test("an upgrade leaves no word, name, date, id or JPEG header on the server", async () => {
+  cloud.set("batches/upload-1799000000000-11111111-1111-4111-8111-111111111111", PLAIN_BATCH[1]);
+  const strings = decodeText(PLAIN_BATCH[1]).match(/(?<=:")[^"\\]{6,}/g);
+
+  await launchSyncDevice(cloud);
+
+  const content = Buffer.concat([Buffer.from([...cloud.keys()].join()), ...cloud.values()]);
+  const needles = [...strings, "1799000000000", PLAIN_PHOTOS[0][1].slice(0, 4)];
+  expect(strings).toEqual(expect.arrayContaining(["Tea at the café 🌙", "2027-01-04"]));
+  expect(needles.filter((needle) => content.includes(needle))).toEqual([]);
+});
+
+test("the first write is a batch that 1.0.0 reads as a newer format", async () => {
+  const device = await launchWithoutKey();
+  await keepNewKey(device);
+  const requests = recordRequests(device);
+
+  await syncDevices(device);
+
+  const firstWrite = requests.find(({ method }) => method === "PUT");
+  // The name pattern and the comparison of 1.0.0.
+  expect(firstWrite.path).toMatch(/^batches\/[0-9a-f-]{36}\.json$/);
+  expect(JSON.parse(decodeText(firstWrite.bytes)).formatVersion).toBeGreaterThan(1);
+});
+
+test("that batch is written again when it is lost", async () => {
+  const device = await launchSyncDevice(cloud);
+  cloud.delete(MARKER_PATH);
+
+  await syncDevices(device);
+
+  expect(cloud.has(MARKER_PATH)).toBe(true);
+});
+
+describe("an upgrade that is interrupted at any request", () => {
+  test("is finished by the same device", () =>
+    interruptAtEachRequest(async (device) => {
+      await syncDevices(device);
+
+      await expectWholeSealedCloud();
+    }));
+
+  test("is finished by another device when the first is gone", () =>
+    interruptAtEachRequest(async () => {
+      const device = await launchWithKey(DIARY_KEY);
+      const hasNoCopyYet = device.syncEngine.getState().keyStep === "upgradeKeyNeeded";
+      const diaryKey = hasNoCopyYet ? await keepNewKey(device) : DIARY_KEY;
+      await syncDevices(device);
+
+      await expectWholeSealedCloud(diaryKey);
+    }));
+});
+
+test("two devices that upgrade at once with their own keys leave one whole copy", async () => {
+  for (let lag = 0; lag < 30; lag += 1) {
+    cloud = createPlainCloud();
+    const devices = [await launchWithoutKey(), await launchWithoutKey()];
+    const diaryKeys = [await keepNewKey(devices[0]), await keepNewKey(devices[1])];
+    // Both list the cloud before either writes. The second then waits for `lag` requests.
+    let requestCount = 0;
+    const headStart = new Promise((resolve) => {
+      devices[0].flags.onCloudRequest = () => requestCount++ === lag && resolve();
+    });
+    const firstRun = syncDevices(devices[0]);
+    devices[1].flags.onCloudRequest = ({ method }) =>
+      method === "PUT" && Promise.race([headStart, firstRun]);
+    await Promise.all([firstRun, syncDevices(devices[1])]);
+    await syncDevices(...devices);
+
+    const phases = devices.map(getSyncPhase);
+    expect([...phases].sort()).toEqual(["needsKey", "upToDate"]);
+    await expectWholeSealedCloud(diaryKeys[phases.indexOf("upToDate")]);
+  }
+});
+
+describe("the plain copy is kept", () => {
+  const expectedPaths = [...createPlainCloud().keys()];
+
+  test("when a plain photo arrives cut off", async () => {
+    const [photoPath, bytes] = PLAIN_PHOTOS[0];
+    const onCloudRequest = (request) =>
+      cloud.set(photoPath, request.path === photoPath ? bytes.slice(0, 100) : bytes);
+
+    await launchSyncDevice(cloud, { onCloudRequest });
+
+    expect(listPlainPaths()).toEqual(expectedPaths);
+  });
+
+  test("while the server damages what it is sent", async () => {
+    jest
+      .spyOn(cloud, "set")
+      .mockImplementation((name, bytes) =>
+        Map.prototype.set.call(
+          cloud,
+          name,
+          name.startsWith("batches/") ? bytes : bytes.toReversed()
+        )
+      );
+    const device = await launchSyncDevice(cloud);
+
+    await syncDevices(device, device, device);
+
+    expect(listPlainPaths()).toEqual(expectedPaths);
+  });
+});
+
+test("a batch that 1.0.0 was still sending when the upgrade began is included", async () => {
+  const onCloudRequest = (request) =>
+    request.path === PLAIN_PHOTOS[0][0] && cloud.set(LATE_BATCH_PATH, buildLateBatch());
+
+  expect(listBodies(await launchSyncDevice(cloud, { onCloudRequest }))).toContain("late");
+});
+
+test("a version 1 batch that was already damaged does not hold back the upgrade", async () => {
+  cloud.set(LATE_BATCH_PATH, buildLateBatch().slice(0, 300));
+
+  await launchSyncDevice(cloud);
+
+  await expectWholeSealedCloud();
+});
+
+describe("after the upgrade, a plain batch", () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await launchSyncDevice(cloud);
+    cloud.set(LATE_BATCH_PATH, buildLateBatch());
+  });
+
+  test("is deleted unmerged", async () => {
+    await syncDevices(device);
+
+    await expectWholeSealedCloud();
+  });
+
+  test("is not merged when the server poses as a version 1 cloud", async () => {
+    cloud.clear();
+    cloud.set(LATE_BATCH_PATH, buildLateBatch());
+
+    await syncDevices(device);
+
+    expect(listBodies(device)).toEqual([BODY]);
+  });
+
+  test("is not merged by a new device when the server forges an unfinished upgrade", async () => {
+    const readyPath = [...cloud.keys()].find((name) => name.endsWith(".ready"));
+    cloud.set(readyPath.replace("ready", "upgrading"), cloud.get(readyPath)).delete(readyPath);
+
+    expect(listBodies(await launchWithKey(DIARY_KEY))).not.toContain("late");
+  });
+});

@@ -1,0 +1,219 @@
+import { DIARY_KEY } from "../../dev/testLogins.cjs";
+import { createDiaryKey, parseDiaryKey } from "../../features/sync/diaryKey";
+import { createRange } from "../../utils/collections";
+import { createSeededCrypto } from "../standins/seededCrypto";
+import { createBackupBytes } from "../support/backups";
+import {
+  getSyncPhase,
+  keepNewKey,
+  launchSyncDevice,
+  readCloudText,
+  syncDevices
+} from "../support/syncDevices";
+import { launchRuntime, listBodies, snapshotDiary, writeEntry } from "../support/testRuntime";
+
+describe("the key's text", () => {
+  const ALPHABET = [..."0123456789ABCDEFGHJKMNPQRSTVWXYZ"];
+  const crypto = createSeededCrypto("key");
+  const findProblem = (text) => parseDiaryKey(crypto, text).catch((error) => error.reason);
+
+  test("takes 5 bits from each of 28 random bytes", async () => {
+    const getRandomBytes = async (byteCount) => Uint8Array.from(createRange(byteCount));
+
+    expect(await createDiaryKey({ ...crypto, getRandomBytes })).toMatch(
+      /^0123456789ABCDEFGHJKMNPQRSTV[0-9A-Z]{4}$/
+    );
+  });
+
+  test.each([" ", "-", " – ", "\n"])(
+    "is accepted in lower case with %j between groups",
+    async (separator) => {
+      const text = DIARY_KEY.toLowerCase().match(/..../g).join(separator);
+
+      expect(await parseDiaryKey(crypto, text)).toBe(DIARY_KEY);
+    }
+  );
+
+  test("with any one wrong character is a typo", async () => {
+    const typos = [...DIARY_KEY].flatMap((character, index) =>
+      ALPHABET.filter((other) => other !== character).map(
+        (other) => DIARY_KEY.slice(0, index) + other + DIARY_KEY.slice(index + 1)
+      )
+    );
+
+    expect(new Set(await Promise.all(typos.map(findProblem)))).toEqual(
+      new Set(["invalidKeyChecksum"])
+    );
+  });
+
+  test("with a character missing has the wrong length", async () => {
+    expect(await findProblem(DIARY_KEY.slice(1))).toBe("invalidKeyLength");
+  });
+});
+
+describe("key steps", () => {
+  const PHONE_ENTRY = { body: "from phone", deleted: false, photos: ["phone photo"] };
+  const TABLET_ENTRY = { body: "from tablet", deleted: false, photos: ["tablet photo"] };
+  let cloud;
+  let phone;
+  let tablet;
+
+  const getKeyStep = ({ syncEngine }) => syncEngine.getState().keyStep;
+  const countCopies = () => new Set([...cloud.keys()].join().match(/\d+-[0-9a-f]{16}\b/g)).size;
+
+  async function launchWithEntry({ body, photos }) {
+    const device = await launchSyncDevice(cloud, { cloudAsksForKey: true });
+    await writeEntry(device, { body, photoContents: photos });
+    return device;
+  }
+
+  async function launchDevices() {
+    cloud = new Map();
+    phone = await launchWithEntry(PHONE_ENTRY);
+    tablet = await launchWithEntry(TABLET_ENTRY);
+  }
+
+  async function setUpPhone() {
+    const diaryKey = await keepNewKey(phone);
+    await syncDevices(phone, tablet);
+    return diaryKey;
+  }
+
+  async function startNewCopy({ syncStore, syncEngine }) {
+    const diaryKey = await syncStore.diaryKey.proposeKey();
+    await syncStore.diaryKey.startNewCopy(diaryKey);
+    await syncEngine.syncNow();
+    return diaryKey;
+  }
+
+  beforeEach(launchDevices);
+
+  test("nothing is uploaded until the key is kept", async () => {
+    await phone.syncStore.diaryKey.proposeKey();
+
+    await syncDevices(phone);
+
+    expect([getKeyStep(phone), cloud.size]).toEqual(["newKeyNeeded", 0]);
+  });
+
+  test("the key that was shown is shown again after a relaunch", async () => {
+    const shownKey = await phone.syncStore.diaryKey.proposeKey();
+
+    expect(await (await launchRuntime(phone)).syncStore.diaryKey.proposeKey()).toBe(shownKey);
+  });
+
+  test("a run on resume does not take the key step off the screen, even offline", async () => {
+    const phases = new Set([getSyncPhase(phone)]);
+    phone.syncEngine.subscribe(({ phase }) => phases.add(phase));
+    phone.flags.cloudFails = true;
+
+    await syncDevices(phone);
+
+    expect([...phases]).toEqual(["needsKey"]);
+  });
+
+  test("a later device is asked for the key", async () => {
+    await setUpPhone();
+
+    expect(getKeyStep(tablet)).toBe("keyNeeded");
+  });
+
+  test("a later device with the key shares the diary", async () => {
+    await tablet.syncStore.diaryKey.enterKey(await setUpPhone());
+
+    await syncDevices(tablet, phone);
+
+    expect(snapshotDiary(phone)).toEqual([PHONE_ENTRY, TABLET_ENTRY]);
+  });
+
+  test("a wrong key is refused and changes nothing", async () => {
+    await setUpPhone();
+    const expectedCloud = new Map(cloud);
+
+    await expect(tablet.syncStore.diaryKey.enterKey(DIARY_KEY)).rejects.toThrow("wrongKey");
+    await syncDevices(tablet);
+
+    expect(cloud).toEqual(expectedCloud);
+  });
+
+  test("the key is in no row, file, log or backup", async () => {
+    const diaryKey = await setUpPhone();
+    phone.flags.onCloudRequest = () => Promise.reject(new Error(diaryKey));
+    await syncDevices(phone);
+
+    const logLines = await phone.errorReporter.readLogLines();
+    const rows = await phone.storage.getMany(await phone.storage.getAllKeys());
+    const files = [await createBackupBytes(phone), ...phone.disk.contents.values()];
+
+    expect(logLines).toHaveLength(1);
+    expect(JSON.stringify([logLines, rows]) + Buffer.concat(files)).not.toContain(diaryKey);
+  });
+
+  test("disconnecting forgets the key", async () => {
+    const diaryKey = await setUpPhone();
+
+    await phone.syncStore.account.disconnectAccount();
+
+    expect([...phone.secrets.values.values()].join()).not.toContain(diaryKey);
+  });
+
+  test("a key that is kept after another device made one does not displace it", async () => {
+    await keepNewKey(phone);
+    await syncDevices(phone);
+    const expectedCloud = new Map(cloud);
+
+    await keepNewKey(tablet);
+    await syncDevices(tablet);
+
+    expect([getKeyStep(tablet), cloud]).toEqual(["keyChanged", expectedCloud]);
+  });
+
+  // The index also varies the devices' seeds, and with them the key that wins.
+  test.each(createRange(14))(
+    "two devices making keys at once end with one key and all pages (interleaving %i)",
+    async (index) => {
+      const diaryKeys = [await keepNewKey(phone), await keepNewKey(tablet)];
+      let requestsUntilSwitch = 1 + (index % 7);
+      phone.flags.onCloudRequest = () => requestsUntilSwitch-- === 0 && syncDevices(tablet);
+      await (index < 7
+        ? syncDevices(phone)
+        : Promise.all([syncDevices(phone), syncDevices(tablet)]));
+      await syncDevices(phone, tablet);
+
+      const loserIndex = [phone, tablet].map(getSyncPhase).indexOf("needsKey");
+      await [phone, tablet][loserIndex].syncStore.diaryKey.enterKey(diaryKeys[1 - loserIndex]);
+      await syncDevices(phone, tablet, phone);
+
+      const expectedDiary = [PHONE_ENTRY, TABLET_ENTRY];
+      expect([phone, tablet].map(snapshotDiary)).toEqual([expectedDiary, expectedDiary]);
+      expect(countCopies()).toBe(1);
+    }
+  );
+
+  test("a new copy leaves nothing that the lost key opens", async () => {
+    const lostKey = await setUpPhone();
+    expect(await readCloudText(cloud, lostKey)).toContain("phone");
+
+    await startNewCopy(tablet);
+
+    expect(await readCloudText(cloud, lostKey)).not.toContain("phone");
+  });
+
+  test("a device with the old key waits for the new one and keeps its pages", async () => {
+    await setUpPhone();
+    await startNewCopy(tablet);
+
+    await syncDevices(phone);
+
+    expect([getKeyStep(phone), listBodies(phone)]).toEqual(["keyChanged", ["from phone"]]);
+  });
+
+  test("a device that enters the new key brings its pages along", async () => {
+    await setUpPhone();
+
+    await phone.syncStore.diaryKey.enterKey(await startNewCopy(tablet));
+    await syncDevices(phone, tablet);
+
+    expect(snapshotDiary(tablet)).toEqual([PHONE_ENTRY, TABLET_ENTRY]);
+  });
+});
