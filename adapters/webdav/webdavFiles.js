@@ -3,6 +3,7 @@ import { buildPropfindOptions, parseListing } from "./webdavListing";
 const ROOT_DIRECTORY = "DearMorrow";
 // Some servers answer 409 instead of 404 under a directory that does not exist.
 const MISSING_STATUSES = [404, 409];
+const FORBIDDEN = 403;
 const ALREADY_EXISTS = 405;
 // How servers refuse a PUT into a missing directory: 404 or 409, and 403 on older Apache.
 const MISSING_PARENT_REASONS = ["notFound", "forbidden"];
@@ -22,9 +23,9 @@ export function createWebDavFiles(sendRequest) {
     return bytes ? parseListing(bytes) : [];
   }
 
-  async function createDirectory(directory) {
+  async function createDirectory(directory, toleratedStatuses = [ALREADY_EXISTS]) {
     for (const path of ["", `${directory}/`]) {
-      await sendFileRequest("MKCOL", path, { toleratedStatuses: [ALREADY_EXISTS] });
+      await sendFileRequest("MKCOL", path, { toleratedStatuses });
     }
   }
 
@@ -35,7 +36,8 @@ export function createWebDavFiles(sendRequest) {
       await sendFileRequest("PUT", path, options);
     } catch (error) {
       if (!MISSING_PARENT_REASONS.includes(error.reason)) throw error;
-      await createDirectory(path.split("/")[0]);
+      // Apache answers 403 when another device creates it at the same moment.
+      await createDirectory(path.split("/")[0], [ALREADY_EXISTS, FORBIDDEN]);
       await sendFileRequest("PUT", path, options);
     }
   }

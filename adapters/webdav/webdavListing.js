@@ -4,7 +4,9 @@ import { decodeText } from "../../utils/bytes";
 
 const PROPFIND_BODY =
   '<?xml version="1.0"?><propfind xmlns="DAV:"><prop><getcontentlength/><resourcetype/></prop></propfind>';
-const CLOSING_TAG_PATTERN = /<\/([\w.-]+:)?multistatus\s*>/;
+const OPENING_TAG_PATTERN = /<([\w.-]+:)?multistatus/;
+// Anchored, because a server that fails midway may close the element and then append its error.
+const CLOSING_TAG_PATTERN = /<\/([\w.-]+:)?multistatus\s*>\s*$/;
 
 const XML_OPTIONS = {
   removeNSPrefix: true,
@@ -22,26 +24,33 @@ function findProperty({ propstat = [] }, name) {
   return propstat.map(({ prop }) => prop?.[name]).find(Boolean);
 }
 
-function isFile(response) {
-  const isCollection = findProperty(response, "resourcetype")?.collection !== undefined;
-  return !isCollection && !response.href.endsWith("/");
+function parseItem(response) {
+  return {
+    name: response.href.split("/").pop(),
+    byteCount: Number(findProperty(response, "getcontentlength")),
+    isCollection: findProperty(response, "resourcetype")?.collection !== undefined
+  };
 }
 
-function parseFile(response) {
-  const byteCount = Number(findProperty(response, "getcontentlength"));
-  if (!Number.isInteger(byteCount)) throw new Error("A listed file has no getcontentlength");
-  return { name: response.href.split("/").pop(), byteCount };
+function parseFiles(text) {
+  // The parser accepts a cut-off document, whose missing files would count as deleted.
+  if (!CLOSING_TAG_PATTERN.test(text)) {
+    throw new SyncError(OPENING_TAG_PATTERN.test(text) ? "unreachable" : "unexpectedResponse");
+  }
+  const items = new XMLParser(XML_OPTIONS).parse(text).multistatus.response.map(parseItem);
+  // Hidden files are the server's own, such as Apache's uploads in progress.
+  const files = items.filter(({ name, isCollection }) => !isCollection && /^[^.]/.test(name));
+  if (files.some(({ byteCount }) => Number.isNaN(byteCount))) {
+    throw new Error("A listed file has no getcontentlength");
+  }
+  return files.map(({ name, byteCount }) => ({ name, byteCount }));
 }
 
 /** The files of a PROPFIND response, as `{ name, byteCount }`. Throws SyncError. */
 export function parseListing(bytes) {
   try {
-    const text = decodeText(bytes);
-    // The parser accepts a cut-off document, whose missing files would count as deleted.
-    if (!CLOSING_TAG_PATTERN.test(text)) throw new Error("The multistatus element is not closed");
-    const { multistatus } = new XMLParser(XML_OPTIONS).parse(text);
-    return multistatus.response.filter(isFile).map(parseFile);
+    return parseFiles(decodeText(bytes));
   } catch (error) {
-    throw new SyncError("unexpectedResponse", error);
+    throw error instanceof SyncError ? error : new SyncError("unexpectedResponse", error);
   }
 }

@@ -52,10 +52,14 @@ describe("a listing", () => {
 
   test("that is cut off at any byte is refused", () => {
     for (const length of createRange(LISTING.length)) {
-      expect(() => parseListing(encodeText(LISTING.slice(0, length)))).toThrow(
-        "unexpectedResponse"
-      );
+      expect(() => parseListing(encodeText(LISTING.slice(0, length)))).toThrow("Sync failed");
     }
+  });
+
+  test("that ends in the server's error message is refused", () => {
+    expect(() => parseListing(encodeText(`${LISTING}Internal Server Error`))).toThrow(
+      "unreachable"
+    );
   });
 });
 
