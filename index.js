@@ -1,6 +1,5 @@
 import { launch } from "./launch";
 import { appleLetterWriter } from "./adapters/appleLetterWriter";
-import WebDavSetup from "./adapters/webdav/WebDavSetup";
 import { createWebDavSyncStore } from "./adapters/webdav/webdavSyncStore";
 import { appState } from "./device/appState";
 import { appWindow } from "./device/appWindow";
@@ -51,7 +50,6 @@ const { letterDelivery } = launch({
   secrets,
   sharing,
   storage,
-  SyncSetup: WebDavSetup,
   syncStore: createWebDavSyncStore({ clock, crypto, secrets }),
   systemSettings
 });

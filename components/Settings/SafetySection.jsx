@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useDates } from "../../contexts/DateContext";
-import { useObservable, useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import { useTrashedEntries } from "../../contexts/useTrashedEntries";
-import { toDateKey } from "../../utils/dates";
 import { formatNumber } from "../../utils/text";
 import { PHASE_LABELS } from "../Sync/syncMessages";
+import { useSyncPhase } from "../Sync/useSyncPhase";
 import LockRows from "./LockRows";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
@@ -13,9 +13,9 @@ const SINGLE_COPY_NOTE =
   "Your diary exists only on this device, and the device's own backup may leave it out.";
 
 export default function SafetySection() {
-  const { syncStore, syncEngine } = useRuntime();
-  const { formatShortDate } = useDates();
-  const syncPhase = useObservable(syncEngine, (state) => state.phase);
+  const { syncStore } = useRuntime();
+  const { formatShortDate, toDateKey } = useDates();
+  const syncPhase = useSyncPhase();
   const lastBackupAt = useSetting("lastBackupAt");
   const trashedCount = useTrashedEntries().length;
 

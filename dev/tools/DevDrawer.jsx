@@ -15,6 +15,7 @@ const FLAG_GROUPS = {
   },
   Sync: {
     usesFakeCloud: "Use the stand-in cloud",
+    cloudAsksForKey: "It asks for the diary key",
     cloudDelays: "It delays",
     cloudFails: "It fails",
     cloudRefuses: "It refuses"
