@@ -57,7 +57,9 @@ export function createDate(dateKey) {
 
 /** The first date in `text`, or null. A year needs four digits: 20/05/21 has three readings. */
 export function findDate(text) {
-  const dates = SPELLINGS.map(({ pattern, fieldNames }) => [pattern.exec(text), fieldNames])
+  // Folds no-break spaces and full-width digits.
+  const plainText = text.normalize("NFKC");
+  const dates = SPELLINGS.map(({ pattern, fieldNames }) => [pattern.exec(plainText), fieldNames])
     .filter(([match]) => match)
     .sort(([left], [right]) => left.index - right.index)
     .map(([match, fieldNames]) => buildDate(match, fieldNames));

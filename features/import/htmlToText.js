@@ -80,11 +80,10 @@ export function convertHtmlToText(html, { separatesParagraphs = false } = {}) {
   }
 
   function endLink() {
-    if (WEB_ADDRESS_PATTERN.test(linkAddress)) {
-      if (lastText !== linkAddress) writer.writeText(` (${linkAddress})`);
-    } else if (isAttachment(linkAddress)) {
-      mediaReferences.push(linkAddress);
-    }
+    const isLocalFile = !WEB_ADDRESS_PATTERN.test(linkAddress) && isAttachment(linkAddress);
+    const isShown = linkAddress === "" || linkAddress.replace(/^mailto:/, "") === lastText;
+    if (isLocalFile) mediaReferences.push(linkAddress);
+    else if (!isShown) writer.writeText(` (${linkAddress})`);
   }
 
   function handleCloseTag(name) {

@@ -34,6 +34,7 @@ function replaceWikiLink(_link, embedMark, target, label) {
 
 export function parseMarkdown(markdown) {
   const standardMarkdown = markdown
+    .replaceAll("\0", "")
     .replace(WIKI_LINK_PATTERN, replaceWikiLink)
     .replace(EXTRA_EMPHASIS_PATTERN, "$1$3");
   const html = parser.render(standardMarkdown);

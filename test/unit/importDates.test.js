@@ -13,6 +13,7 @@ test.each([
   "2021/3/14/notes.txt",
   "2021/03-March/14.md",
   "14 March 2021.md",
+  "14\u00a0March\u00a02021.md",
   "Sunday, Mar 14th, 2021.md",
   "14.03.2021 10.11.md",
   "2021年3月14日.md",

@@ -56,6 +56,7 @@ test.each([
   ["semicolons", encodeTable(TABLE, ";")],
   ["tabs", encodeTable(TABLE, "\t")],
   ["a space after each comma", encodeTable(TABLE, ", ")],
+  ["a space before unquoted fields only", encodeTable(TABLE, ", ").replace(', "W', ',"W')],
   ["lines above the header", `sep=;\nMy diary\n\n${encodeTable(TABLE, ";")}`],
   ["empty rows", `${encodeTable([TABLE[0], TABLE[1], [" "], TABLE[2]])}\n,,,,,,,\n\n`],
   ["the columns reversed", encodeTable(TABLE.map((row) => [...row].reverse()))],

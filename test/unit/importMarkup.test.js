@@ -93,6 +93,8 @@ test("every word survives any markup around it, in order", () => {
     fc.property(fc.array(fc.string({ unit: markup, maxLength: 4 }), { minLength: 1 }), (gaps) => {
       const words = gaps.map((_gap, index) => `word${index}x`);
       const markdown = gaps.map((gap, index) => gap + words[index]).join("");
+      // A wiki link with a label shows only the label.
+      fc.pre(!/\[\[.*\|.*\]\]/.test(markdown));
 
       expect(convertMarkdownToText(markdown).text.match(/word\d+x/g)).toEqual(words);
     }),

@@ -216,6 +216,12 @@ describe("Journey", () => {
     expect((await importJourney({})).pages).toMatchObject([{ entryDate: "2021-07-01" }]);
   });
 
+  test("a time in seconds is refused, not read as 1970", async () => {
+    await expect(importJourney({ date_journal: 1625133600 })).rejects.toMatchObject({
+      reason: "undatedEntry"
+    });
+  });
+
   test("the largest double is not a location", async () => {
     expect((await importJourney({})).omissions).toEqual({});
   });

@@ -2,9 +2,8 @@ import { deleteEntry, purgeEntries } from "../../features/diary/trash";
 import { commitImport } from "../../features/import/commitImport";
 import { undoLastImport } from "../../features/import/undoImport";
 import { buildDayOneZip } from "../support/diaryExports.cjs";
-import { createFakeServices } from "../support/fakeServices";
 import { importFile, listPages, planFile } from "../support/imports";
-import { connectFakeStore, syncDevices } from "../support/syncDevices";
+import { launchSyncDevice, syncDevices } from "../support/syncDevices";
 import {
   launchRuntime,
   listBodies,
@@ -31,11 +30,9 @@ async function launchWithImport() {
   return runtime;
 }
 
-function launchSyncedDevices() {
+async function launchSyncedDevices() {
   const cloud = new Map();
-  return Promise.all(
-    [1, 2].map(() => launchRuntime(connectFakeStore(createFakeServices(), cloud)))
-  );
+  return [await launchSyncDevice(cloud), await launchSyncDevice(cloud)];
 }
 
 test("a second import adds nothing and keeps an edit", async () => {

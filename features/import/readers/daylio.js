@@ -19,12 +19,17 @@ const KNOWN_COLUMNS = [
   "note"
 ];
 const HEADER_LINE_PATTERN = /^.*\bfull[_ ]date\b.*/im;
-// With the space of "a, b" in the delimiter, a quote that follows it still opens a field.
-const DELIMITER_PATTERN = /[,;\t] ?/;
+const DELIMITER_PATTERN = /[,;\t]/;
 const MAX_QUOTED_LENGTH = 24;
 
 function toColumnName(cell) {
   return cell.trim().toLowerCase().replace(/ /g, "_");
+}
+
+/** A quote opens a field only right after the delimiter, which `a, "b"` would miss. */
+function trimQuotedFields(text, delimiter) {
+  const pattern = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+) *(?=${delimiter}|$)`, "gm");
+  return text.replace(pattern, "$1$2");
 }
 
 /** The column names, and each row's `cells` with its `rowNumber` in a spreadsheet. */
@@ -32,10 +37,9 @@ function parseTable(text, fileName) {
   const headerMatch = HEADER_LINE_PATTERN.exec(text);
   if (!headerMatch) throw new ImportError("damagedFile", fileName);
   const headerRowNumber = text.slice(0, headerMatch.index).split("\n").length;
-  const { data, errors } = Papa.parse(text.slice(headerMatch.index), {
-    delimiter: DELIMITER_PATTERN.exec(headerMatch[0])?.[0],
-    newline: "\n"
-  });
+  const delimiter = DELIMITER_PATTERN.exec(headerMatch[0])?.[0] ?? ",";
+  const table = trimQuotedFields(text.slice(headerMatch.index), delimiter);
+  const { data, errors } = Papa.parse(table, { delimiter, newline: "\n" });
   // After an unbalanced quote, rows run into each other.
   if (errors.length > 0) {
     throw new ImportError("unbalancedQuote", `row ${headerRowNumber + (errors[0].row ?? 0)}`);

@@ -4,6 +4,8 @@ import { createDate } from "../findDate";
 
 const MIN_INSTANT_MS = Date.UTC(1000, 0, 2);
 const MAX_INSTANT_MS = Date.UTC(3000, 0, 1);
+// Any recent time in seconds, read as milliseconds, falls in the first weeks of 1970.
+const MAX_EPOCH_SECONDS = 2 ** 32;
 // How Apple's and Android's libraries name a zone of which they know only the offset.
 const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)([+-])(\d{1,2}):?(\d\d)?$/;
 
@@ -37,6 +39,7 @@ function getDateKey(instantMs, timeZone, deviceTimeZone) {
 export function readInstant(instant, timeZone, deviceTimeZone) {
   const createdAtMs = typeof instant === "string" ? parseISO(instant).getTime() : instant;
   if (!(createdAtMs > MIN_INSTANT_MS && createdAtMs < MAX_INSTANT_MS)) return null;
+  if (instant >= 0 && instant < MAX_EPOCH_SECONDS) return null;
   const dateKey = getDateKey(createdAtMs, timeZone || deviceTimeZone, deviceTimeZone);
   return { date: createDate(dateKey), createdAtMs };
 }

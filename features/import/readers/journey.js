@@ -32,7 +32,7 @@ function isPresent(value) {
 }
 
 function convertText({ type, text }) {
-  const isHtml = type === "html" || (type === "" && /^\s*<p[ >]/.test(text));
+  const isHtml = type === "html" || /^\s*<p[ >]/.test(text);
   const markup = normalizeLineEnds(text);
   return isHtml ? convertHtmlToText(markup) : convertTitledMarkdown(markup);
 }
