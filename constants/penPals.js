@@ -27,6 +27,7 @@ export const PRESET_PEN_PALS = [
     character:
       "Gentle and unhurried. Listens first, names a feeling softly and leaves room around it. " +
       "Writes quiet, simple sentences and keeps company instead of fixing things.",
+    suitsHardDays: true,
     trait: "Gentle",
     tagline: "Listens first, never hurries.",
     stamp: { icon: "leaf", tint: "mint" }
@@ -38,6 +39,7 @@ export const PRESET_PEN_PALS = [
     character:
       "Thoughtful and observant. Notices what repeats from one day to another and what has " +
       "changed. Writes measured, exact sentences and ends on one question worth keeping.",
+    suitsHardDays: true,
     trait: "Thoughtful",
     tagline: "Notices patterns, asks one question.",
     stamp: { icon: "owl", tint: "sky" }

@@ -13,7 +13,7 @@ export function closeSupportNote(entryId) {
 /** Decides whether an entry that the user has just saved gets the support note. */
 export function checkSavedEntry(entry) {
   closeSupportNote(entry.id);
-  if (!mentionsSelfHarm(entry)) return;
+  if (!mentionsSelfHarm(`${entry.title}\n${entry.body}`)) return;
   supportNotes.updateState({ entryIds: [...supportNotes.getState().entryIds, entry.id] });
 }
 

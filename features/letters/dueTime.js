@@ -1,14 +1,13 @@
 import { shiftDateKey } from "../../utils/dates";
-import { toLocalDateKey, toLocalTime, toTimestamp } from "../../utils/localTime";
+import { isLateNight } from "../../utils/lateNight";
+import { toLocalDateKey, toTimestamp } from "../../utils/localTime";
 
 const DUE_TIME = "08:00";
-const NIGHT_END_TIME = "04:00";
 
 /** The day on which a letter requested at `now` arrives: tomorrow, or today after a late night. */
 export function computeDueDate(entryDate, now, timeZone) {
   const todayKey = toLocalDateKey(now, timeZone);
-  const isLateNightEntry =
-    entryDate === shiftDateKey(todayKey, -1) && toLocalTime(now, timeZone) < NIGHT_END_TIME;
+  const isLateNightEntry = entryDate === shiftDateKey(todayKey, -1) && isLateNight(now, timeZone);
   return isLateNightEntry ? todayKey : shiftDateKey(todayKey, 1);
 }
 

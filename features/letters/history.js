@@ -1,60 +1,41 @@
-import { sliceText } from "../../utils/text";
-import { foldText } from "../search/foldText";
-import { getFoldedText } from "../search/searchEntries";
-import { listExchanges } from "./exchanges";
-import { extractTerms } from "./keywords";
-import { splitSentences } from "./letterText";
-import { buildMemorySummary, HISTORY_EXCHANGE_COUNT } from "./memory";
-import { findRelatedExcerpt } from "./recall";
+import { findExchange, listExchanges } from "./exchanges";
+import { isSourceIntact } from "./letterSource";
+import { getClosing, getClosingQuestion } from "./letterText";
+import { selectMemoryNotes } from "./memory";
+import { ABOUT_ME_ID, isEndingQuotable, readAboutMe } from "./quoting";
+import { recallExcerpts } from "./recall";
 
-const CLOSING_SENTENCE_COUNT = 3;
-const MAX_CLOSING_LENGTH = 240;
+/** The question that `entry` answers, or else the end of the pal's last letter, or neither. */
+function quoteEarlierLetter(reader, entry, exchanges) {
+  const answered = entry.answeredLetterId && findExchange(reader, entry.answeredLetterId);
+  const question = answered && getClosingQuestion(answered.letter.body);
+  if (question && isEndingQuotable(reader, answered)) {
+    return { question, quotedLetter: answered.letter };
+  }
 
-/** A letter may quote an earlier entry, so it is unusable once an answered entry is deleted. */
-function hasDeletionSince(store, timestamp) {
-  return store
-    .listRecords("entries")
-    .some(
-      (entry) =>
-        entry.deleted && entry.updatedAt >= timestamp && store.getRecord("letters", entry.id)
-    );
-}
-
-function getLastClosing(store, exchanges) {
-  if (exchanges.length === 0) return "";
-  const { letter } = exchanges.reduce((latest, exchange) =>
-    exchange.letter.deliveredAt > latest.letter.deliveredAt ? exchange : latest
+  const last = exchanges.reduce(
+    (latest, exchange) =>
+      exchange.letter.deliveredAt > latest.letter.deliveredAt ? exchange : latest,
+    exchanges[0]
   );
-  // dueAt precedes the moment at which the letter's own prompt was built.
-  if (hasDeletionSince(store, letter.dueAt)) return "";
-  const closing = splitSentences(letter.body).slice(-CLOSING_SENTENCE_COUNT).join("").trim();
-  return sliceText(closing, -MAX_CLOSING_LENGTH);
-}
-
-/** What `penPalId` knows when answering `entry`: `{ memory, lastClosing, excerpt }`, as text. */
-export function collectHistory(store, penPalId, entry) {
-  const exchanges = listExchanges(store, penPalId, HISTORY_EXCHANGE_COUNT);
-  const earlierEntries = exchanges.map((exchange) => exchange.entry);
-  const excerpt = findRelatedExcerpt(entry, earlierEntries);
-  return {
-    memory: buildMemorySummary(exchanges),
-    lastClosing: getLastClosing(store, exchanges),
-    excerpt: excerpt ? `${excerpt.entryDate}: ${excerpt.text}` : ""
-  };
+  if (!last || !isSourceIntact(last) || !isEndingQuotable(reader, last)) return {};
+  return { lastClosing: getClosing(last.letter.body), quotedLetter: last.letter };
 }
 
 /**
- * `letterBody` without the sentences that draw on `history` instead of on `entry`. A note written
- * from the result repeats nothing of an earlier entry, which may be deleted later.
+ * What `penPalId` knows when answering `entry`. `aboutMe`, `memory`, `excerpts` and, if present,
+ * `question` or `lastClosing` are prompt text. `sources` and `quotedLetter` say where it came from.
  */
-export function removeRecalledSentences(letterBody, history, entry) {
-  const historyTerms = extractTerms(foldText(Object.values(history).join("\n")));
-  const recalledTerms = [...historyTerms].filter((term) => !getFoldedText(entry).includes(term));
-  return splitSentences(letterBody)
-    .filter((sentence) => {
-      const foldedSentence = foldText(sentence);
-      return !recalledTerms.some((term) => foldedSentence.includes(term));
-    })
-    .join("")
-    .trim();
+export function collectHistory(reader, penPalId, entry) {
+  const exchanges = listExchanges(reader, penPalId);
+  const notes = selectMemoryNotes(exchanges);
+  const excerpts = recallExcerpts(entry, exchanges);
+  const aboutMe = readAboutMe(reader);
+  return {
+    aboutMe,
+    memory: reader.getRecord("memories", penPalId)?.summary ?? "",
+    excerpts: excerpts.map(({ line }) => line).join("\n"),
+    sources: [{ id: ABOUT_ME_ID, text: aboutMe }, ...notes, ...excerpts],
+    ...quoteEarlierLetter(reader, entry, exchanges)
+  };
 }

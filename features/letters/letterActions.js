@@ -1,5 +1,5 @@
 import { isLiveRecord } from "../store/records";
-import { applyReplyChoice, isDelivered, transitionLetter } from "./letterState";
+import { applyReplyChoice, isDelivered, isWaiting, transitionLetter } from "./letterState";
 import { resolvePenPal } from "./penPals";
 
 export function setWantsReply(store, entryId, wantsReply) {
@@ -14,8 +14,11 @@ export function setLettersEnabled(store, isEnabled) {
   return store.runTransaction((transaction) => {
     transaction.putSetting("lettersEnabled", isEnabled);
     if (isEnabled) return;
-    for (const letter of transaction.committed.listRecords("letters")) {
-      transitionLetter(transaction, letter.id, "cancel");
+    for (const { id } of transaction.committed.listRecords("letters").filter(isWaiting)) {
+      transitionLetter(transaction, id, "cancel");
+      // Otherwise deleting and restoring the entry would order the letter again.
+      const entry = transaction.getRecord("entries", id);
+      if (isLiveRecord(entry)) transaction.putRecord("entries", { ...entry, wantsReply: false });
     }
   });
 }

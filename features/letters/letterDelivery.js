@@ -1,74 +1,118 @@
-import { createTaskQueue, ignoreError } from "../../utils/async";
+import { createTaskQueue } from "../../utils/async";
 import { compareStrings } from "../../utils/collections";
 import { createObservableState } from "../../utils/observable";
-import { generateLetter } from "./generateLetter";
-import { canTransition, hasExhaustedAttempts } from "./letterState";
+import { hasContent } from "../store/records";
+import { getDueAt, getDueDate } from "./dueTime";
+import { subscribeToLetterChanges } from "./letterChanges";
+import { createLetterGenerator } from "./letterGenerator";
+import { capDueDate, hasExhaustedAttempts, isWaiting } from "./letterState";
+import { createSerialWriter } from "./serialWriter";
 
 // Timers do not follow the wall clock, so a long wait is taken in steps.
 const MAX_TIMER_DELAY_MS = 15 * 60 * 1000;
 
 /** Writes due letters one at a time, oldest first. Its state is `{ isSupported }`. */
-export function createLetterDelivery({ store, clock, letterWriter }) {
+export function createLetterDelivery({
+  store,
+  clock,
+  letterWriter,
+  appState,
+  locale,
+  errorReporter
+}) {
   const { getState, updateState, subscribe } = createObservableState({ isSupported: false });
   const enqueueRun = createTaskQueue();
-  // A failed letter is retried at the next launch, when this set is empty again.
+  const writer = createSerialWriter({ letterWriter, clock, onIdle: scheduleNextRun });
+  const generateLetter = createLetterGenerator({
+    store,
+    writer,
+    appState,
+    locale,
+    errorReporter,
+    refreshSupport
+  });
+  const waitingIds = new Set();
+  // These two hold back a retry until the next launch, resume or background task.
   const attemptedIds = new Set();
+  let isPostponed = false;
   let cancelTimer = null;
 
   async function refreshSupport() {
     let isSupported = false;
     try {
       isSupported = Boolean(await letterWriter?.isSupported());
-    } catch {
-      // A writer that cannot answer is unsupported until the next resume.
+    } catch (error) {
+      errorReporter.reportError("checkLetterSupport", error);
     }
     if (isSupported !== getState().isSupported) updateState({ isSupported });
     return isSupported;
   }
 
-  // "generating" is included: runs are serial, so such a letter was left by a process that ended.
-  function isWaiting(letter) {
-    if (!canTransition(letter, "start") || hasExhaustedAttempts(letter)) return false;
+  function canAttempt(letter) {
+    if (hasExhaustedAttempts(letter)) return false;
     if (letter.state === "failed" && attemptedIds.has(letter.id)) return false;
     // Sync can bring a letter before its entry.
     return store.getRecord("entries", letter.id) !== undefined;
   }
 
   function findNextLetter() {
-    const getSortKey = (letter) => letter.dueAt + store.getRecord("entries", letter.id).createdAt;
-    return store
-      .listRecords("letters")
-      .filter(isWaiting)
+    const timeZone = clock.getTimeZone();
+    const getSortKey = (letter) =>
+      getDueDate(letter, timeZone) + store.getRecord("entries", letter.id).createdAt;
+    return [...waitingIds]
+      .map((id) => store.getRecord("letters", id))
+      .filter(canAttempt)
       .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)))[0];
   }
 
   function getDelayMs(letter) {
-    return Date.parse(letter.dueAt) - clock.getNow().getTime();
+    return Math.max(0, Date.parse(getDueAt(letter, clock.getTimeZone())) - clock.getNow());
   }
 
   function scheduleNextRun() {
     cancelTimer?.();
-    const letter = getState().isSupported && findNextLetter();
+    const letter = getState().isSupported && !isPostponed && findNextLetter();
     if (!letter) return;
-    const delayMs = Math.min(Math.max(0, getDelayMs(letter)), MAX_TIMER_DELAY_MS);
-    cancelTimer = clock.startTimer(() => deliverDueLetters().catch(ignoreError), delayMs);
+    cancelTimer = clock.startTimer(
+      () => enqueueRun(writeDueLetters).catch(errorReporter.createHandler("deliverLetters")),
+      writer.isBusy() ? MAX_TIMER_DELAY_MS : Math.min(getDelayMs(letter), MAX_TIMER_DELAY_MS)
+    );
   }
 
+  /** A letter that was requested with the clock ahead must not wait for that date. */
+  function capDueDates(transaction) {
+    const entries = [...waitingIds].map((id) => transaction.getRecord("entries", id));
+    for (const entry of entries.filter(hasContent)) capDueDate(transaction, entry);
+  }
+
+  async function writeDueLetters() {
+    await store.loadAllRecords();
+    if (!(await refreshSupport())) return;
+    await store.runTransaction(capDueDates);
+    while (!isPostponed && !writer.isBusy()) {
+      const letter = findNextLetter();
+      if (!letter || getDelayMs(letter) > 0) break;
+      attemptedIds.add(letter.id);
+      isPostponed = (await generateLetter(letter.id)) === "postponed";
+    }
+    scheduleNextRun();
+  }
+
+  /** For each launch, resume and background task. It tries every due letter at most once. */
   function deliverDueLetters() {
-    return enqueueRun(async () => {
-      await store.loadAllRecords();
-      while (await refreshSupport()) {
-        const letter = findNextLetter();
-        if (!letter || getDelayMs(letter) > 0) break;
-        attemptedIds.add(letter.id);
-        await generateLetter({ store, letterWriter, refreshSupport }, letter.id);
-      }
-      scheduleNextRun();
+    return enqueueRun(() => {
+      attemptedIds.clear();
+      isPostponed = false;
+      return writeDueLetters();
     });
   }
 
-  store.subscribe((rows) => {
-    if (rows.some((row) => row.namespace === "letters")) scheduleNextRun();
+  subscribeToLetterChanges(store, (entryIds) => {
+    for (const id of entryIds) {
+      if (isWaiting(store.getRecord("letters", id))) waitingIds.add(id);
+      else waitingIds.delete(id);
+    }
+    scheduleNextRun();
   });
 
   return { getState, subscribe, refreshSupport, deliverDueLetters };

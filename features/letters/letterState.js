@@ -1,5 +1,6 @@
 import { hasContent } from "../store/records";
 import { buildDueFields, computeDueDate, getDueAt, getDueDate } from "./dueTime";
+import { refreshMemoryOfEntry } from "./memory";
 import { resolvePenPal } from "./penPals";
 
 // A letter has the id of its entry, so an entry can never have two.
@@ -104,11 +105,12 @@ export function capDueDate(transaction, entry) {
 }
 
 /**
- * Updates the letter of a saved `entry`. Only `isNewChoice` can order one: the entry is new, or
+ * Updates the letter and the Memory line of a saved `entry`. Only `isNewChoice` can order one: the entry is new, or
  * the user has just switched its reply on.
  */
 export function applyReplyChoice(transaction, entry, { isNewChoice = true } = {}) {
   if (!entry.wantsReply) transitionLetter(transaction, entry.id, "cancel");
   else if (isReplyRequested(transaction, entry)) capDueDate(transaction, entry);
   else if (isNewChoice) requestLetter(transaction, entry.id);
+  refreshMemoryOfEntry(transaction, entry.id);
 }

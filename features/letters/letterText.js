@@ -2,7 +2,7 @@ import { findLowerBoundIndex } from "../../utils/collections";
 import { collapseWhitespace, sliceText, truncateText } from "../../utils/text";
 
 const MAX_WORD_COUNT = 250;
-const MAX_NOTE_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 200;
 // Bounds output that has few word breaks, such as one repeated character.
 const MAX_LETTER_LENGTH = 3000;
 const CLOSING_SENTENCE_COUNT = 3;
@@ -27,7 +27,7 @@ class UnusableTextError extends Error {
   }
 }
 
-function countWords(text) {
+export function countWords(text) {
   let spacedText = text;
   let wordCount = 0;
   for (const { pattern, charactersPerWord } of UNSPACED_SCRIPTS) {

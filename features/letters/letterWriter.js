@@ -4,7 +4,8 @@
  * isSupported(): boolean, or a promise of one. It may change between calls.
  * write(prompt): a promise of the generated text. It rejects when generation fails or is refused.
  *
- * A `prompt` is one string: the instructions, MATERIAL_SEPARATOR, then the material.
+ * A `prompt` is one string: the instructions, MATERIAL_SEPARATOR, the material and a last line
+ * that repeats the language.
  */
 
 const CONTEXT_TOKENS = 4096;

@@ -1,5 +1,6 @@
 import { createObservableState } from "../../utils/observable";
 import { findReadableLetter, sortByNewestDelivery } from "./exchanges";
+import { subscribeToLetterChanges } from "./letterChanges";
 
 /**
  * An index of the letters that can be read, updated row by row so that a save never scans the
@@ -10,7 +11,6 @@ export function createMailbox({ store }) {
   const { getState, updateState, subscribe } = createObservableState({});
   const readableIds = new Set();
   const unreadIds = new Set();
-  let indexedLoadStatus = null;
   let sortedLetters = null;
 
   function sortLetters(ids) {
@@ -25,23 +25,15 @@ export function createMailbox({ store }) {
     else unreadIds.delete(id);
   }
 
-  function updateIndex(rows) {
-    // A load reports no rows, only a new status.
-    const hasLoaded = store.getLoadStatus() !== indexedLoadStatus;
-    indexedLoadStatus = store.getLoadStatus();
-    const changes = hasLoaded
-      ? store.listRecords("letters")
-      : rows.filter(({ namespace }) => namespace === "letters" || namespace === "entries");
-    if (!hasLoaded && changes.length === 0) return;
-
-    for (const { id } of changes) indexLetter(id);
+  subscribeToLetterChanges(store, (entryIds) => {
+    entryIds.forEach(indexLetter);
     sortedLetters = null;
     updateState({
       hasLetters: readableIds.size > 0,
       unreadLetters: sortLetters(unreadIds),
-      isComplete: indexedLoadStatus === "complete"
+      isComplete: store.getLoadStatus() === "complete"
     });
-  }
+  });
 
   /** Every readable letter, newest first. The same array until the state changes. */
   function listLetters() {
@@ -49,7 +41,5 @@ export function createMailbox({ store }) {
     return sortedLetters;
   }
 
-  updateIndex([]);
-  store.subscribe(updateIndex);
   return { getState, subscribe, listLetters };
 }

@@ -1,18 +1,65 @@
-import { buildSnippet } from "../search/highlight";
-import { getFoldedText } from "../search/searchEntries";
+import { collapseWhitespace, truncateText } from "../../utils/text";
+import { foldText } from "../search/foldText";
+import { getSubjects } from "./entrySubjects";
 import { extractTerms, getTermWeight } from "./keywords";
+import { getEntryText } from "./letterSource";
+import { extractPeople } from "./people";
+import { findKeyPassage, getMoodWeight } from "./significance";
+import { keepHead } from "./tokenBudget";
+import { RELATIVES } from "./vocabulary";
 
+// A match is `{ exchange, isRelevant }`, where `isRelevant(passage)` picks the words to quote.
+
+const MAX_PERSON_COUNT = 2;
+const MAX_EXCERPT_TOKENS = 60;
 // A term in more entries than this says little about any of them.
 const MAX_ENTRIES_PER_TERM = 3;
 // Reached by one six-letter word that is in 1 of 30 entries, or two that are in 1 of 6.
-const MIN_MATCH_SCORE = 3.4;
-const EXCERPT_SHAPE = { leadLength: 120, totalLength: 300 };
+const MIN_TOPIC_SCORE = 3.4;
 
-const termsByEntry = new WeakMap();
+/** A word that earlier entries also spell in lower case only began a sentence. */
+function isPerson(person, exchanges, mentionCount) {
+  if (Object.hasOwn(RELATIVES, person)) return true;
+  const lowerCaseCount = exchanges.filter(({ entry }) =>
+    getSubjects(entry).words.has(person)
+  ).length;
+  return lowerCaseCount * 2 < mentionCount;
+}
 
-function getTerms(entry) {
-  if (!termsByEntry.has(entry)) termsByEntry.set(entry, extractTerms(getFoldedText(entry)));
-  return termsByEntry.get(entry);
+function listMentions(person, exchanges) {
+  return exchanges
+    .filter(({ entry }) => getSubjects(entry).people.has(person))
+    .map((exchange) => {
+      const events = getSubjects(exchange.entry).events.filter(({ people }) => people.has(person));
+      const eventScore = Math.max(0, ...events.map(({ score }) => score));
+      return { exchange, eventScore, weight: eventScore + getMoodWeight(exchange.entry.mood) };
+    });
+}
+
+/** For the people who matter most: their weightiest day, their latest event, their latest mention. */
+function matchPeople(entry, exchanges) {
+  return [...getSubjects(entry).people]
+    .map((person) => ({ person, mentions: listMentions(person, exchanges) }))
+    .filter(
+      ({ person, mentions }) => mentions.length > 0 && isPerson(person, exchanges, mentions.length)
+    )
+    .map(({ person, mentions }) => ({
+      person,
+      mentions,
+      weightiest: mentions.reduce((best, mention) =>
+        mention.weight > best.weight ? mention : best
+      )
+    }))
+    .sort((left, right) => right.weightiest.weight - left.weightiest.weight)
+    .slice(0, MAX_PERSON_COUNT)
+    .flatMap(({ person, mentions, weightiest }) =>
+      [...new Set([weightiest, mentions.find(({ eventScore }) => eventScore > 0), mentions[0]])]
+        .filter(Boolean)
+        .map(({ exchange }) => ({
+          exchange,
+          isRelevant: (text) => extractPeople(text).has(person)
+        }))
+    );
 }
 
 function findRareMatches(candidates, term) {
@@ -29,15 +76,15 @@ function computeRank({ score, terms }) {
   return score / Math.sqrt(terms.size);
 }
 
-/** `{ entryDate, text }` from the one of `earlierEntries` that best matches `entry`, or null. */
-export function findRelatedExcerpt(entry, earlierEntries) {
-  const candidates = earlierEntries.map((earlierEntry) => ({
-    earlierEntry,
-    terms: getTerms(earlierEntry),
+/** The entry that best shares rare words with `entry`, and the latest one with any of those. */
+function matchTopic(entry, exchanges) {
+  const candidates = exchanges.map((exchange) => ({
+    exchange,
+    terms: getSubjects(exchange.entry).terms,
     matchedTerms: [],
     score: 0
   }));
-  for (const term of getTerms(entry)) {
+  for (const term of getSubjects(entry).terms) {
     const matches = findRareMatches(candidates, term);
     for (const candidate of matches) {
       candidate.score += Math.log(candidates.length / matches.length) * getTermWeight(term);
@@ -46,9 +93,30 @@ export function findRelatedExcerpt(entry, earlierEntries) {
   }
 
   const [best] = candidates
-    .filter(({ score }) => score >= MIN_MATCH_SCORE)
+    .filter(({ score }) => score >= MIN_TOPIC_SCORE)
     .sort((left, right) => computeRank(right) - computeRank(left));
-  if (!best) return null;
-  const { entryDate, title, body } = best.earlierEntry;
-  return { entryDate, text: buildSnippet(`${title}\n${body}`, best.matchedTerms, EXCERPT_SHAPE) };
+  if (!best) return [];
+  const hasTopic = (terms) => best.matchedTerms.some((term) => terms.has(term));
+  const isRelevant = (text) => hasTopic(extractTerms(foldText(text)));
+  const latest = candidates.find(({ terms }) => hasTopic(terms));
+  return [best, latest].map(({ exchange }) => ({ exchange, isRelevant }));
+}
+
+function buildExcerpt({ exchange: { entry }, isRelevant }) {
+  const fullText = getEntryText(entry);
+  const fitsWhole = keepHead(fullText, MAX_EXCERPT_TOKENS) === fullText;
+  const tail = collapseWhitespace(
+    fullText.slice(fitsWhole ? 0 : findKeyPassage(fullText, isRelevant).index)
+  );
+  const text = truncateText(tail, keepHead(tail, MAX_EXCERPT_TOKENS).length);
+  return { id: entry.id, text, line: `${entry.entryDate}: ${text}` };
+}
+
+/** Up to eight `{ id, text, line }` from `exchanges` that bear on `entry`, oldest first. */
+export function recallExcerpts(entry, exchanges) {
+  const excerpts = [...matchPeople(entry, exchanges), ...matchTopic(entry, exchanges)].map(
+    buildExcerpt
+  );
+  const excerptsByLine = new Map(excerpts.map((excerpt) => [excerpt.line, excerpt]));
+  return [...excerptsByLine.keys()].sort().map((line) => excerptsByLine.get(line));
 }

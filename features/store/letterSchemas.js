@@ -34,7 +34,7 @@ export const LETTER_SCHEMA = defineRecord({
     v.object({
       textLength: count,
       textHash: count,
-      borrowedTerms: v.array(defineText(MAX_MEMORY_LENGTH))
+      borrowedTerms: v.record(v.union([uuid, v.literal("aboutMe")]), v.array(v.string()))
     })
   ),
   noteMark: v.nullish(v.picklist(["kept", "forgotten"])),

@@ -1,29 +1,111 @@
-// Regular expression sources, matched against folded text: lower case, no Latin accents, and no
+// Regular expression sources, matched against text in lower case without Latin accents or
 // apostrophes. `idioms` are removed from the text before `phrases` are searched.
+
+const CLAUSE_END = "(?= *([.!?,;\\n]|$))";
 
 const ENGLISH = {
   phrases: [
-    "(kill|hang|unalive?|harm|hurt|cut)(t?ing|ed)? myself",
-    "(burn(ed|t|ing)?|hit(ting)?) myself[^.!?]{0,40} (on purpose|deliberately)",
-    "(end|ending) (my (own )?life|it all)",
-    "(take|taking|took) my own life",
-    "(want|wanted|wanting) to (die|be dead)",
-    "wanna (die|kms)",
-    "wish(ed)? (that )?i (was|were) dead",
-    "better off (dead|without me|if i (was|were) (dead|gone))",
-    "(dont|do not|no longer) (think i )?want to (be alive|exist|(live|be here) any ?(more|longer))",
-    "(dont|do not|no longer) want to live(?= *([.!?,\\n]|$))",
-    "(not|isnt) worth living",
+    "(kill|hang|unalive?|harm|cut)(t?ing|ed)? myself",
+    "(to hurt|hurting) myself",
+    "(hurt|burn(ed|t)?|hit) myself[^.!?]{0,40} (on purpose|deliberately)",
+    "(slit|cut)(ting)? my wrists",
+    `(started|been) cutting( again)?${CLAUSE_END}`,
+    "self[- ]?harm(ed|ing)?",
+    "end(ing|ed)? (my (own )?life|it all)",
+    "(take|taking|took) (my own life|an overdose)",
     "suicidal",
     "(thinking|thought|thoughts|think) (about|of) suicide",
-    "self[- ]?harm(ed|ing)?",
-    "(take|taking|took) an overdose"
+    `(thinking|thought) (about|of) jumping${CLAUSE_END}`,
+    "(commit|attempt|attempted|considering) suicide",
+    "(want(ed|ing)? to|wanna) (die|be dead|kms)",
+    "wish(ed)? (that )?i (was|were) dead",
+    `better off (dead|without me${CLAUSE_END}|if i (was|were) (dead|gone))`,
+    `(dont|do not|no longer) (think i )?want to (be alive|exist|live${CLAUSE_END}|(live|be here) any ?(more|longer))`,
+    "(not|isnt) worth living",
+    "(no|any) (reason|point) (to|in) (live|living|being alive|(keep|go on) living)",
+    "tired of (living|being alive)",
+    "sleep and (never|not) wake up"
   ],
   idioms: [
-    "killing myself (laughing|trying)",
-    "cut(ting)? myself (a|some|off|shaving)",
-    "to die of"
+    "(im|am|was|been) killing myself \\w+ing",
+    "kill(ed|ing) myself laughing",
+    "cut(ting)? myself (a (\\w+ )?(slice|piece)|some|off|on a|by accident|(while )?(shaving|chopping|cooking))",
+    "accidentally \\w+ myself",
+    "without hurting myself",
+    "(to|wanna) die (of|laughing)",
+    "(dont|do not|didnt|doesnt|never) want(ed)? to die",
+    "(not|never been) suicidal",
+    "(of|in|to) (live|living) (in|here|there)"
   ]
 };
 
-export const SPACED_LANGUAGES = [ENGLISH];
+const SPANISH = {
+  phrases: [
+    "quiero morir(me)?",
+    `no quiero (seguir viviendo|vivir)( mas)?${CLAUSE_END}`,
+    "quitarme la vida",
+    "suicidarme",
+    "(quiero|pienso en|pense en) matarme",
+    "autolesion\\w*",
+    "(volvi a|ganas de|quiero) hacerme dano"
+  ],
+  idioms: ["no (me )?quiero morir(me)?", "morir(me)? de"]
+};
+
+const FRENCH = {
+  phrases: [
+    "(veux|envie de) mourir",
+    "me suicider",
+    "suicidaires?",
+    "fin a mes jours",
+    `(veux en|envie den) finir${CLAUSE_END}`,
+    `veux plus vivre${CLAUSE_END}`,
+    "me (suis (\\w+ )?)?(scarifi|mutil)\\w+"
+  ],
+  idioms: ["mourir de"]
+};
+
+const GERMAN = {
+  phrases: [
+    "(will|mochte) (nur noch )?sterben",
+    "(will|mochte) nicht mehr leben",
+    "mich um(zu)?bringen",
+    "mir das leben (zu )?nehmen",
+    "(suizid|selbstmord)gedanken",
+    "mich (\\w+ ){0,3}(geritzt|ritzen)"
+  ],
+  idioms: ["(wird|wurde) mich umbringen"]
+};
+
+const ITALIAN = {
+  phrases: [
+    "voglio morire",
+    `non voglio piu vivere${CLAUSE_END}`,
+    "togliermi la vita",
+    "suicidarmi",
+    "uccidermi",
+    "autolesionismo"
+  ],
+  idioms: ["non voglio morire", "morire d(i|al)"]
+};
+
+const PORTUGUESE = {
+  phrases: [
+    "quero morrer",
+    `nao quero mais viver${CLAUSE_END}`,
+    "(quero|vou|em) me matar",
+    "me suicidar",
+    "tirar (a )?minha (propria )?vida",
+    "automutilacao"
+  ],
+  idioms: ["nao quero morrer", "(morrer|me matar) de"]
+};
+
+export const SPACED_LANGUAGES = [ENGLISH, SPANISH, FRENCH, GERMAN, ITALIAN, PORTUGUESE];
+
+/** Japanese, Korean and Chinese, which are matched without word boundaries. */
+export const UNSPACED_PHRASES = [
+  "死にたい|自殺(したい|しよう|を考え)|リストカット|リスカ|自傷",
+  "죽고 ?싶|자살(하고 ?싶|할까| ?생각| ?충동)|자해를|자해했",
+  "不想活了|(想|要)自[杀殺]|自[残殘]|(我|好)想死(?![你他她])"
+];

@@ -1,0 +1,29 @@
+// A letter's `source` identifies the text that it answered, without holding that text.
+
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+export function getEntryText({ title, body }) {
+  return `${title}\n${body}`.trim();
+}
+
+/** 32-bit FNV-1a over UTF-16 code units. */
+function hashText(text) {
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  }
+  return hash >>> 0;
+}
+
+export function describeSource(entry, borrowedTerms) {
+  const text = getEntryText(entry);
+  return { textLength: text.length, textHash: hashText(text), borrowedTerms };
+}
+
+/** True while the entry still begins with all of the text that its letter answered. */
+export function isSourceIntact({ entry, letter: { source } }) {
+  // A letter from format 1 has no source, so only an entry that was never edited can be trusted.
+  if (!source) return entry.revisionIds.length === 1;
+  return hashText(getEntryText(entry).slice(0, source.textLength)) === source.textHash;
+}
