@@ -1,5 +1,7 @@
+import { useEffect, useState } from "react";
 import { isDelivered, isWaiting } from "../features/letters/letterState";
-import { resolvePenPal } from "../features/letters/penPals";
+import { listRememberedNotes } from "../features/letters/memory";
+import { listPenPals, resolvePenPal } from "../features/letters/penPals";
 import { useObservable, useRuntime, useSetting, useStoreValue } from "./RuntimeContext";
 
 export function useAreLettersSupported() {
@@ -40,6 +42,17 @@ export function useMailbox(selectValue) {
   return useObservable(useRuntime().mailbox, selectValue);
 }
 
-export function useHasUnreadLetter() {
-  return useMailbox((state) => state.unreadLetters.length > 0);
+export function usePenPals() {
+  return listPenPals(useStoreValue((store) => store.listRecords("penPals")));
+}
+
+/** Must mount after the full load. */
+export function useRememberedNotes(penPalId) {
+  const { store, mailbox } = useRuntime();
+  const [notes, setNotes] = useState(() => listRememberedNotes(store, penPalId));
+  useEffect(
+    () => mailbox.subscribe(() => setNotes(listRememberedNotes(store, penPalId))),
+    [store, mailbox, penPalId]
+  );
+  return notes;
 }

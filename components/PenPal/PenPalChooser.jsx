@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { View } from "react-native";
-import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
-import { useWritingPenPal } from "../../contexts/useLetters";
+import { useRuntime } from "../../contexts/RuntimeContext";
+import { usePenPals, useWritingPenPal } from "../../contexts/useLetters";
 import { selectPenPal } from "../../features/letters/letterActions";
-import { listPenPals } from "../../features/letters/penPals";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import IconAction from "../common/IconAction";
@@ -15,7 +14,7 @@ import PenPalSummary from "./PenPalSummary";
 export default function PenPalChooser({ letter, onDone }) {
   const handleWriteError = useWriteErrorHandler("selectPenPal");
   const { store } = useRuntime();
-  const penPals = listPenPals(useStoreValue((reader) => reader.listRecords("penPals")));
+  const penPals = usePenPals();
   const activeId = useWritingPenPal(letter).id;
 
   function openForm(params) {

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { MAX_PEN_PAL_CHARACTER_LENGTH, MAX_PEN_PAL_NAME_LENGTH } from "../../constants/limits";
+import { PRESET_PEN_PALS } from "../../constants/penPals";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { deletePenPal, savePenPal, validatePenPalFields } from "../../features/letters/penPals";
 import { countCharacters } from "../../utils/text";
@@ -69,7 +70,7 @@ export default function PenPalForm({ penPal }) {
       {isConfirmingDelete && (
         <Dialog
           title={`Delete ${penPal.name}?`}
-          message="The letters they have written stay in your diary."
+          message={`The letters they have written stay in your diary. Any letter still on its way will come from ${PRESET_PEN_PALS[0].name} instead.`}
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => deletePenPal(store, penPal.id).then(closeForm, handleWriteError)}

@@ -1,7 +1,10 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import { useAreLettersSupported, useWritingPenPal } from "../../contexts/useLetters";
-import { setLettersEnabled } from "../../features/letters/letterActions";
+import { countWaitingLetters, setLettersEnabled } from "../../features/letters/letterActions";
+import { formatCount } from "../../utils/text";
+import Dialog from "../common/Dialog";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
@@ -12,6 +15,13 @@ export default function LettersSection() {
   const isSupported = useAreLettersSupported();
   const isEnabled = useSetting("lettersEnabled");
   const activePenPal = useWritingPenPal();
+  const [cancelCount, setCancelCount] = useState(0);
+
+  async function toggleLetters(isOn) {
+    const waitingCount = isOn ? 0 : await countWaitingLetters(store);
+    if (waitingCount > 0) setCancelCount(waitingCount);
+    else await setLettersEnabled(store, isOn);
+  }
 
   return (
     <SettingsSection title="Letters">
@@ -20,7 +30,7 @@ export default function LettersSection() {
           icon="email-outline"
           label="Letters"
           isOn={isEnabled}
-          onToggle={(value) => setLettersEnabled(store, value).catch(handleWriteError)}
+          onToggle={(isOn) => toggleLetters(isOn).catch(handleWriteError)}
         />
       )}
       <SettingsRow
@@ -29,6 +39,21 @@ export default function LettersSection() {
         detail={isSupported && isEnabled && activePenPal.name}
         onPress={() => router.navigate("/pals")}
       />
+      <SettingsRow
+        icon="lifebuoy"
+        label="Someone to talk to"
+        onPress={() => router.navigate("/support")}
+      />
+      {cancelCount > 0 && (
+        <Dialog
+          title="Switch letters off?"
+          message={`This cancels ${formatCount(cancelCount, "letter")} still on the way. The letters you have received stay in your diary.`}
+          cancelLabel="Keep them on"
+          confirmLabel="Switch off"
+          onConfirm={() => setLettersEnabled(store, false).catch(handleWriteError)}
+          onClose={() => setCancelCount(0)}
+        />
+      )}
     </SettingsSection>
   );
 }

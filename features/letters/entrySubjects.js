@@ -4,7 +4,7 @@ import { listExchanges } from "./exchanges";
 import { extractTerms, splitWords } from "./keywords";
 import { getEntryText } from "./letterSource";
 import { getNote } from "./notes";
-import { extractPeople } from "./people";
+import { extractPeople, extractProperNouns } from "./people";
 import { assessPassage, splitPassages } from "./significance";
 
 const SLICE_DURATION_MS = 12;
@@ -19,11 +19,12 @@ function extractSubjects(text) {
     terms: extractTerms(foldText(text)),
     words: new Set(splitWords(text)),
     people: extractPeople(text),
+    properNouns: extractProperNouns(text),
     events: events.map((event) => ({ score: event.score, people: extractPeople(event.text) }))
   };
 }
 
-/** `{ terms, words, people, events }`. `words` keep their case; an event is `{ score, people }`. */
+/** What recall compares entries by. `words` keep their case; an event is `{ score, people }`. */
 export function getSubjects(entry) {
   if (!subjectsByEntry.has(entry)) subjectsByEntry.set(entry, extractSubjects(getEntryText(entry)));
   return subjectsByEntry.get(entry);

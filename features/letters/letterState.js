@@ -5,7 +5,6 @@ import { resolvePenPal } from "./penPals";
 
 // A letter has the id of its entry, so an entry can never have two.
 
-const DUE_HOUR = 8;
 const MAX_AUTOMATIC_ATTEMPTS = 3;
 
 // "delivered" is in no `from` list, which makes it final. "none" is an entry without a letter.
@@ -24,7 +23,7 @@ function getLetterState(letter) {
   return hasContent(letter) ? letter.state : "none";
 }
 
-export function canTransition(letter, eventName) {
+function canTransition(letter, eventName) {
   return TRANSITIONS[eventName].from.includes(getLetterState(letter));
 }
 
@@ -56,11 +55,6 @@ export function transitionLetter(transaction, entryId, eventName, changes = {}) 
     ...changes,
     state: TRANSITIONS[eventName].to
   });
-}
-
-/** 08:00 local time on the next calendar day, whatever daylight saving does in between. */
-export function computeDueAt(now) {
-  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, DUE_HOUR).toISOString();
 }
 
 /** The due date of a request made now, or the earlier one that the letter has yet to reach. */
@@ -108,7 +102,7 @@ export function capDueDate(transaction, entry) {
  * Updates the letter and the Memory line of a saved `entry`. Only `isNewChoice` can order one: the entry is new, or
  * the user has just switched its reply on.
  */
-export function applyReplyChoice(transaction, entry, { isNewChoice = true } = {}) {
+export function applyReplyChoice(transaction, entry, { isNewChoice }) {
   if (!entry.wantsReply) transitionLetter(transaction, entry.id, "cancel");
   else if (isReplyRequested(transaction, entry)) capDueDate(transaction, entry);
   else if (isNewChoice) requestLetter(transaction, entry.id);

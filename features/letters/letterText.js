@@ -16,7 +16,8 @@ const UNSPACED_SCRIPTS = [
 
 const SENTENCE_PATTERN = /[^]*?(?:[.!?…؟।]+["'”’)]*(?=\s|$)|[。！？]+[」』”）]*)|[^]+/g;
 const SENTENCE_END_PATTERN = /[.!?…؟।。！？]["'”’)」』）]*$/;
-const QUESTION_END_PATTERN = /[?؟？][!！"'”’)」』）]*$/;
+const QUESTION_END_PATTERN = /(?:[?؟？]|か。)[!！"'”’)」』）]*$/;
+const TITLE_END_PATTERN = /\b(?:Mrs?|Ms|Dr|St)\.$/;
 const REFUSAL_PATTERN =
   /^[^]{0,40}\b(can['’]t|cannot|unable to) (assist|help with|fulfil+|comply)[^]{0,160}$/i;
 
@@ -39,7 +40,12 @@ export function countWords(text) {
 
 /** Joining the result gives `text` again. */
 export function splitSentences(text) {
-  return text.match(SENTENCE_PATTERN) ?? [];
+  const sentences = [];
+  for (const part of text.match(SENTENCE_PATTERN) ?? []) {
+    const followsTitle = TITLE_END_PATTERN.test(sentences.at(-1) ?? "");
+    sentences.push(followsTitle ? sentences.pop() + part : part);
+  }
+  return sentences;
 }
 
 export function getClosing(letterBody) {

@@ -33,6 +33,22 @@ export function resolvePenPal(reader, penPalId) {
   return findPenPal(reader, penPalId) ?? PRESETS[0];
 }
 
+/**
+ * `{ penPalId, name, letterCount }` for each writer of `letters`, which are newest first. A pal
+ * that is no longer among `penPals` keeps the name that it last signed.
+ */
+export function listSenders(letters, penPals) {
+  const senders = new Map();
+  for (const { penPalId, penPalName } of letters) {
+    if (!senders.has(penPalId)) {
+      const name = penPals.find(({ id }) => id === penPalId)?.name ?? penPalName;
+      senders.set(penPalId, { penPalId, name, letterCount: 0 });
+    }
+    senders.get(penPalId).letterCount += 1;
+  }
+  return [...senders.values()];
+}
+
 export function getPenPalStamp(penPalId) {
   return PRESETS.find(({ id }) => id === penPalId)?.stamp ?? CUSTOM_PEN_PAL_STAMP;
 }

@@ -17,13 +17,17 @@ const MAX_ENTRIES_PER_TERM = 3;
 // Reached by one six-letter word that is in 1 of 30 entries, or two that are in 1 of 6.
 const MIN_TOPIC_SCORE = 3.4;
 
-/** A word that earlier entries also spell in lower case only began a sentence. */
-function isPerson(person, exchanges, mentionCount) {
+/** Tells a relative or a name from a word whose capital only begins a sentence. */
+function isPerson({ person, mentions }, entry, exchanges) {
   if (Object.hasOwn(RELATIVES, person)) return true;
-  const lowerCaseCount = exchanges.filter(({ entry }) =>
-    getSubjects(entry).words.has(person)
-  ).length;
-  return lowerCaseCount * 2 < mentionCount;
+  const isUsedAsName =
+    getSubjects(entry).properNouns.has(person) ||
+    mentions.some(
+      ({ exchange, eventScore }) =>
+        eventScore > 0 || getSubjects(exchange.entry).properNouns.has(person)
+    );
+  const hasLowerCase = (exchange) => getSubjects(exchange.entry).words.has(person);
+  return isUsedAsName && exchanges.filter(hasLowerCase).length < mentions.length;
 }
 
 function listMentions(person, exchanges) {
@@ -40,9 +44,7 @@ function listMentions(person, exchanges) {
 function matchPeople(entry, exchanges) {
   return [...getSubjects(entry).people]
     .map((person) => ({ person, mentions: listMentions(person, exchanges) }))
-    .filter(
-      ({ person, mentions }) => mentions.length > 0 && isPerson(person, exchanges, mentions.length)
-    )
+    .filter((candidate) => candidate.mentions.length > 0 && isPerson(candidate, entry, exchanges))
     .map(({ person, mentions }) => ({
       person,
       mentions,

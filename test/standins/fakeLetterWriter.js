@@ -8,11 +8,20 @@ export const FIXED_LETTER =
  * `flags.writerThrows` and `flags.writerHangs` on each call.
  */
 export function createFakeLetterWriter(flags, onPrompt) {
+  let endHang = null;
+
   async function generateText(prompt) {
     onPrompt(prompt);
-    if (flags.writerHangs) await new Promise(() => {});
+    if (flags.writerHangs) await new Promise((resolve) => (endHang = resolve));
     if (flags.writerThrows) throw new Error("Injected LetterWriter fault: writerThrows");
     return FIXED_LETTER;
   }
-  return { isSupported: () => !flags.isWriterUnsupported, write: generateText };
+
+  function isSupported() {
+    // The app asks before each run, which is the first chance to see that the flag was cleared.
+    if (!flags.writerHangs) endHang?.();
+    return !flags.isWriterUnsupported;
+  }
+
+  return { isSupported, write: generateText };
 }

@@ -1,4 +1,4 @@
-import { formatLetterBody } from "../../features/letters/letterText";
+import { formatLetterBody, getClosingQuestion } from "../../features/letters/letterText";
 
 test("a long letter is cut at the last sentence end within 250 words", () => {
   const sentence = "This sentence has exactly seven short words. ";
@@ -34,4 +34,15 @@ test.each([
 
 test("a name with pattern characters is matched literally", () => {
   expect(formatLetterBody("Hello.\nDr. (Moss)-*", "Dr. (Moss)-*")).toBe("Hello.");
+});
+
+test.each([
+  ["Really? I am glad. What came next?\n\nYours,", "What came next?"],
+  ["Dear you,\n\nHow was the soup?", "How was the soup?"],
+  ["Good. Did Dr. Rao ring back?", "Did Dr. Rao ring back?"],
+  ["よかったですね。明日は何をしますか？", "明日は何をしますか？"],
+  ["よかったですね。明日は何をしますか。", "明日は何をしますか。"],
+  ["Sleep well.", ""]
+])("the closing question of %j is %j", (letterBody, expectedQuestion) => {
+  expect(getClosingQuestion(letterBody)).toBe(expectedQuestion);
 });

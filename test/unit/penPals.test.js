@@ -1,13 +1,16 @@
 import { PRESET_PEN_PALS } from "../../constants/penPals";
+import { selectPenPal } from "../../features/letters/letterActions";
 import {
   deletePenPal,
   findPenPal,
+  listPenPals,
+  listSenders,
   savePenPal,
   validatePenPalFields
 } from "../../features/letters/penPals";
 import { launchRuntime, skipToNextMorning, writeEntry } from "../support/testRuntime";
 
-const [SUNNY] = PRESET_PEN_PALS;
+const [SUNNY, FERN] = PRESET_PEN_PALS;
 
 test.each([
   [{ name: " ", character: "" }, ["name"]],
@@ -45,6 +48,20 @@ describe("deleting a pal", () => {
     expect(runtime.store.getRecord("letters", entry.id).penPalName).toBe("Moss");
   });
 
+  test("keeps the name that it last signed, also after a restart", async () => {
+    for (const name of ["Mossy", "Moss II", "Captain"]) {
+      await skipToNextMorning(runtime);
+      await savePenPal(runtime.store, { id: penPalId, name, character: "", tone: "wise" });
+      await writeEntry(runtime, { body: "text" });
+    }
+    await skipToNextMorning(runtime);
+
+    await deletePenPal(runtime.store, penPalId);
+
+    const getName = ({ mailbox }) => listSenders(mailbox.listLetters(), listPenPals([]))[0].name;
+    expect([runtime, await launchRuntime(runtime)].map(getName)).toEqual(["Captain", "Captain"]);
+  });
+
   test("removes its Memory", async () => {
     await skipToNextMorning(runtime);
 
@@ -66,4 +83,14 @@ describe("deleting a pal", () => {
 
     expect(findPenPal(runtime.store, SUNNY.id).name).toBe("Sunny");
   });
+});
+
+test("choosing a pal for a page hands over its waiting letter", async () => {
+  const runtime = await launchRuntime();
+  const { id } = await writeEntry(runtime, { body: "text" });
+
+  await selectPenPal(runtime.store, FERN.id, id);
+  await skipToNextMorning(runtime);
+
+  expect(runtime.store.getRecord("letters", id).penPalName).toBe("Fern");
 });

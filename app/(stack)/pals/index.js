@@ -1,9 +1,11 @@
+import { router } from "expo-router";
 import InlineMessage from "../../../components/common/InlineMessage";
 import ScrollScreen from "../../../components/common/ScrollScreen";
 import Sheet from "../../../components/Paper/Sheet";
-import LetterArchiveSection from "../../../components/PenPal/LetterArchiveSection";
+import SenderSections from "../../../components/PenPal/SenderSections";
 import PenPalChooser from "../../../components/PenPal/PenPalChooser";
 import InfoRow from "../../../components/Settings/InfoRow";
+import SettingsRow from "../../../components/Settings/SettingsRow";
 import SettingsSection from "../../../components/Settings/SettingsSection";
 import { useAreLettersSupported } from "../../../contexts/useLetters";
 
@@ -23,7 +25,7 @@ export default function PenPalsScreen() {
           />
         </Sheet>
       )}
-      <LetterArchiveSection />
+      <SenderSections />
       <SettingsSection title="Good to know">
         <InfoRow
           icon="drama-masks"
@@ -34,6 +36,11 @@ export default function PenPalsScreen() {
           icon="lifebuoy"
           title="When it can't wait"
           text="A pal can't help in a crisis. Please turn to a person you trust, or call a local crisis line."
+        />
+        <SettingsRow
+          icon="phone-outline"
+          label="Find someone to talk to"
+          onPress={() => router.navigate("/support")}
         />
       </SettingsSection>
     </ScrollScreen>
