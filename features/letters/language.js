@@ -36,14 +36,23 @@ const LANGUAGE_NAMES = {
 const DETECTOR_CODES = { nb: "no", nn: "no" };
 
 const SAMPLE_LENGTH = 1000;
-const MIN_ACCURACY = 0.3;
+// A few words in the Latin script, such as "Lunch.", could be in many languages.
+const MIN_LATIN_LENGTH = 20;
+const NON_LATIN_LETTER_PATTERN = /(?![A-\u024F])\p{L}/u;
+// Another language must score this many times the device's to be chosen instead.
+const MIN_ACCURACY_RATIO = 3;
+
+function detectLanguageCode(text, deviceCode) {
+  if (text.length < MIN_LATIN_LENGTH && !NON_LATIN_LETTER_PATTERN.test(text)) return deviceCode;
+  // Required here so that its tables are not built at launch.
+  const guesses = require("tinyld").detectAll(text, { only: Object.keys(LANGUAGE_NAMES) });
+  const deviceAccuracy = guesses.find(({ lang }) => lang === deviceCode)?.accuracy ?? 0;
+  return guesses[0]?.accuracy > deviceAccuracy * MIN_ACCURACY_RATIO ? guesses[0].lang : deviceCode;
+}
 
 /** The English name of the entry's language or, when that is unclear, of the device's. */
 export function detectLanguageName(entry, deviceLanguageCode) {
-  // Required here so that its tables are not built at launch.
-  const { detectAll } = require("tinyld");
   const sample = sliceText(getEntryText(entry), 0, SAMPLE_LENGTH);
-  const [guess] = detectAll(sample, { only: Object.keys(LANGUAGE_NAMES) });
-  const deviceCode = DETECTOR_CODES[deviceLanguageCode] ?? deviceLanguageCode;
-  return LANGUAGE_NAMES[guess?.accuracy >= MIN_ACCURACY ? guess.lang : deviceCode] ?? "English";
+  const code = detectLanguageCode(sample, DETECTOR_CODES[deviceLanguageCode] ?? deviceLanguageCode);
+  return LANGUAGE_NAMES[code] ?? "the language of the entry";
 }

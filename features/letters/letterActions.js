@@ -6,7 +6,8 @@ export function setWantsReply(store, entryId, wantsReply) {
   return store.runTransaction((transaction) => {
     const entry = transaction.getRecord("entries", entryId);
     if (!isLiveRecord(entry)) return;
-    applyReplyChoice(transaction, transaction.putRecord("entries", { ...entry, wantsReply }));
+    const changedEntry = transaction.putRecord("entries", { ...entry, wantsReply });
+    applyReplyChoice(transaction, changedEntry, { isNewChoice: true });
   });
 }
 
