@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import { useAreLettersSupported, useWritingPenPal } from "../../contexts/useLetters";
-import { countWaitingLetters, setLettersEnabled } from "../../features/letters/letterActions";
+import { setLettersEnabled } from "../../features/letters/letterActions";
 import { formatCount } from "../../utils/text";
 import Dialog from "../common/Dialog";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
@@ -11,14 +11,15 @@ import SettingsSection from "./SettingsSection";
 
 export default function LettersSection() {
   const handleWriteError = useWriteErrorHandler("setLettersEnabled");
-  const { store } = useRuntime();
+  const { store, letterDelivery } = useRuntime();
   const isSupported = useAreLettersSupported();
   const isEnabled = useSetting("lettersEnabled");
   const activePenPal = useWritingPenPal();
   const [cancelCount, setCancelCount] = useState(0);
 
   async function toggleLetters(isOn) {
-    const waitingCount = isOn ? 0 : await countWaitingLetters(store);
+    await store.loadAllRecords();
+    const waitingCount = isOn ? 0 : letterDelivery.listWaitingLetters().length;
     if (waitingCount > 0) setCancelCount(waitingCount);
     else await setLettersEnabled(store, isOn);
   }

@@ -11,11 +11,6 @@ export function setWantsReply(store, entryId, wantsReply) {
   });
 }
 
-export async function countWaitingLetters(store) {
-  await store.loadAllRecords();
-  return store.listRecords("letters").filter(isWaiting).length;
-}
-
 export function setLettersEnabled(store, isEnabled) {
   return store.runTransaction((transaction) => {
     transaction.putSetting("lettersEnabled", isEnabled);

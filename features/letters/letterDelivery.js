@@ -48,6 +48,11 @@ export function createLetterDelivery({
     return isSupported;
   }
 
+  /** The letters that are pending, being written or failed, among the rows that are loaded. */
+  function listWaitingLetters() {
+    return [...waitingIds].map((id) => store.getRecord("letters", id));
+  }
+
   function canAttempt(letter) {
     if (hasExhaustedAttempts(letter)) return false;
     if (letter.state === "failed" && attemptedIds.has(letter.id)) return false;
@@ -59,8 +64,7 @@ export function createLetterDelivery({
     const timeZone = clock.getTimeZone();
     const getSortKey = (letter) =>
       getDueDate(letter, timeZone) + store.getRecord("entries", letter.id).createdAt;
-    return [...waitingIds]
-      .map((id) => store.getRecord("letters", id))
+    return listWaitingLetters()
       .filter(canAttempt)
       .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)))[0];
   }
@@ -115,5 +119,5 @@ export function createLetterDelivery({
     scheduleNextRun();
   });
 
-  return { getState, subscribe, refreshSupport, deliverDueLetters };
+  return { getState, subscribe, refreshSupport, listWaitingLetters, deliverDueLetters };
 }
