@@ -55,7 +55,7 @@ function restoreRecords(transaction, backup, { mode, crypto }) {
   const recordSet = omitLostFiles(transaction, backup);
   mergeRecords(transaction, RANKING_FUNCTIONS[mode](transaction, recordSet, crypto));
   for (const entry of transaction.committed.listRecords("entries")) {
-    if (isRedundantCopy(transaction, entry)) withdrawEntry(transaction, entry);
+    if (mode === "merge" && isRedundantCopy(transaction, entry)) withdrawEntry(transaction, entry);
     if (isInTrash(transaction.getRecord("entries", entry.id))) {
       transitionLetter(transaction, entry.id, "cancel");
     }

@@ -36,31 +36,34 @@ function filterEntryIds(periods, isKept) {
     .filter((period) => period.entryIds.length > 0);
 }
 
-function buildPeriod(entryIds, startedAt, knownTimestamps) {
-  const latest = knownTimestamps.filter(Boolean).sort().pop();
-  return { startedAt, expectedAt: isClearlyBefore(startedAt, latest) ? latest : null, entryIds };
+/** A period that starts now. Any of `pastTimestamps` may itself come from a wrong clock. */
+function buildPeriod(transaction, entryIds, pastTimestamps) {
+  const startedAt = transaction.timestamp;
+  const [expectedAt = null] = [getLatestReading(transaction), ...pastTimestamps]
+    .filter((timestamp) => isClearlyBefore(startedAt, timestamp))
+    .sort();
+  return { startedAt, expectedAt, entryIds };
 }
 
 /** Starts the retention period of `entries`, which have just entered this device's trash. */
 export function startRetention(transaction, entries) {
   if (entries.length === 0) return;
   const entryIds = new Set(entries.map((entry) => entry.id));
-  const knownTimestamps = [
-    getLatestReading(transaction),
-    ...entries.map((entry) => entry.updatedAt)
-  ];
+  const latestTimestamps = ["createdAt", "updatedAt"].map((fieldName) =>
+    entries.map((entry) => entry[fieldName]).sort().pop()
+  );
   transaction.setLocalValue(PERIODS_NAME, [
     ...filterEntryIds(listPeriods(transaction), (id) => !entryIds.has(id)),
-    buildPeriod([...entryIds], transaction.timestamp, knownTimestamps)
+    buildPeriod(transaction, [...entryIds], latestTimestamps)
   ]);
 }
 
-function adjustPeriod(period, timestamp) {
+function adjustPeriod(transaction, period) {
   const { startedAt, expectedAt, entryIds } = period;
-  const isClockCorrected = expectedAt !== null && !isClearlyBefore(timestamp, expectedAt);
-  const isClockSetBack = isClearlyBefore(timestamp, startedAt);
+  const isClockCorrected = expectedAt !== null && !isClearlyBefore(transaction.timestamp, expectedAt);
+  const isClockSetBack = isClearlyBefore(transaction.timestamp, startedAt);
   return isClockCorrected || isClockSetBack
-    ? buildPeriod(entryIds, timestamp, [startedAt, expectedAt])
+    ? buildPeriod(transaction, entryIds, [startedAt])
     : period;
 }
 
@@ -73,7 +76,7 @@ export function updateRetention(transaction) {
   const storedPeriods = listPeriods(transaction);
   const periods = filterEntryIds(storedPeriods, (id) =>
     isInTrash(transaction.getRecord("entries", id))
-  ).map((period) => adjustPeriod(period, timestamp));
+  ).map((period) => adjustPeriod(transaction, period));
   if (JSON.stringify(periods) === JSON.stringify(storedPeriods)) return;
   transaction.setLocalValue(PERIODS_NAME, periods.length > 0 ? periods : null);
 }
