@@ -18,7 +18,7 @@ export function useBackupExport(runTask) {
   async function exportAndShare() {
     const startedAt = clock.getNow().toISOString();
     const { path, absentFileCount } = await runTask("Packing your diary…", (options) =>
-      exportBackup({ store, files, clock, photoCleaner, errorReporter }, options)
+      exportBackup({ store, files, clock, photoCleaner }, options)
     );
     const file = { uri: await files.resolveUri(path), fileName: path.split("/").pop() };
     await shareFile(file);

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { useDiaryFilePicker } from "../../contexts/useDiaryFilePicker";
 import {
   commitBackup,
   discardStagedBackup,
@@ -13,7 +14,7 @@ import { describeRestore } from "./restoreMessages";
 export function useBackupRestore(runTask) {
   const { store, files, crypto, photoStorage, photoCleaner, customFont, errorReporter } =
     useRuntime();
-  const { appLock, documentPicker } = useRuntime();
+  const pickDiaryFile = useDiaryFilePicker("backup", startRestore);
   const [stagedBackup, setStagedBackup] = useState(null);
 
   function handleError(error) {
@@ -24,7 +25,7 @@ export function useBackupRestore(runTask) {
 
   async function pickAndStage(options) {
     // The iOS picker copies the file before it returns, which is slow for a large backup.
-    const document = await appLock.runWithSystemUi(documentPicker.pickDocument);
+    const document = await pickDiaryFile();
     if (!document) return;
     setStagedBackup(await stageBackup({ files, errorReporter }, document.uri, options));
   }

@@ -8,19 +8,17 @@ import {
   omitDeviceSettings
 } from "./backupFormat";
 import { processFiles } from "./processFiles";
-import { createZipWriter } from "./zipWriter";
+import { writeZipFile } from "./zipWriter";
 
-async function writeArchive({ store, files, clock }, fileWriter, options) {
+async function addBackupFiles({ store, files, clock }, addFile, options) {
   const recordSet = omitDeviceSettings(buildRecordSet(store.listRecords));
   const createdAt = clock.getNow().toISOString();
-  const zipWriter = createZipWriter(fileWriter);
   const absentFiles = [];
   await processFiles(listReferencedFiles(recordSet), options, async ({ path }) => {
-    if (await files.hasFile(path)) await zipWriter.addFile(path, await files.readBytes(path));
+    if (await files.hasFile(path)) await addFile(path, await files.readBytes(path));
     else absentFiles.push(path);
   });
-  await zipWriter.addFile(DATA_FILE.path, encodeBackupData({ recordSet, createdAt, absentFiles }));
-  await zipWriter.finishArchive();
+  await addFile(DATA_FILE.path, encodeBackupData({ recordSet, createdAt, absentFiles }));
   return absentFiles.length;
 }
 
@@ -28,20 +26,15 @@ async function writeArchive({ store, files, clock }, fileWriter, options) {
  * Writes a backup and resolves to `{ path, absentFileCount }`. `options` is `{ signal, onProgress }`.
  * The receiving app may read the file later, so it stays until the next export, launch or erasure.
  */
-export async function exportBackup({ store, files, clock, photoCleaner, errorReporter }, options) {
+export async function exportBackup({ store, files, clock, photoCleaner }, options) {
   const path = `${EXPORT_DIRECTORY}/dear-morrow-${getTodayKey(clock)}.zip`;
   await store.loadAllRecords();
   await files.deleteDirectory(EXPORT_DIRECTORY);
-  try {
-    const fileWriter = await files.openWriter(path);
-    const absentFileCount = await photoCleaner
-      .runWithoutCleanup(() => writeArchive({ store, files, clock }, fileWriter, options))
-      .finally(fileWriter.closeFile);
-    return { path, absentFileCount };
-  } catch (error) {
-    await files
-      .deleteDirectory(EXPORT_DIRECTORY)
-      .catch(errorReporter.createHandler("deleteExport"));
-    throw error;
-  }
+  let absentFileCount;
+  await photoCleaner.runWithoutCleanup(() =>
+    writeZipFile(files, path, async (addFile) => {
+      absentFileCount = await addBackupFiles({ store, files, clock }, addFile, options);
+    })
+  );
+  return { path, absentFileCount };
 }

@@ -1,4 +1,5 @@
 import { isErased, isLiveRecord } from "../store/records";
+import { getDraftName } from "./draftStorage";
 import { LIVE_FIELDS, putEntryInTrash, withdrawEntry } from "./trash";
 
 // The same on every device, so importing a file twice creates equal versions, and below every
@@ -28,7 +29,7 @@ export function putImportedEntry(transaction, { revisionId, photos, ...fields })
 export function eraseImportedEntry(transaction, entryId) {
   const entry = transaction.getRecord("entries", entryId);
   if (!isLiveRecord(entry)) return null;
-  if (entry.updatedAt !== IMPORT_TIMESTAMP) {
+  if (entry.updatedAt !== IMPORT_TIMESTAMP || transaction.getLocalValue(getDraftName(entryId))) {
     putEntryInTrash(transaction, entry);
     return "trashed";
   }

@@ -137,11 +137,3 @@ export function mergeRecords(transaction, recordSet) {
   startRetention(transaction, listTrashArrivals(transaction, changes, recordSet.photos));
   refreshMemories(transaction);
 }
-
-/** Deleted once compaction uses dropSupersededVersions. */
-export function selectNewerRecord(current, candidate) {
-  return candidate.updatedAt + JSON.stringify(candidate) >
-    current.updatedAt + JSON.stringify(current)
-    ? candidate
-    : current;
-}
