@@ -13,12 +13,12 @@ const TEXT_PROPS = { color: "onTint", allowFontScaling: false, className: "text-
 /** A small likeness of the cover that the book of `range` will have. */
 export default function CoverPreview({ range }) {
   const { colors, tints } = useAppearance();
-  const { title, subtitle } = describeRange(range, useDates());
+  const { title, subtitle, label } = describeRange(range, useDates());
   return (
     <View
       accessible
       role="img"
-      aria-label={`${title}, ${subtitle}`}
+      aria-label={label}
       aria-live="polite"
       className="h-[244px] w-[172px] self-center rounded-l-sm rounded-r-lg p-2.5"
       style={{ backgroundColor: tints.mint, boxShadow: SHADOWS.button }}

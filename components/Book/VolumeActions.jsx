@@ -7,7 +7,7 @@ import SettingsRow from "../Settings/SettingsRow";
 import SettingsSection from "../Settings/SettingsSection";
 import { usePdfSharing } from "./usePdfSharing";
 
-const CAPACITY_NOTE = `An A5 PDF to print or keep. One book holds up to ${MAX_VOLUME_ENTRY_COUNT} pages of your diary or about 60 large photos; more comes in volumes.`;
+const CAPACITY_NOTE = `An A5 PDF to print or keep. One book holds up to ${MAX_VOLUME_ENTRY_COUNT} pages of your diary or about 60 large photos; more comes in\u00A0volumes.`;
 
 /** One button for a book that fits one volume, and otherwise a row for each volume. */
 export default function VolumeActions({ volumes }) {
@@ -15,13 +15,12 @@ export default function VolumeActions({ volumes }) {
   const { shareVolume, dialog } = usePdfSharing();
 
   function renderVolumeRow(volume) {
-    const { title, subtitle } = describeRange(volume.range, dateFormatter);
     return (
       <SettingsRow
         key={volume.number}
         icon="book-outline"
         label={`Volume ${volume.number}`}
-        detail={`${title}, ${subtitle}`}
+        detail={describeRange(volume.range, dateFormatter).label}
         onPress={() => shareVolume(volume)}
       />
     );
@@ -40,7 +39,7 @@ export default function VolumeActions({ volumes }) {
           onPress={() => shareVolume(volumes[0])}
         />
       )}
-      <AppText variant="secondary" className="px-2 text-center">
+      <AppText variant="secondary" className="px-2 pb-2">
         {CAPACITY_NOTE}
       </AppText>
       {dialog}

@@ -16,7 +16,7 @@ export default function DarkModeRow() {
   const chosenTheme = THEMES[useSetting("theme")];
   const isThemeReplaced = useIsDarkOverride() && !chosenTheme.isDark;
   return (
-    <View className="border-b border-line pb-1">
+    <View className="gap-1 border-y border-line py-1.5">
       <SwitchRow
         label={LABEL}
         value={followsDarkMode}
@@ -28,7 +28,7 @@ export default function DarkModeRow() {
         </AppText>
       </SwitchRow>
       {isThemeReplaced && (
-        <AppText variant="secondary" face="italic" className="pb-2">
+        <AppText variant="secondary" face="italic" className="pb-1">
           Your device is dark now. {chosenTheme.label} comes back when it is&nbsp;light.
         </AppText>
       )}

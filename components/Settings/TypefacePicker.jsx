@@ -18,6 +18,9 @@ const REJECTION_MESSAGES = {
   corrupt: "The file is damaged."
 };
 
+// Lets both buttons share a row at 320 wide.
+const COMPACT_BUTTON = { paddingHorizontal: 6 };
+
 /** Each built-in name is set in its typeface. An imported font may have no letters to set one in. */
 function listOptions(selectedKind, hasImportedFont) {
   const builtInOptions = Object.entries(TYPEFACES).map(([value, typeface]) => ({
@@ -59,10 +62,11 @@ export default function TypefacePicker() {
         value={selectedKind}
         onChange={(value) => store.updateSettings({ fontKind: value }).catch(handleWriteError)}
       />
-      <View className="flex-row flex-wrap justify-center pt-1">
+      <View className="flex-row flex-wrap justify-evenly pt-1">
         <Button
           label={loadedFont ? "Replace font…" : "Import a font…"}
           variant="text"
+          style={COMPACT_BUTTON}
           isBusy={isImporting}
           onPress={importFont}
         />
@@ -70,6 +74,7 @@ export default function TypefacePicker() {
           <Button
             label="Remove font"
             variant="dangerText"
+            style={COMPACT_BUTTON}
             onPress={() => customFont.removeFont().catch(handleWriteError)}
           />
         )}

@@ -19,7 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow items-center justify-center rounded-full px-1.5 ${isSelected ? "bg-sheet" : "bg-well"}`}
+              className={`grow items-center justify-center rounded-full px-0.5 ${isSelected ? "bg-sheet" : "bg-well"}`}
             >
               <AppText
                 variant="secondary"

@@ -10,6 +10,9 @@ import { html, trustHtml } from "./html";
 const CONTENT_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 
+// In text widths. A taller row would not fit on one sheet with a month's name, a date and a title.
+const MAX_ROW_HEIGHT = 0.85;
+
 function renderText(text) {
   const paragraphs = text
     .trimEnd()
@@ -25,7 +28,8 @@ function renderPhotoRow(prints) {
     const source = trustHtml(`data:image/jpeg;base64,${photo.base64}`);
     return html`<div class="print" style="${style}"><img src="${source}" /></div>`;
   });
-  return html`<div class="photos">${cells}</div>`;
+  const width = formatPercent(Math.min(1, MAX_ROW_HEIGHT / prints[0].height));
+  return html`<div class="photos" style="width: ${width}">${cells}</div>`;
 }
 
 function renderLetter({ body, penPalName }) {

@@ -64,7 +64,8 @@ h3 { ${formatFont("semibold", 16)} line-height: 24pt; }
 .seal { width: 31pt; height: 31pt; margin-left: 10pt; }
 .text { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; orphans: 2; widows: 2; }
 p.text + p.text { margin-top: 8pt; }
-.photos { display: flex; align-items: flex-start; padding: ${formatPercent(PRINT_GAP / 2)} 0; break-inside: avoid; }
+.photos { margin: 0 auto; display: flex; align-items: flex-start; padding: ${formatPercent(PRINT_GAP / 2)} 0; break-inside: avoid; }
+.text + .photos, .photos + .text, .opening:not(.before-text) + .text { margin-top: 4pt; }
 .print { position: relative; flex: none; }
 .print img {
   position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: cover;
@@ -77,7 +78,7 @@ function buildLetterRules({ formatFont }) {
   return `
 .letter { margin-top: 12pt; border: 0.75pt solid ${colors.line}; break-inside: avoid; }
 .airmail { display: block; width: 100%; }
-.letter-body { padding: 16pt 18pt 6pt; ${formatFont("italic", 11.5)} }
+.letter-body { padding: 14pt 16pt 4pt; ${formatFont("italic", 10.5)} line-height: 16.5pt; }
 .signature { color: ${colors.accent}; text-align: right; ${formatFont("signature", 14)} line-height: 34pt; }`;
 }
 

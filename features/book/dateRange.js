@@ -31,23 +31,27 @@ function coversWholeMonths({ firstDateKey, lastDateKey }) {
   );
 }
 
+/** Equal ends are named once. No-break spaces keep each end on one line. */
 function formatEnds({ firstDateKey, lastDateKey }, formatDateKey, separator) {
-  return [...new Set([formatDateKey(firstDateKey), formatDateKey(lastDateKey)])].join(separator);
+  const ends = new Set([formatDateKey(firstDateKey), formatDateKey(lastDateKey)]);
+  return [...ends].map((end) => end.replaceAll(" ", "\u00A0")).join(separator);
 }
 
-/** The `{ title, subtitle }` of a book's cover. `dateFormatter` is from utils/dateFormatter.js. */
+/** The `title` and `subtitle` of a book's cover, and a `label` that says both in one line. */
 export function describeRange(range, dateFormatter) {
   const { formatMonth, formatMonthAndYear, formatDayAndMonth, formatDateWithYear } = dateFormatter;
   const years = formatEnds(range, getYear, "–");
   if (isSameRange(range, getMonthRange(range.firstDateKey))) {
-    return { title: formatMonth(toMonthKey(range.firstDateKey)), subtitle: years };
+    const monthKey = toMonthKey(range.firstDateKey);
+    return { title: formatMonth(monthKey), subtitle: years, label: formatMonthAndYear(monthKey) };
   }
   const isOneYear = isWithinOneYear(range);
   const formatMonthKey = isOneYear ? formatMonth : formatMonthAndYear;
   const formatDay = isOneYear ? formatDayAndMonth : formatDateWithYear;
   const formatEnd = (dateKey) =>
     coversWholeMonths(range) ? formatMonthKey(toMonthKey(dateKey)) : formatDay(dateKey);
-  return { title: years, subtitle: formatEnds(range, formatEnd, " to ") };
+  const subtitle = formatEnds(range, formatEnd, " to ");
+  return { title: years, subtitle, label: isOneYear ? `${subtitle} ${years}` : subtitle };
 }
 
 /** Made of dates alone, so nothing that the user wrote reaches a path. */
