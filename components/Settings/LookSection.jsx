@@ -1,22 +1,28 @@
 import { View } from "react-native";
 import { PAPERS } from "../../constants/papers";
 import { THEMES } from "../../constants/themes";
-import { useDates } from "../../contexts/DateContext";
-import EntryPage from "../Entry/EntryPage";
-import PaperTexture from "../Paper/PaperTexture";
-import Ruling from "../Paper/Ruling";
+import { useAppearance } from "../../contexts/AppearanceContext";
+import PageLayout from "../Page/PageLayout";
+import PageText from "../Page/PageText";
+import PaperSwatch from "../Paper/PaperSwatch";
+import Sheet from "../Paper/Sheet";
 import DarkModeRow from "./DarkModeRow";
 import SettingsSection from "./SettingsSection";
 import SwatchPicker from "./SwatchPicker";
 import TextSizePicker from "./TextSizePicker";
 import TypefacePicker from "./TypefacePicker";
 
-const SAMPLE_ENTRY = {
-  title: "",
-  body: "Dear future me, this is how your pages will look.",
-  mood: null
-};
-const NO_PHOTOS = [];
+// Its height fits the largest text, so choosing a size does not move the controls beneath it.
+function SamplePage() {
+  const { paper } = useAppearance();
+  return (
+    <Sheet texture={paper.texture} className="min-h-[182px]">
+      <PageLayout>
+        <PageText text={"This is how your pages will\u00A0look."} />
+      </PageLayout>
+    </Sheet>
+  );
+}
 
 function renderThemeSwatch({ colors }) {
   return (
@@ -29,20 +35,18 @@ function renderThemeSwatch({ colors }) {
   );
 }
 
-function renderPaperSwatch({ ruling, texture }) {
+function renderPaperSwatch(paper) {
   return (
     <View className="h-[52px] w-10 overflow-hidden rounded-[10px] border border-line bg-sheet">
-      <PaperTexture texture={texture} />
-      {ruling && <Ruling ruling={ruling} linePitch={14} ruleOffset={11.5} lineCount={4} />}
+      <PaperSwatch paper={paper} />
     </View>
   );
 }
 
 export default function LookSection() {
-  const { todayKey } = useDates();
   return (
     <>
-      <EntryPage entry={{ ...SAMPLE_ENTRY, entryDate: todayKey }} photos={NO_PHOTOS} />
+      <SamplePage />
       <SettingsSection title="Look">
         <View className="gap-3 pb-1 pt-3.5">
           <SwatchPicker

@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { useTypeface } from "../../contexts/AppearanceContext";
 import { getFaceStyle } from "../../features/fonts/typeface";
 
@@ -63,7 +63,12 @@ export default function AppText({
   return (
     <Text
       className={`${COLOR_CLASSES[color ?? defaults.color]} ${className}`}
-      style={[size, getFaceStyle(typeface, face ?? defaults.face, size.fontSize), style]}
+      // NativeWind appends the classes to an array, where old ones would stay once it is memoized.
+      style={StyleSheet.flatten([
+        size,
+        getFaceStyle(typeface, face ?? defaults.face, size.fontSize),
+        style
+      ])}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import { Platform, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { useAppearance, useTypeface } from "../../contexts/AppearanceContext";
 
 const SELECTION_ALPHA = "55";
@@ -16,7 +16,7 @@ export default function AppTextInput({
   return (
     <TextInput
       className={`text-ink ${className}`}
-      style={[typeface[face], style]}
+      style={StyleSheet.flatten([typeface[face], style])}
       placeholderTextColor={colors.inkSoft}
       // iOS derives a translucent highlight from selectionColor; Android paints it as given.
       selectionColor={Platform.OS === "android" ? colors.accent + SELECTION_ALPHA : colors.accent}

@@ -1,11 +1,11 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SHADOWS } from "../../constants/themes";
 
 export default function Card({ className = "", style, ...props }) {
   return (
     <View
       className={`rounded-card border border-line bg-sheet ${className}`}
-      style={[{ boxShadow: SHADOWS.sheet }, style]}
+      style={StyleSheet.flatten([{ boxShadow: SHADOWS.sheet }, style])}
       {...props}
     />
   );

@@ -10,7 +10,6 @@ const BALANCED_LINE_PROPS = { textBreakStrategy: "balanced", lineBreakStrategyIO
 export default function InlineMessage({
   icon,
   tint = "rose",
-  mood,
   title,
   message,
   action,
@@ -18,7 +17,7 @@ export default function InlineMessage({
 }) {
   return (
     <View className={`items-center gap-4 px-7 ${className}`}>
-      {icon && <Stamp icon={icon} tint={tint} mood={mood} width={56} rotation={-5} />}
+      {icon && <Stamp icon={icon} tint={tint} width={56} rotation={-5} />}
       <AppText role="heading" variant="lead" className="text-center" {...BALANCED_LINE_PROPS}>
         {title}
       </AppText>

@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useAndroidBack } from "../../contexts/useAndroidBack";
@@ -8,6 +9,14 @@ import ThemedView from "./ThemedView";
 export default function Overlay({ label, onClose, children }) {
   useAndroidBack(onClose);
   useEffect(() => Keyboard.dismiss(), []);
+
+  // A notification or a link can open another screen while this one's overlay shows.
+  const isFocused = useIsFocused();
+  const handleBlur = useEffectEvent(() => onClose?.());
+  useEffect(() => {
+    if (!isFocused) handleBlur();
+  }, [isFocused]);
+
   useOverlay(
     <ThemedView
       role="dialog"

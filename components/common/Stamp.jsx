@@ -5,8 +5,8 @@ import { useAppearance } from "../../contexts/AppearanceContext";
 import Icon from "./Icon";
 
 /** A perforated postage stamp in the color `tint`, a key of the theme's `tints`. */
-export default function Stamp({ icon, tint, mood, width = 48, rotation = 0 }) {
-  const { colors, tints, moodColors } = useAppearance();
+export default function Stamp({ icon, tint, width = 48, rotation = 0 }) {
+  const { colors, tints } = useAppearance();
   const height = (width * STAMP_HEIGHT) / STAMP_WIDTH;
   return (
     <View
@@ -20,7 +20,7 @@ export default function Stamp({ icon, tint, mood, width = 48, rotation = 0 }) {
         viewBox={`0 0 ${STAMP_WIDTH} ${STAMP_HEIGHT}`}
         style={StyleSheet.absoluteFill}
       >
-        <Path d={STAMP_OUTLINE} fill={moodColors[mood] ?? tints[tint]} />
+        <Path d={STAMP_OUTLINE} fill={tints[tint]} />
         <Path d={STAMP_FRAME} fill="none" stroke={colors.onTint} strokeOpacity={0.35} />
       </Svg>
       <Icon name={icon} size={Math.round(width * 0.54)} color="onTint" />
