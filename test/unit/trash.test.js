@@ -1,6 +1,15 @@
-import { deleteEntry, purgeEntries, restoreEntry } from "../../features/diary/trash";
+import { exportBackup } from "../../features/backup/exportBackup";
+import { listOfferedDrafts } from "../../features/diary/draftStorage";
+import {
+  deleteEntry,
+  purgeEntries,
+  restoreEntries,
+  restoreEntry
+} from "../../features/diary/trash";
+import { createEditorSession } from "../../features/editor/editorSession";
 import { MS_PER_DAY } from "../../utils/dates";
 import { collectCrashOutcomes } from "../support/crashes";
+import { readRawText } from "../support/histories/diaryView";
 import {
   launchRuntime,
   listBodies,
@@ -77,12 +86,98 @@ test("a crash at any write of a delete and purge leaves a whole state", async ()
   expect(outcomes).toEqual([LIVE_DIARY, TRASHED_DIARY, []]);
 });
 
-test("an entry that is deleted while the clock is a year behind does not expire early", async () => {
+test("Restore all restores every entry in one step", async () => {
+  const otherEntry = await writeEntry(runtime, { body: "other" });
+  await deleteEntry(runtime.store, otherEntry.id);
+
+  await restoreEntries(runtime.store, [entry.id, otherEntry.id]);
+
+  expect(listBodies(runtime).sort()).toEqual(["other", "secret"]);
+});
+
+async function storeEditDraft() {
   await restoreEntry(runtime, entry.id);
-  runtime.clock.advanceTime(-365 * MS_PER_DAY);
+  const session = createEditorSession(runtime, { entryId: entry.id });
+  session.updateText("body", "secret, continued");
+  await session.storeDraft();
+  runtime = await launchRuntime(runtime);
   await deleteEntry(runtime.store, entry.id);
+}
 
-  runtime.clock.advanceTime(365 * MS_PER_DAY);
+test("an unsaved draft outlasts the expiry of its entry, with the photos", async () => {
+  await storeEditDraft();
+  runtime.clock.advanceTime(31 * MS_PER_DAY);
+  runtime = await launchRuntime(runtime);
+  await waitForFileCleanup(runtime);
 
-  expect(snapshotDiary(await launchRuntime(runtime))).toEqual(TRASHED_DIARY);
+  const [{ entryId }] = listOfferedDrafts(runtime.store);
+  await createEditorSession(runtime, { entryId }).saveEntry();
+
+  expect(snapshotDiary(runtime)).toEqual([{ ...LIVE_DIARY[0], body: "secret, continued" }]);
+});
+
+async function quarantineEntry() {
+  const key = `entries/${entry.id}`;
+  const text = runtime.storage.values.get(key);
+  await runtime.storage.setMany({ [key]: text.slice(0, -1) });
+  await launchRuntime(runtime);
+  await runtime.storage.setMany({ [key]: text });
+  runtime = await launchRuntime(runtime);
+}
+
+test.each([
+  ["the last export", () => exportBackup(runtime)],
+  ["the quarantine", quarantineEntry],
+  ["a draft", storeEditDraft]
+])("a purge also erases the text in %s", async (_location, copyText) => {
+  await copyText();
+
+  await purgeEntries(runtime.store, [entry.id]);
+
+  await waitForFileCleanup(runtime);
+  expect(readRawText(runtime)).not.toContain("secret");
+});
+
+describe("the retention period", () => {
+  async function resumeAfterDays(dayCount) {
+    runtime.clock.advanceTime(dayCount * MS_PER_DAY);
+    await runtime.runDueTasks();
+  }
+
+  // The clock moves by each number of days in `before`, and after the deletion by those in `after`.
+  describe.each([
+    { clock: "a year behind", before: [100, -365], after: [365] },
+    { clock: "a year behind, for a two-year-old entry", before: [730, -365], after: [365] },
+    { clock: "a year behind, after having been ahead", before: [200, -565], after: [365] },
+    { clock: "a year ahead", before: [365], after: [-365] }
+  ])("of a deletion with the clock $clock", ({ before, after }) => {
+    beforeEach(async () => {
+      await restoreEntry(runtime, entry.id);
+      for (const dayCount of before) await resumeAfterDays(dayCount);
+      await deleteEntry(runtime.store, entry.id);
+      for (const dayCount of after) await resumeAfterDays(dayCount);
+    });
+
+    test("has not ended 29 days after the correction", async () => {
+      await resumeAfterDays(29);
+
+      expect(snapshotDiary(runtime)).toEqual(TRASHED_DIARY);
+    });
+
+    test("ends 30 days after the correction", async () => {
+      await resumeAfterDays(30);
+
+      expect(snapshotDiary(runtime)).toEqual([]);
+    });
+  });
+
+  test("starts again with a second deletion", async () => {
+    await resumeAfterDays(20);
+    await restoreEntry(runtime, entry.id);
+    await deleteEntry(runtime.store, entry.id);
+
+    await resumeAfterDays(20);
+
+    expect(snapshotDiary(runtime)).toEqual(TRASHED_DIARY);
+  });
 });

@@ -9,7 +9,7 @@ import { readView } from "./diaryView";
 const START_MS = Date.parse("2027-01-07T20:00:00.000Z");
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const SETTLING_ROUND_COUNT = 4;
+const MAX_SETTLING_ROUND_COUNT = 8;
 const EMPTY_VIEW = { entries: [], penPals: [] };
 
 /** Devices with their own clocks around one cloud. `onChange` receives the effect of each step. */
@@ -103,10 +103,15 @@ export function createSimulation(onChange) {
       flags.cloudFails = false;
       await restartDevice(index);
     }
-    for (let round = 0; round < SETTLING_ROUND_COUNT; round += 1) {
-      for (const index of devices.keys())
+    const listCloudPaths = () => [...cloud.keys()].sort().join();
+    for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round += 1) {
+      const previousPaths = listCloudPaths();
+      for (const index of devices.keys()) {
         await runStep(index, ({ device }) => checkDevices(device));
+      }
+      if (listCloudPaths() === previousPaths) return;
     }
+    throw new Error(`Devices still write after roundCount=${MAX_SETTLING_ROUND_COUNT}`);
   }
 
   const simulation = {
