@@ -18,7 +18,7 @@ export default function Keypad({ isDisabled = false, extraKey, onDigit, onDelete
       allowsRepeat
       disabled={isDisabled}
       className={`items-center justify-center rounded-full border border-line bg-sheet ${isDisabled ? "opacity-40" : ""}`}
-      style={[keyStyle, { boxShadow: SHADOWS.sheet }]}
+      style={{ ...keyStyle, boxShadow: SHADOWS.sheet }}
       onPress={() => onDigit(digit)}
     >
       <AppText variant="coverTitle" face="regular" allowFontScaling={false}>

@@ -36,8 +36,8 @@ export default function ReminderTimeChooser({ initialTime, onChoose, onClose }) 
       <View className="gap-4 pb-5 pt-7">
         <PostmarkClock time={time} />
         <InlineMessage
-          title="When do you like to write?"
-          message="One quiet note, only on days that have no page yet."
+          title="When do you write?"
+          message="One quiet note at that time, and none on a day you have already written."
         />
         <View className="flex-row items-center gap-2 px-5">
           <IconAction

@@ -1,22 +1,11 @@
 import { SECRET_NAMES } from "../../constants/secrets";
 import { createTaskQueue } from "../../utils/async";
+import { createRandomCode, normalizeCode, splitIntoGroups } from "../../utils/base32";
 
 const MAX_FAILURE_COUNT = 5;
 const LOCKOUT_DURATION_MS = 30000;
 const NO_FAILURES = { failureCount: 0, lockoutEndMs: 0 };
-
-// Crockford's base 32, which has no I, L, O or U.
-const RECOVERY_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 const RECOVERY_CODE_LENGTH = 12;
-
-/** Accepts any case, any separators, and the letters that are mistaken for 0 and 1. */
-function normalizeRecoveryCode(code) {
-  return code
-    .toUpperCase()
-    .replace(/O/g, "0")
-    .replace(/[IL]/g, "1")
-    .replace(/[^0-9A-Z]/g, "");
-}
 
 /** The salted hashes of the passcode and the recovery code, and their shared failure count. */
 export function createPasscodes({ secrets, crypto, clock }) {
@@ -48,13 +37,6 @@ export function createPasscodes({ secrets, crypto, clock }) {
     return { passcodeLength: hashes?.passcodeLength ?? null, lockoutEndMs };
   }
 
-  async function createRecoveryCode() {
-    const randomBytes = await crypto.getRandomBytes(RECOVERY_CODE_LENGTH);
-    return [...randomBytes]
-      .map((byte) => RECOVERY_ALPHABET[byte % RECOVERY_ALPHABET.length])
-      .join("");
-  }
-
   /** Also issues a recovery code. The previous one stays valid until `commitRecoveryCode`. */
   async function savePasscode(passcode) {
     const hashes = await readHashes();
@@ -65,13 +47,15 @@ export function createPasscodes({ secrets, crypto, clock }) {
       salt,
       passcodeLength: passcode.length,
       passcodeHash: await hashCode(salt, passcode),
-      pendingRecoveryCode: hashes?.pendingRecoveryCode ?? (await createRecoveryCode())
+      pendingRecoveryCode:
+        hashes?.pendingRecoveryCode ?? (await createRandomCode(crypto, RECOVERY_CODE_LENGTH))
     });
   }
 
   /** Resolves to the code in groups of four, or to null when none awaits acknowledgement. */
   async function readPendingRecoveryCode() {
-    return (await readHashes())?.pendingRecoveryCode?.match(/.{4}/g).join("-") ?? null;
+    const code = (await readHashes())?.pendingRecoveryCode;
+    return code ? splitIntoGroups(code).join("-") : null;
   }
 
   /** Makes the pending code the only valid one, and stores its hash in its place. */
@@ -116,7 +100,7 @@ export function createPasscodes({ secrets, crypto, clock }) {
     readPendingRecoveryCode,
     commitRecoveryCode,
     verifyPasscode: (passcode) => verifyCode(matchesPasscode, passcode),
-    verifyRecoveryCode: (code) => verifyCode(matchesRecoveryCode, normalizeRecoveryCode(code)),
+    verifyRecoveryCode: (code) => verifyCode(matchesRecoveryCode, normalizeCode(code)),
     deletePasscode: () => secrets.deleteSecret(SECRET_NAMES.passcodeHashes)
   };
 }

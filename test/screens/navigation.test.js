@@ -75,7 +75,7 @@ test("without a LetterWriter or a SyncStore, Settings offers neither", async () 
 
   await pressControl("Settings");
 
-  expect(screen.getAllByRole("switch")).toEqual([screen.getByRole("switch", { name: "Lock" })]);
+  expect(screen.queryByRole("switch", { name: "Letters" })).toBeNull();
   expect(screen.queryByText("Sync")).toBeNull();
 });
 

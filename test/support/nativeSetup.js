@@ -24,9 +24,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 setUpTests();
 
-// Logged by React Native in development because react-native-draggable-flatlist still uses it.
-const KNOWN_WARNING = "InteractionManager has been deprecated";
-
 const consoleMessages = [];
 
 beforeEach(() => {
@@ -46,5 +43,5 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  expect(consoleMessages.filter((message) => !message.startsWith(KNOWN_WARNING))).toEqual([]);
+  expect(consoleMessages).toEqual([]);
 });

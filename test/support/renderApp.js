@@ -56,6 +56,23 @@ export async function pressAndroidBack() {
   await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 }
 
+/** What the native stack reports when an iOS edge swipe completes on its top screen. */
+export async function swipeBack() {
+  const { props } = screen
+    .UNSAFE_getByType("RNSScreenStack")
+    .findAll((node) => node.type === "RNSScreen" && node.props.onNativeDismissCancelled)
+    .at(-1);
+  if (props.gestureEnabled === false) return;
+  const handleEvent = props.preventNativeDismiss
+    ? props.onNativeDismissCancelled
+    : props.onDismissed;
+  await act(async () => handleEvent({ nativeEvent: { dismissCount: 1 } }));
+}
+
+export async function resizeWindow(changes) {
+  await act(async () => Dimensions.set({ window: { ...PHONE_WINDOW, ...changes } }));
+}
+
 export function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
