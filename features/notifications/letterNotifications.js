@@ -3,12 +3,10 @@ import { getDueAt } from "../letters/dueTime";
 // Holds no diary text, and is true whether or not the letter has been written by then.
 const CONTENT = { title: "Good morning", body: "Open Dear Morrow for your pen pal's reply." };
 
-/** One notification for each coming morning on which a letter is due. */
+/** One notification for each coming morning on which one of `letters` is due. */
 export function listLetterNotifications({ letters, now, timeZone }) {
   const entryIdsByDueAt = new Map(
-    letters
-      .filter((letter) => letter.state === "pending")
-      .map((letter) => [getDueAt(letter, timeZone), letter.entryId])
+    letters.map((letter) => [getDueAt(letter, timeZone), letter.entryId])
   );
   return [...entryIdsByDueAt]
     .filter(([dueAt]) => dueAt > now.toISOString())

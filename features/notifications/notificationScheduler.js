@@ -12,20 +12,27 @@ export function createNotificationScheduler({
 }) {
   const enqueueUpdate = createTaskQueue();
 
+  function listPendingLetters() {
+    if (!letterDelivery.getState().isSupported) return [];
+    return letterDelivery.listWaitingLetters().filter((letter) => letter.state === "pending");
+  }
+
+  function buildSchedule(timeZone) {
+    const now = clock.getNow();
+    const { reminderTime } = store.getSettings();
+    return [
+      ...listLetterNotifications({ letters: listPendingLetters(), now, timeZone }),
+      ...listReminders({ reminderTime, timeline: store.getTimeline(), now, timeZone })
+    ];
+  }
+
   async function applySchedule() {
     await store.loadAllRecords();
-    const now = clock.getNow();
-    const timeZone = clock.getTimeZone();
-    const letters = letterDelivery.getState().isSupported ? store.listRecords("letters") : [];
-    const { reminderTime } = store.getSettings();
-    const letterNotifications = listLetterNotifications({ letters, now, timeZone });
-    const reminders = listReminders({ reminderTime, timeline: store.getTimeline(), now, timeZone });
-
     // The reminder asks for permission in Settings, when its time is chosen.
-    if (letterNotifications.length > 0) await notifications.requestPermission();
+    if (listPendingLetters().length > 0) await notifications.requestPermission();
     const isAllowed = await notifications.hasPermission();
-    const schedule = isAllowed ? [...letterNotifications, ...reminders] : [];
-    await notifications.replaceSchedule(schedule, timeZone);
+    const timeZone = clock.getTimeZone();
+    await notifications.replaceSchedule(isAllowed ? buildSchedule(timeZone) : [], timeZone);
   }
 
   function updateSchedule() {

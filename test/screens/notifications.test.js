@@ -1,6 +1,7 @@
 import "../support/nativeModuleMocks";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { clearLastNotificationResponse } from "expo-notifications";
+import { ScrollView } from "react-native";
 import { PASSCODE } from "../../dev/testLogins.cjs";
 import { notifications } from "../../device/notifications";
 import { deleteEntry } from "../../features/diary/trash";
@@ -59,6 +60,17 @@ describe("a letter's notification", () => {
     await pressControl("Back");
 
     expect(screen.getByRole("button", { name: "New entry" })).toBeOnTheScreen();
+  });
+
+  test("scrolls to the letter when its page is already open", async () => {
+    await renderApp(services);
+    await pressControl(/Soup/);
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await tapNotification({ entryId });
+    fireEvent(queryEnvelope(), "layout", { nativeEvent: { layout: { y: 2000 } } });
+
+    expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBeGreaterThan(1500);
   });
 
   test("does not render the letter while locked", async () => {
