@@ -3,6 +3,10 @@ export const TABLET_MIN_WIDTH = 600;
 export const TWO_PANE_MIN_WIDTH = 900;
 export const SHORT_WINDOW_MAX_HEIGHT = 480;
 
+export const TAB_BAR_HEIGHT = 64;
+export const TAB_RAIL_WIDTH = 92;
+export const TAB_HEADER_HEIGHTS = { phone: 56, tablet: 76 };
+
 /** Space under a list, so the floating "New entry" button never covers the last row. */
 export const LIST_BOTTOM_PADDING = 96;
 export const ROW_LIST_PADDING = { paddingHorizontal: 10, paddingBottom: LIST_BOTTOM_PADDING };

@@ -1,6 +1,8 @@
 import { Tabs } from "expo-router/js-tabs";
+import { useEffect, useState } from "react";
 import Screen from "../../components/common/Screen";
 import TabBar, { TAB_ROUTE_NAMES } from "../../components/Home/TabBar";
+import { useRuntime } from "../../contexts/RuntimeContext";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 
 // The tabs share one paper background.
@@ -8,6 +10,13 @@ const SCENE_STYLE = { backgroundColor: "transparent" };
 
 export default function HomeLayout() {
   const { isTablet } = useWindowLayout();
+  const { scheduler } = useRuntime();
+  // Every Save lands on Cover, so it is mounted as soon as the launch leaves time.
+  const [preloadedName, setPreloadedName] = useState(null);
+  useEffect(() => {
+    scheduler.waitForIdle().then(() => setPreloadedName("cover"));
+  }, [scheduler]);
+
   return (
     <Screen>
       <Tabs
@@ -19,7 +28,7 @@ export default function HomeLayout() {
         }}
       >
         {TAB_ROUTE_NAMES.map((name) => (
-          <Tabs.Screen key={name} name={name} />
+          <Tabs.Screen key={name} name={name} options={{ lazy: name !== preloadedName }} />
         ))}
       </Tabs>
     </Screen>

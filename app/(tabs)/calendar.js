@@ -3,7 +3,7 @@ import CalendarList from "../../components/Calendar/CalendarList";
 import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
 import { useDates } from "../../contexts/DateContext";
-import { useTimeline } from "../../contexts/RuntimeContext";
+import { useFocusedTimeline } from "../../contexts/useFocusedTimeline";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { listEntriesInRange } from "../../features/store/timeline";
 import { toMonthKey } from "../../utils/dates";
@@ -13,7 +13,7 @@ const NO_CHOICE = { monthKey: null, dateKey: null };
 
 export default function CalendarScreen() {
   const { todayKey } = useDates();
-  const timeline = useTimeline();
+  const timeline = useFocusedTimeline();
   const listRef = useRef(null);
   const [choice, setChoice] = useState(NO_CHOICE);
   const monthKey = choice.monthKey ?? toMonthKey(todayKey);

@@ -4,14 +4,14 @@ import GalleryCard from "../../components/Gallery/GalleryCard";
 import EmptyDiary from "../../components/Home/EmptyDiary";
 import TabScreen from "../../components/Home/TabScreen";
 import MonthList from "../../components/MonthList/MonthList";
-import { useTimeline } from "../../contexts/RuntimeContext";
+import { useFocusedTimeline } from "../../contexts/useFocusedTimeline";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import { findMonthIndex } from "../../features/diary/monthSummary";
 
 export default function GalleryScreen() {
   const columnCount = useWindowLayout().isTablet ? 4 : 2;
-  const entries = useTimeline();
+  const entries = useFocusedTimeline();
   const listRef = useRef(null);
   useTabReselect(() => listRef.current?.showIndex(0));
 

@@ -8,14 +8,14 @@ import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import TabScreen from "../../components/Home/TabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
 import { useDates } from "../../contexts/DateContext";
-import { useTimeline } from "../../contexts/RuntimeContext";
+import { useFocusedTimeline } from "../../contexts/useFocusedTimeline";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { findMonthIndex } from "../../features/diary/monthSummary";
 import { listEntriesInRange } from "../../features/store/timeline";
 
 export default function IndexScreen() {
   const { todayKey } = useDates();
-  const entries = useTimeline();
+  const entries = useFocusedTimeline();
   const selection = useEntrySelection(entries);
   const listRef = useRef(null);
   const [latestTodayEntry] = listEntriesInRange(entries, todayKey, todayKey);

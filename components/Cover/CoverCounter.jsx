@@ -8,6 +8,8 @@ import Icon from "../common/Icon";
 import IconAction from "../common/IconAction";
 import YearButton from "../Year/YearButton";
 
+export const COUNTER_HEIGHT = 72;
+
 /** The arrows under the covers, around a counter that opens the year. */
 export default function CoverCounter({
   entry,
@@ -21,7 +23,7 @@ export default function CoverCounter({
   const { isTablet } = useWindowLayout();
   const monthKey = toMonthKey(entry.entryDate);
   return (
-    <View className="h-[72px] flex-row items-start">
+    <View className="flex-row items-start" style={{ height: COUNTER_HEIGHT }}>
       <View className="flex-1" />
       <IconAction
         allowsRepeat

@@ -2,17 +2,17 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useStoreValue } from "../../contexts/RuntimeContext";
 import { useEntryCursor, useUnindexedEntry } from "../../contexts/useEntryIndex";
-import { useMeasuredSize } from "../../contexts/useMeasuredSize";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { findMonthIndex } from "../../features/diary/monthSummary";
 import SupportNote from "../Support/SupportNote";
 import { useHasSupportNote } from "../Support/supportNotes";
 import CoverCarousel from "./CoverCarousel";
 import CoverCounter from "./CoverCounter";
+import { useCoverViewport } from "./useCoverViewport";
 
 /** The covers of `entries`, numbered from the oldest. Each new `savedAt` shows the saved entry. */
 export default function CoverPager({ entries, savedEntryId, savedAt }) {
-  const [viewport, handleLayout] = useMeasuredSize();
+  const [viewport, handleLayout] = useCoverViewport();
   const entryCount = useStoreValue((store) => store.countLiveEntries());
   const [index, selectEntry] = useEntryCursor(entries, savedEntryId);
   const [shownSavedAt, setShownSavedAt] = useState(savedAt);

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { TRASH_RETENTION_DAYS } from "../../constants/limits";
 import { useRuntime } from "../../contexts/RuntimeContext";
-import { deleteEntry, restoreEntry } from "../../features/diary/trash";
+import { deleteEntry, restoreEntries } from "../../features/diary/trash";
+import { useSharePageAction } from "../Book/useSharePageAction";
 import ActionMenu from "../common/ActionMenu";
 import Dialog from "../common/Dialog";
 import IconAction from "../common/IconAction";
@@ -12,14 +13,15 @@ import { useReplyAction } from "../Letter/useReplyAction";
 
 export default function EntryActions({ entry, onDeleted }) {
   const handleWriteError = useWriteErrorHandler("changeTrashState");
-  const runtime = useRuntime();
+  const { store } = useRuntime();
   const [openPopup, setOpenPopup] = useState(null);
   const replyAction = useReplyAction(entry.id);
+  const sharePage = useSharePageAction(entry);
   const closePopup = () => setOpenPopup(null);
 
   function handleDeleted() {
     onDeleted?.();
-    const undoDelete = () => restoreEntry(runtime, entry.id).catch(handleWriteError);
+    const undoDelete = () => restoreEntries(store, [entry.id]).catch(handleWriteError);
     showToast({ title: "Page deleted", action: { label: "Undo", onPress: undoDelete } });
   }
 
@@ -41,7 +43,7 @@ export default function EntryActions({ entry, onDeleted }) {
       {openPopup === "menu" && (
         <ActionMenu
           label="Page actions"
-          actions={[replyAction, deleteAction]}
+          actions={[replyAction, sharePage.action, deleteAction]}
           onClose={closePopup}
         />
       )}
@@ -51,12 +53,11 @@ export default function EntryActions({ entry, onDeleted }) {
           message={`It stays in Recently deleted for ${TRASH_RETENTION_DAYS} days.`}
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() =>
-            deleteEntry(runtime.store, entry.id).then(handleDeleted, handleWriteError)
-          }
+          onConfirm={() => deleteEntry(store, entry.id).then(handleDeleted, handleWriteError)}
           onClose={closePopup}
         />
       )}
+      {sharePage.dialog}
     </>
   );
 }

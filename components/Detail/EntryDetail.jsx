@@ -54,7 +54,14 @@ export default function EntryDetail({
       <View className="h-14 w-full max-w-page flex-row items-center self-center px-3">
         {onClose && <BackAction onPress={onClose} />}
         <View className="flex-1" />
-        {hasContent(entry) && !entry.deleted && <EntryActions entry={entry} onDeleted={onClose} />}
+        {hasContent(entry) && !entry.deleted && (
+          <EntryActions
+            // An open confirmation must not pass to another entry.
+            key={entry.id}
+            entry={entry}
+            onDeleted={onClose}
+          />
+        )}
       </View>
       {hasContent(entry) ? (
         <>

@@ -1,7 +1,7 @@
-import BackupReminder from "../Backup/BackupReminder";
+import { useBackupReminder } from "../Backup/useBackupReminder";
+import { useConflictNotice } from "../Backup/useConflictNotice";
 import NoticeCard from "../common/NoticeCard";
 import UnreadLetterNotice from "../Letter/UnreadLetterNotice";
-import ConflictNotice from "../Sync/ConflictNotice";
 import DraftNotice from "./DraftNotice";
 import { useCorruptRowNotice } from "./useCorruptRowNotice";
 import { usePastPagesNotice } from "./usePastPagesNotice";
@@ -13,7 +13,9 @@ export default function IndexNotices() {
   // In order of priority. The others wait until one of the first is dealt with.
   const notices = {
     corruptRows: useCorruptRowNotice(),
-    pastPages: usePastPagesNotice()
+    conflict: useConflictNotice(),
+    pastPages: usePastPagesNotice(),
+    backup: useBackupReminder()
   };
   const cards = Object.entries(notices)
     .filter(([, notice]) => notice)
@@ -21,11 +23,9 @@ export default function IndexNotices() {
     .map(([name, notice]) => <NoticeCard key={name} {...notice} />);
   return (
     <>
-      <ConflictNotice />
       <DraftNotice />
       <UnreadLetterNotice />
       {cards}
-      <BackupReminder />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { Platform, ScrollView, View } from "react-native";
+import { TAB_BAR_HEIGHT, TAB_RAIL_WIDTH } from "../../constants/layout";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import NewEntryButton from "./NewEntryButton";
 import TabItem from "./TabItem";
@@ -39,13 +40,13 @@ export default function TabBar({ state, navigation }) {
 
   if (!isTablet) {
     return (
-      <View {...TAB_LIST_ROLE} className="flex-row px-2 py-1">
+      <View {...TAB_LIST_ROLE} className="flex-row px-2 py-1" style={{ minHeight: TAB_BAR_HEIGHT }}>
         {tabs}
       </View>
     );
   }
   return (
-    <View className="w-[92px] border-r border-line">
+    <View className="border-r border-line" style={{ width: TAB_RAIL_WIDTH }}>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 py-5">
         <NewEntryButton className="self-center" />
         <View {...TAB_LIST_ROLE} className="gap-2.5">

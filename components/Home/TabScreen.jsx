@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { TAB_HEADER_HEIGHTS } from "../../constants/layout";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import IconAction from "../common/IconAction";
 import Wordmark from "../common/Wordmark";
@@ -11,7 +12,10 @@ export default function TabScreen({ children }) {
   const { isTablet } = useWindowLayout();
   return (
     <View className="flex-1">
-      <View className={`flex-row items-center pl-4 pr-3 ${isTablet ? "h-[76px]" : "h-14"}`}>
+      <View
+        className="flex-row items-center pl-4 pr-3"
+        style={{ height: isTablet ? TAB_HEADER_HEIGHTS.tablet : TAB_HEADER_HEIGHTS.phone }}
+      >
         <Wordmark />
         <View className="flex-1" />
         <MailboxButton />

@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import MonthListWindow from "./MonthListWindow";
@@ -11,6 +11,7 @@ import MonthListWindow from "./MonthListWindow";
  */
 export default function MonthList({ ref, entries, ...props }) {
   const { width } = useWindowDimensions();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const windowRef = useRef(null);
   const topEntryIdRef = useRef(null);
@@ -19,7 +20,7 @@ export default function MonthList({ ref, entries, ...props }) {
   const isLayoutStale = jump.width !== width;
 
   function showIndex(index) {
-    topEntryIdRef.current = entries[index]?.id ?? null;
+    topEntryIdRef.current = index > 0 ? entries[index].id : null;
     const isInWindow = index === 0 && jump.index === 0;
     if (isInWindow) windowRef.current.scrollToTop();
     setJump({ id: isInWindow ? jump.id : jump.id + 1, index, width });
@@ -41,7 +42,7 @@ export default function MonthList({ ref, entries, ...props }) {
   }, [isLayoutStale, isFocused]);
 
   function handleTopEntryChange(entryId) {
-    if (isFocused && !isLayoutStale) topEntryIdRef.current = entryId;
+    if (navigation.isFocused() && !isLayoutStale) topEntryIdRef.current = entryId;
   }
 
   return (
