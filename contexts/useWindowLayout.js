@@ -17,6 +17,8 @@ export function useWindowLayout() {
     hasTwoPanes: width >= TWO_PANE_MIN_WIDTH,
     isShort: height <= SHORT_WINDOW_MAX_HEIGHT,
     // Large text fits few words on a line, so rows and cards give it a second one.
-    summaryLineCount: fontScale > FIXED_CELL_FONT_SCALE ? 2 : 1
+    summaryLineCount: fontScale > FIXED_CELL_FONT_SCALE ? 2 : 1,
+    // The eight moods always fill whole rows.
+    moodColumnCount: fontScale > 1 ? 2 : 4
   };
 }

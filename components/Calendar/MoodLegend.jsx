@@ -1,26 +1,29 @@
-import { memo } from "react";
 import { View } from "react-native";
-import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { MOOD_LABELS, MOODS } from "../../constants/moods";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
+import { createRange } from "../../utils/collections";
 import AppText from "../common/AppText";
 import MoodDot from "../Mood/MoodDot";
 
-/** Hidden from screen readers, which hear the mood in each day's own label. */
-function MoodLegend() {
-  const { fontScale, isNarrow } = useWindowLayout();
-  const fitsFourColumns = fontScale <= (isNarrow ? 1 : FIXED_CELL_FONT_SCALE);
-  const widthClass = fitsFourColumns ? "w-1/4" : "w-1/2";
+function renderMood(mood) {
   return (
-    <View aria-hidden className="mx-2.5 mt-2 flex-row flex-wrap gap-y-1 border-t border-line pt-3">
-      {MOODS.map((mood) => (
-        <View key={mood} className={`flex-row items-center gap-1 ${widthClass}`}>
-          <MoodDot mood={mood} />
-          <AppText variant="label">{MOOD_LABELS[mood]}</AppText>
+    <View key={mood} className="flex-row items-center gap-1">
+      <MoodDot mood={mood} />
+      <AppText variant="label">{MOOD_LABELS[mood]}</AppText>
+    </View>
+  );
+}
+
+/** Hidden from screen readers, which hear the mood in each day's own label. */
+export default function MoodLegend() {
+  const { moodColumnCount } = useWindowLayout();
+  return (
+    <View aria-hidden className="mx-2 mt-2 flex-row gap-1 border-t border-line pt-3">
+      {createRange(moodColumnCount).map((columnIndex) => (
+        <View key={columnIndex} className="grow gap-1">
+          {MOODS.filter((_mood, index) => index % moodColumnCount === columnIndex).map(renderMood)}
         </View>
       ))}
     </View>
   );
 }
-
-export default memo(MoodLegend);

@@ -1,8 +1,9 @@
 import { useBackupReminder } from "../Backup/useBackupReminder";
 import { useConflictNotice } from "../Backup/useConflictNotice";
 import NoticeCard from "../common/NoticeCard";
-import UnreadLetterNotice from "../Letter/UnreadLetterNotice";
-import DraftNotice from "./DraftNotice";
+import { useDraftNotice } from "../Editor/useDraftNotice";
+import { useUnreadLetterNotice } from "../Letter/useUnreadLetterNotice";
+import { useDiaryKeyNotice } from "../Sync/useDiaryKeyNotice";
 import { useCorruptRowNotice } from "./useCorruptRowNotice";
 import { usePastPagesNotice } from "./usePastPagesNotice";
 
@@ -12,20 +13,16 @@ const MAX_CARD_COUNT = 2;
 export default function IndexNotices() {
   // In order of priority. The others wait until one of the first is dealt with.
   const notices = {
+    diaryKey: useDiaryKeyNotice(),
     corruptRows: useCorruptRowNotice(),
     conflict: useConflictNotice(),
+    drafts: useDraftNotice(),
+    unreadLetter: useUnreadLetterNotice(),
     pastPages: usePastPagesNotice(),
     backup: useBackupReminder()
   };
-  const cards = Object.entries(notices)
+  return Object.entries(notices)
     .filter(([, notice]) => notice)
     .slice(0, MAX_CARD_COUNT)
     .map(([name, notice]) => <NoticeCard key={name} {...notice} />);
-  return (
-    <>
-      <DraftNotice />
-      <UnreadLetterNotice />
-      {cards}
-    </>
-  );
 }

@@ -1,15 +1,14 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { MOOD_LABELS, MOODS } from "../../constants/moods";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
+import { splitIntoChunks } from "../../utils/collections";
 import AppText from "../common/AppText";
-import BalancedRow from "../common/BalancedRow";
 import Touchable from "../common/Touchable";
 import MoodSeal from "../Mood/MoodSeal";
 
-function MoodChips({ selectedMoods, onChange }) {
-  const { isNarrow } = useWindowLayout();
+export default function MoodChips({ selectedMoods, onChange }) {
+  const { isNarrow, moodColumnCount } = useWindowLayout();
 
   function renderChip(mood) {
     const isSelected = selectedMoods.includes(mood);
@@ -23,7 +22,7 @@ function MoodChips({ selectedMoods, onChange }) {
         onPress={() => onChange(isSelected ? otherMoods : [...otherMoods, mood])}
       >
         <View
-          className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border pl-1 pr-1.5 ${isSelected ? "border-accent bg-accentSoft" : "border-line"}`}
+          className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border ${isSelected ? "border-accent bg-accentSoft" : "border-line"}`}
         >
           <MoodSeal mood={mood} size={isNarrow ? 18 : 22} />
           <AppText
@@ -39,10 +38,12 @@ function MoodChips({ selectedMoods, onChange }) {
   }
 
   return (
-    <BalancedRow role="group" aria-label="Moods" className="-mx-1.5">
-      {MOODS.map(renderChip)}
-    </BalancedRow>
+    <View role="group" aria-label="Moods" className="-mx-0.5">
+      {splitIntoChunks(MOODS, moodColumnCount).map((moods) => (
+        <View key={moods[0]} className="flex-row">
+          {moods.map(renderChip)}
+        </View>
+      ))}
+    </View>
   );
 }
-
-export default memo(MoodChips);

@@ -14,7 +14,7 @@ import SmallMonth from "./SmallMonth";
 
 /** Twelve small months, then the number of days written and of days in each mood. */
 export default function YearSummary({ year, selectedMonthKey, maxDateKey, onChoose }) {
-  const { isTablet } = useWindowLayout();
+  const { isTablet, hasTwoPanes } = useWindowLayout();
   const { months, writtenDayCount, dayCountsByMood } = summarizeYear(useTimeline(), year);
 
   function renderMonth({ monthKey, days }, columnIndex) {
@@ -50,7 +50,7 @@ export default function YearSummary({ year, selectedMonthKey, maxDateKey, onChoo
   return (
     <>
       <Card className={isTablet ? "gap-2 p-6" : "gap-1.5 px-2.5 pb-2 pt-3.5"}>
-        {splitIntoChunks(months, isTablet ? 4 : 3).map((row, rowIndex) => (
+        {splitIntoChunks(months, hasTwoPanes ? 4 : 3).map((row, rowIndex) => (
           <View key={rowIndex} className={`flex-row ${isTablet ? "gap-3" : ""}`}>
             {row.map(renderMonth)}
           </View>
