@@ -1,5 +1,5 @@
 import MarkdownIt from "markdown-it";
-import { getFileKind } from "./fileKinds";
+import { isAttachment } from "./fileKinds";
 import { convertHtmlToText, escapeStrayBrackets } from "./htmlToText";
 
 const WIKI_LINK_PATTERN = /(!?)\[\[([^[\]|\n]+)(?:\|([^[\]\n]*))?\]\]/g;
@@ -29,7 +29,7 @@ parser.renderer.rules.fence = (tokens, index) => {
 };
 
 function replaceWikiLink(_link, embedMark, target, label) {
-  return embedMark && getFileKind(target) ? `![](<${target}>)` : label || target;
+  return embedMark && isAttachment(target) ? `![](<${target}>)` : label || target;
 }
 
 export function parseMarkdown(markdown) {
