@@ -2,7 +2,6 @@ import { toTimestamp } from "../../utils/localTime";
 import { resolveDateKey } from "./findDate";
 import { paginateEntry } from "./paginateEntry";
 
-const DEFAULT_TIME = "12:00";
 // Control characters but for tab and line feed, and the placeholder of an embedded object.
 // eslint-disable-next-line no-control-regex
 const UNPRINTABLE_PATTERN = /[\0-\b\v-\x1f\uFFFC]/g;
@@ -34,7 +33,7 @@ function assignPhotoKeys(photos) {
  * Returns a function from a reader's entry to its pages. A page's `key` depends only on the source,
  * never on the device, the file's name or the folders around it.
  */
-export function createPageBuilder({ format, dateOrder, timeZone }) {
+export function createPageBuilder({ format, dateOrder, timeZone, now }) {
   const countEarlierKeys = createOccurrenceCounter();
   const countEarlierTimes = createOccurrenceCounter();
   const bodiesBySourceId = new Map();
@@ -47,8 +46,11 @@ export function createPageBuilder({ format, dateOrder, timeZone }) {
     const texts = [entry.title ?? "", entry.body];
     const [title, body] = exportedEntryId ? texts : texts.map(cleanText);
     const entryDate = resolveDateKey(entry.date, dateOrder);
-    const time = entry.time ?? DEFAULT_TIME;
-    const createdAtMs = entry.createdAtMs ?? Date.parse(toTimestamp(entryDate, time, timeZone));
+    const { time } = entry;
+    // Without a time the page counts as created now, so its heading shows no invented hour.
+    const createdAtMs =
+      entry.createdAtMs ??
+      (time ? Date.parse(toTimestamp(entryDate, time, timeZone)) : now.getTime());
     const entryKey =
       sourceId || [entryDate, time, title, body, ...photos.map((photo) => photo.name)].join("\n");
     const occurrence = countEarlierKeys(entryKey);
@@ -61,7 +63,9 @@ export function createPageBuilder({ format, dateOrder, timeZone }) {
         isContinuation: pageIndex > 0,
         entryDate,
         // A millisecond apart, so pages that share a time keep the order of the source.
-        createdAt: new Date(createdAtMs + countEarlierTimes(createdAtMs)).toISOString(),
+        createdAt: new Date(
+          createdAtMs + countEarlierTimes(`${entryDate} ${createdAtMs}`)
+        ).toISOString(),
         mood
       })
     );

@@ -39,7 +39,8 @@ async function findMissingPart({ store, crypto }, page) {
       if (!isLiveRecord(storedEntry)) return { status: "deleted" };
       const newPhotos = photos.filter((photo) => !store.getRecord("photos", photo.id));
       if (newPhotos.length === 0) return { status: "present" };
-      missingPart = { ...page, body: "", photos: newPhotos, isContinuation: true };
+      const createdAt = new Date(Date.parse(missingPart.createdAt) + 1).toISOString();
+      missingPart = { ...page, createdAt, body: "", photos: newPhotos, isContinuation: true };
     }
     id = await deriveId(crypto, id);
   }
@@ -52,7 +53,12 @@ async function findMissingPart({ store, crypto }, page) {
 export async function planImport({ store, crypto, clock }, diary, options) {
   await store.loadAllRecords();
   const { format, dateOrder, entries } = diary;
-  const buildPages = createPageBuilder({ format, dateOrder, timeZone: clock.getTimeZone() });
+  const buildPages = createPageBuilder({
+    format,
+    dateOrder,
+    timeZone: clock.getTimeZone(),
+    now: clock.getNow()
+  });
   const { omissions, addOmission } = createOmissionTally();
   const counts = { new: 0, present: 0, deleted: 0 };
   const pages = [];

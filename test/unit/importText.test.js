@@ -1,4 +1,5 @@
-import { importOnNewDevice } from "../support/imports";
+import { importFile, importOnNewDevice } from "../support/imports";
+import { launchRuntime } from "../support/testRuntime";
 
 async function importNote(content, name = "2021-03-14.md") {
   return (await importOnNewDevice({ name, content })).pages[0];
@@ -21,6 +22,19 @@ test("front matter gives the title and mood, and its other fields become last li
     mood: "calm",
     body: "Text\n\nTags: sea, 007\nSleep: hours 7"
   });
+});
+
+test.each([
+  ["---\ndate: 2021-03-14 20:30\n---\nText", "2021-03-14T11:30:00.000Z"],
+  ["Text", "2027-02-01T09:00:00.000Z"]
+])("a page is created at its local time, or else at the import: %j", async (content, createdAt) => {
+  const runtime = await launchRuntime();
+  runtime.clock.setTimeZone("Asia/Tokyo");
+  runtime.clock.setNow("2027-02-01T09:00:00.000Z");
+
+  await importFile(runtime, { name: "2021-03-14.md", content });
+
+  expect(runtime.store.getTimeline()).toMatchObject([{ createdAt }]);
 });
 
 test("a mood on an unknown scale stays as text", async () => {

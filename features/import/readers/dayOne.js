@@ -11,6 +11,7 @@ const ENTRY_SCHEMA = v.object({
   uuid: optionalText,
   creationDate: optionalText,
   timeZone: optionalText,
+  isAllDay: v.optional(v.unknown()),
   text: optionalText,
   richText: optionalText,
   tags: v.nullish(v.array(v.string()), []),
@@ -81,7 +82,8 @@ function readEntry(source, file, input, label) {
   const photoPaths = listPhotoPaths(entry.photos, photoIdentifiers);
   return {
     sourceId: entry.uuid,
-    ...dateFields,
+    date: dateFields.date,
+    createdAtMs: entry.isAllDay ? null : dateFields.createdAtMs,
     title,
     body: appendLines(entry.text ? text : readRichText(entry.richText), [
       formatListLine("Tags", entry.tags)
