@@ -28,6 +28,13 @@ const UNSUPPORTED_PROPERTIES = [
   { property: "throwIfAborted" }
 ];
 
+// NativeWind appends to a style array in place, and the React Compiler reuses that array.
+const CLASSES_WITH_STYLE_ARRAY = {
+  selector:
+    'JSXOpeningElement:has(JSXAttribute[name.name="className"][value.type="JSXExpressionContainer"]) > JSXAttribute[name.name="style"][value.expression.type="ArrayExpression"]',
+  message: "With a computed className, pass one style object instead of an array."
+};
+
 module.exports = [
   { ignores: ["**/dist/", "**/.expo/", "android/", "ios/", "test-results/", "coverage/"] },
   js.configs.recommended,
@@ -71,6 +78,7 @@ module.exports = [
     rules: {
       // Diary text must never reach a log.
       "no-console": "error",
+      "no-restricted-syntax": ["error", CLASSES_WITH_STYLE_ARRAY],
       "no-restricted-properties": ["error", ...UNSUPPORTED_PROPERTIES]
     }
   },

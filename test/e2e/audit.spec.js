@@ -27,13 +27,19 @@ function listSmallTargets(page) {
 }
 
 for (const tour of SCREEN_TOURS) {
-  test(`the screens of ${tour.name} pass the accessibility audit @tablet`, async ({
+  test(`the screens of ${tour.name} are accessible and contact no server @tablet`, async ({
     app,
-    page
+    page,
+    baseURL
   }) => {
+    const requestUrls = [];
+    page.context().on("request", (request) => requestUrls.push(request.url()));
+
     await runScreenTour(tour, app, async (screenName) => {
       const findings = [...(await listSeriousViolations(page)), ...(await listSmallTargets(page))];
       expect.soft(findings, screenName).toEqual([]);
     });
+
+    expect(requestUrls.filter((url) => new URL(url).origin !== baseURL)).toEqual([]);
   });
 }
