@@ -48,7 +48,7 @@ function measureRuleGap(element, { lineIndex, lineCount }) {
   return Math.min(...gaps.filter((gap) => gap >= 0));
 }
 
-async function expectTextOnRules(locator) {
+async function expectTextOnRules(locator, textScale) {
   for (const [lineIndex, block] of [
     [0, "start"],
     [LINE_COUNT - 1, "end"]
@@ -56,7 +56,7 @@ async function expectTextOnRules(locator) {
     await locator.evaluate((element, options) => element.scrollIntoView(options), { block });
     await expect
       .poll(() => locator.evaluate(measureRuleGap, { lineIndex, lineCount: LINE_COUNT }))
-      .toBeLessThanOrEqual(4);
+      .toBeLessThanOrEqual(4 * textScale);
   }
 }
 
@@ -74,10 +74,10 @@ for (const [fontKind, textScale] of [
     await app.callDev("addEntries", [{ entryDate: "2027-01-07", title: "Long", body }]);
 
     await app.tapControl(/^Long/);
-    await expectTextOnRules(app.getText(/^A line\sA line/));
+    await expectTextOnRules(app.getText(/^A line\sA line/), textScale);
 
     await app.tapControl("Edit");
-    await expectTextOnRules(app.getControl("Entry text", "textbox"));
+    await expectTextOnRules(app.getControl("Entry text", "textbox"), textScale);
   });
 }
 
