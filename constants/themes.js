@@ -1,4 +1,4 @@
-export const MOOD_TINTS = {
+const MOOD_TINTS = {
   happy: "gold",
   calm: "mint",
   grateful: "apricot",

@@ -1,6 +1,6 @@
 const HANDWRITING = { fontFamily: "Caveat_500Medium" };
 
-export const SIGNATURE_FACE = { fontFamily: "HomemadeApple_400Regular" };
+const SIGNATURE_FACE = { fontFamily: "HomemadeApple_400Regular" };
 
 /**
  * `ascent` and `descent` are in em, from each font's hhea table. They locate the baseline.

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useTypeface } from "../../contexts/AppearanceContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
-import { createBookEntry, omitLetter } from "../../features/book/bookEntries";
+import { countPhotos, createBookEntry, omitLetter } from "../../features/book/bookEntries";
 import { getMonthRange, getYearRange } from "../../features/book/dateRange";
 import { planVolumes } from "../../features/book/volumes";
 import { listEntriesInRange } from "../../features/store/timeline";
@@ -31,7 +31,7 @@ function describeContents(bookEntries) {
   if (bookEntries.length === 0) return "Nothing was written then.";
   const counts = {
     page: bookEntries.length,
-    photo: bookEntries.flatMap(({ photos }) => photos).length,
+    photo: countPhotos(bookEntries),
     letter: bookEntries.filter(({ letter }) => letter).length
   };
   return Object.entries(counts)

@@ -1,3 +1,4 @@
+import { sumBy } from "../../utils/collections";
 import { isDelivered } from "../letters/letterState";
 
 const DATE_KEY_LENGTHS = { year: 4, month: 7, day: 10 };
@@ -10,6 +11,10 @@ export function createBookEntry(store, entry) {
     photos: store.getEntryPhotos(entry.id),
     letter: isDelivered(letter) ? letter : null
   };
+}
+
+export function countPhotos(bookEntries) {
+  return sumBy(bookEntries, ({ photos }) => photos.length);
 }
 
 export function omitLetter(bookEntry) {

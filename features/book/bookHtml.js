@@ -2,7 +2,7 @@ import { toMonthKey } from "../../utils/dates";
 import { computePhotoLayout } from "../photos/photoLayout";
 import { renderAirmailEdge, renderSeal, renderStamp } from "./bookArtwork";
 import { groupByDate } from "./bookEntries";
-import { formatPercent } from "./bookStyles";
+import { buildStyleSheet, formatPercent } from "./bookStyles";
 import { describeRange, isWithinOneYear } from "./dateRange";
 import { html, trustHtml } from "./html";
 
@@ -94,7 +94,10 @@ function renderDocument({ title, styleSheet, content }) {
 }
 
 /** A cover, then each month from a new page. Each photo of `bookEntries` carries its `base64`. */
-export function renderVolume({ bookEntries, range, number }, { styleSheet, dateFormatter }) {
+export function renderVolume(
+  { bookEntries, range, number },
+  { fonts, supportsPageRules, dateFormatter }
+) {
   const { formatMonth, formatMonthAndYear, formatLongDateWithWeekday } = dateFormatter;
   const description = describeRange(range, dateFormatter);
   const formatHeading = isWithinOneYear(range) ? formatMonth : formatMonthAndYear;
@@ -105,12 +108,20 @@ export function renderVolume({ bookEntries, range, number }, { styleSheet, dateF
         ${monthEntries.map((bookEntry) => renderEntry(bookEntry, formatLongDateWithWeekday))}
       </section>`
   );
-  const title = `${description.title}, ${description.subtitle}`;
-  return renderDocument({ title, styleSheet, content: [renderCover(description, number), months] });
+  const styleSheet = buildStyleSheet({ fonts, supportsPageRules, hasCover: true });
+  return renderDocument({
+    title: description.label,
+    styleSheet,
+    content: [renderCover(description, number), months]
+  });
 }
 
-export function renderSingleEntry(bookEntry, { styleSheet, dateFormatter }) {
+export function renderSingleEntry(
+  { bookEntries: [bookEntry] },
+  { fonts, supportsPageRules, dateFormatter }
+) {
   const { formatFullDate } = dateFormatter;
   const title = formatFullDate(bookEntry.entry.entryDate);
+  const styleSheet = buildStyleSheet({ fonts, supportsPageRules, hasCover: false });
   return renderDocument({ title, styleSheet, content: renderEntry(bookEntry, formatFullDate) });
 }

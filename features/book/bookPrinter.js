@@ -1,10 +1,10 @@
 import { TEMP_DIRECTORY } from "../../constants/paths";
 import { sumBy } from "../../utils/collections";
+import { countPhotos } from "./bookEntries";
 import { loadBookFonts } from "./bookFonts";
 import { renderSingleEntry, renderVolume } from "./bookHtml";
 import { encodeBookPhotos } from "./bookPhotos";
 import { computeCapacity, estimateTextBytes } from "./bookSize";
-import { buildStyleSheet } from "./bookStyles";
 import { buildFileName } from "./dateRange";
 import { PAGE_MARGINS, PAGE_SIZE } from "./pageGeometry";
 
@@ -33,23 +33,14 @@ export function createBookPrinter({
   photoStorage,
   printer
 }) {
-  async function loadResources(bookEntries, { hasCover, typeface, signal, onProgress }) {
-    const fonts = await loadBookFonts({ files, fontLoader }, typeface);
+  async function loadPhotos(bookEntries, { typeface, signal, onProgress }) {
     const maxBytes = computeCapacity(typeface) - sumBy(bookEntries, estimateTextBytes);
     const base64ByPhotoId = await encodeBookPhotos(
       { files, imageProcessor, photoStorage, errorReporter },
       bookEntries,
       { maxBytes, signal, onProgress }
     );
-    return {
-      styleSheet: buildStyleSheet({
-        fonts,
-        hasCover,
-        supportsPageRules: printer.supportsPageRules
-      }),
-      bookEntries: bookEntries.map((bookEntry) => attachPhotoData(bookEntry, base64ByPhotoId)),
-      missingPhotoCount: sumBy(bookEntries, ({ photos }) => photos.length) - base64ByPhotoId.size
-    };
+    return bookEntries.map((bookEntry) => attachPhotoData(bookEntry, base64ByPhotoId));
   }
 
   async function writePdf(html, path, signal) {
@@ -68,41 +59,34 @@ export function createBookPrinter({
     }
   }
 
-  async function printHtml(html, range, signal) {
+  async function printPdf(volume, renderHtml, options) {
+    const { typeface, dateFormatter, signal } = options;
     // A PDF stays until the next one or the next launch, as the receiving app may read it late.
     await files.deleteDirectory(BOOK_DIRECTORY);
+    const fonts = await loadBookFonts({ files, fontLoader }, typeface);
+    const bookEntries = await loadPhotos(volume.bookEntries, options);
     if (signal.aborted) return null;
-    const fileName = buildFileName(range);
+
+    const { supportsPageRules } = printer;
+    const html = renderHtml(
+      { ...volume, bookEntries },
+      { fonts, supportsPageRules, dateFormatter }
+    );
+    const fileName = buildFileName(volume.range);
     // The system cannot cancel a print, and iOS never ends one whose web process has crashed.
     const uri = await Promise.race([
       waitForAbort(signal),
       writePdf(html, `${BOOK_DIRECTORY}/${fileName}`, signal)
     ]);
-    return uri && { uri, fileName };
+    const missingPhotoCount = countPhotos(volume.bookEntries) - countPhotos(bookEntries);
+    return uri && { uri, fileName, missingPhotoCount };
   }
 
-  async function printVolume(volume, options) {
-    const { dateFormatter, signal } = options;
-    const { styleSheet, bookEntries, missingPhotoCount } = await loadResources(volume.bookEntries, {
-      ...options,
-      hasCover: true
-    });
-    const html = renderVolume({ ...volume, bookEntries }, { styleSheet, dateFormatter });
-    const file = await printHtml(html, volume.range, signal);
-    return file && { ...file, missingPhotoCount };
-  }
-
-  async function printEntry(bookEntry, options) {
-    const { dateFormatter, signal } = options;
+  function printEntry(bookEntry, options) {
     const { entryDate } = bookEntry.entry;
-    const { styleSheet, bookEntries, missingPhotoCount } = await loadResources([bookEntry], {
-      ...options,
-      hasCover: false
-    });
-    const html = renderSingleEntry(bookEntries[0], { styleSheet, dateFormatter });
-    const file = await printHtml(html, { firstDateKey: entryDate, lastDateKey: entryDate }, signal);
-    return file && { ...file, missingPhotoCount };
+    const range = { firstDateKey: entryDate, lastDateKey: entryDate };
+    return printPdf({ bookEntries: [bookEntry], range }, renderSingleEntry, options);
   }
 
-  return { printVolume, printEntry };
+  return { printVolume: (volume, options) => printPdf(volume, renderVolume, options), printEntry };
 }

@@ -4,11 +4,13 @@ import { ENTRY_FONT_SIZE, ENTRY_LINE_HEIGHT, TYPEFACES } from "../../constants/t
 const TARGET_X_HEIGHT = 0.49;
 const MIN_SIZE_ADJUST = 0.8;
 const MAX_SIZE_ADJUST = 1.5;
+const MIN_LINE_HEIGHT_EM = 1.4;
+const MAX_LINE_HEIGHT_EM = ENTRY_LINE_HEIGHT / ENTRY_FONT_SIZE;
 
 /** The factor that matches a font's lowercase letters to the built-in ones, if its lines allow. */
 function computeSizeAdjust({ ascent, descent, xHeight }) {
   const matchingAdjust = xHeight ? TARGET_X_HEIGHT / xHeight : 1;
-  const fittingAdjust = ENTRY_LINE_HEIGHT / ENTRY_FONT_SIZE / (ascent + descent);
+  const fittingAdjust = MAX_LINE_HEIGHT_EM / (ascent + descent);
   return Math.max(MIN_SIZE_ADJUST, Math.min(matchingAdjust, fittingAdjust, MAX_SIZE_ADJUST));
 }
 
@@ -38,6 +40,13 @@ export function resolveDiaryTypeface(fontKind, loadedFont) {
 /** The style of one face, sized to look as large as the built-in typefaces do at `fontSize`. */
 export function getFaceStyle(typeface, faceName, fontSize) {
   const face = typeface[faceName];
-  const needsAdjustment = typeface.sizeAdjust !== 1 && face === typeface.regular;
-  return needsAdjustment ? { ...face, fontSize: fontSize * typeface.sizeAdjust } : face;
+  if (face.fontFamily !== typeface.importedFile?.fontFamily) return face;
+  // Phones clip the glyphs that stand out of their line, so the line grows with the font.
+  const { ascent, descent, sizeAdjust } = typeface;
+  const lineHeightEm = Math.max(MIN_LINE_HEIGHT_EM, (ascent + descent) * sizeAdjust);
+  return {
+    ...face,
+    fontSize: fontSize * sizeAdjust,
+    lineHeight: Math.round(fontSize * Math.min(lineHeightEm, MAX_LINE_HEIGHT_EM))
+  };
 }

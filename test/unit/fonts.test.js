@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { TYPEFACES } from "../../constants/typefaces";
 import { FontError, parseFontMetrics } from "../../features/fonts/fontFile";
 import { computeLineMetrics } from "../../features/fonts/lineMetrics";
-import { resolveDiaryTypeface } from "../../features/fonts/typeface";
+import { getFaceStyle, resolveDiaryTypeface } from "../../features/fonts/typeface";
 import { concatBytes, encodeText } from "../../utils/bytes";
 import { SYMBOL_FONT_BYTES, TTF_BYTES } from "../support/fontFiles.cjs";
 import { createCachedFile, launchRuntime } from "../support/testRuntime";
@@ -83,6 +83,13 @@ describe("the size of an imported font", () => {
 
   test("grows no further than its line allows", () => {
     expect(computeFontSize({ ascent: 1, descent: 0.5, xHeight: 0.2 })).toBeCloseTo(20);
+  });
+
+  test("comes with a line as tall as its glyphs in a title", () => {
+    const metrics = { ascent: 0.9, descent: 0.3, xHeight: 0.35 };
+    const typeface = resolveDiaryTypeface("custom", { fontFamily: "Imported", ...metrics });
+
+    expect(getFaceStyle(typeface, "semibold", 25).lineHeight).toBe(42);
   });
 
   test("is unchanged for a font without letters", () => {
