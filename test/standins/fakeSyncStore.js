@@ -10,7 +10,8 @@ const PRESET_KEY_STATE = { diaryKey: DIARY_KEY, generation: 1, isCreatedHere: tr
 /**
  * A drive in the directory `prefix` of `files`. Each request reads `flags.cloudDelays`,
  * `flags.cloudFails` and `flags.cloudRefuses`, counts down `flags.requestsUntilOutage`, and awaits
- * `flags.onCloudRequest({ method, path, bytes })`, which may throw.
+ * `flags.onCloudRequest({ method, path, bytes })`, which may throw. An upload is limited to
+ * `flags.cloudMaxUploadBytes`.
  */
 function createFolderDrive(files, flags, prefix) {
   /** Resolves to false for the request during which the connection breaks. */
@@ -46,6 +47,7 @@ function createFolderDrive(files, flags, prefix) {
   /** Like rclone and other servers, keeps the part of an upload that arrived. */
   async function writeFile(path, bytes) {
     const isWhole = await startRequest({ method: "PUT", path, bytes });
+    if (bytes.length > flags.cloudMaxUploadBytes) throw new SyncError("tooLarge");
     await files.writeBytes(prefix + path, isWhole ? bytes : bytes.slice(0, bytes.length / 2));
     if (!isWhole) throw new SyncError("unreachable");
   }

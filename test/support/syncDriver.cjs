@@ -10,7 +10,7 @@ async function submitSyncForm(app, address) {
 }
 
 function readShownKey(app) {
-  return app.page.getByTestId("diary-key").textContent();
+  return app.getByTestId("diary-key").textContent();
 }
 
 async function keepShownKey(app) {

@@ -70,7 +70,7 @@ describe("a photo over the server's size limit", () => {
 
   beforeEach(async () => {
     entryId = (await writeEntry(phone, { photoContents: [LARGE_PHOTO, "a", "b"] })).id;
-    refuseUploads(phone, "tooLarge");
+    phone.flags.cloudMaxUploadBytes = LARGE_PHOTO.length;
     await syncDevices(phone, tablet);
   });
 
@@ -94,7 +94,7 @@ describe("a photo over the server's size limit", () => {
   });
 
   test("is sent by Sync now once the limit is raised, and fetched by a retry", async () => {
-    phone.flags.onCloudRequest = null;
+    phone.flags.cloudMaxUploadBytes = Infinity;
     await checkDevices(phone);
 
     tablet.clock.advanceTime(30000);
