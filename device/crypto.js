@@ -6,8 +6,8 @@ const TAG_BYTES = 16;
 /** AES-256-GCM with a random nonce. Resolves to the nonce, the ciphertext and the tag, joined. */
 async function encryptBytes({ keyHex, plaintext, additionalData }) {
   const key = await Crypto.AESEncryptionKey.import(keyHex, "hex");
-  // Without these lengths, Android leaves both to the system's cipher provider.
-  const options = { nonce: { length: NONCE_BYTES }, tagLength: TAG_BYTES, additionalData };
+  // With a tagLength, Android draws the nonce itself instead of leaving it to the cipher provider.
+  const options = { tagLength: TAG_BYTES, additionalData };
   const sealedData = await Crypto.aesEncryptAsync(plaintext, key, options);
   return sealedData.combined();
 }

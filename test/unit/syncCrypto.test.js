@@ -14,11 +14,8 @@ jest.mock("expo-crypto", () => {
         return { sealedBytes };
       }
     },
-    async aesEncryptAsync(plaintext, { keyHex }, { nonce, additionalData }) {
-      const bytes = encryptWithNonce(
-        { keyHex, plaintext, additionalData },
-        randomBytes(nonce.length)
-      );
+    async aesEncryptAsync(plaintext, { keyHex }, { additionalData }) {
+      const bytes = encryptWithNonce({ keyHex, plaintext, additionalData }, randomBytes(12));
       return { combined: async () => bytes };
     },
     async aesDecryptAsync({ sealedBytes }, { keyHex }, { additionalData }) {

@@ -168,6 +168,38 @@ describe("key steps", () => {
     expect([getKeyStep(tablet), cloud]).toEqual(["keyChanged", expectedCloud]);
   });
 
+  test.each(createRange(4))(
+    "a device that wrongly saw an empty cloud does not take it over (seed %i)",
+    async () => {
+      await keepNewKey(phone);
+      await syncDevices(phone);
+      const hiddenFiles = new Map(cloud);
+      cloud.clear();
+      tablet.flags.onCloudRequest = ({ method }) =>
+        method === "PUT" && hiddenFiles.forEach((bytes, path) => cloud.set(path, bytes));
+
+      await keepNewKey(tablet);
+      await syncDevices(tablet, phone);
+
+      expect([phone, tablet].map(getSyncPhase)).toEqual(["upToDate", "needsKey"]);
+    }
+  );
+
+  test("of two full copies, neither is deleted by a device that cannot read it", async () => {
+    await keepNewKey(phone);
+    await syncDevices(phone);
+    const hiddenFiles = new Map(cloud);
+    cloud.clear();
+    await keepNewKey(tablet);
+    await syncDevices(tablet);
+    hiddenFiles.forEach((bytes, path) => cloud.set(path, bytes));
+    const expectedCloud = new Map(cloud);
+
+    await syncDevices(phone, tablet);
+
+    expect(cloud).toEqual(expectedCloud);
+  });
+
   // The index also varies the devices' seeds, and with them the key that wins.
   test.each(createRange(14))(
     "two devices making keys at once end with one key and all pages (interleaving %i)",

@@ -2,6 +2,7 @@ import { MS_PER_DAY } from "../../../utils/dates";
 import {
   filterCopyFiles,
   getBatchPath,
+  parseCopyId,
   parseSealedName,
   PLAIN_PHOTO_DIRECTORY
 } from "./cloudLayout";
@@ -36,17 +37,25 @@ export function listResolvedReportNames(copy, listing, damagedBatches) {
     .map((report) => report.name);
 }
 
-/** What a ready copy supersedes: the version 1 files, and every other copy. */
-export function listSupersededFiles(copy, listing, previousCopyId) {
+/**
+ * What a ready copy supersedes: the version 1 files, and earlier generations, which the user agreed
+ * to give up. A rival of the same generation is deleted only by a device that held it.
+ */
+export function listSupersededFiles(copy, listing, { formerCopyId, isFirstPull }) {
   const isReady = listing.currentCopyId === copy.id && listing.readyCopyIds.includes(copy.id);
   if (!isReady) return { directories: [], names: [] };
+  const isSuperseded = (copyId) =>
+    copyId !== copy.id &&
+    (copyId === formerCopyId || parseCopyId(copyId).generation < parseCopyId(copy.id).generation);
   const plainFiles = [...listing.plainBatches, ...listing.plainUploads];
-  const sealedFiles = listing.sealedFiles.filter(
-    (file) => file.copyId !== copy.id || file.kind === "upgrading"
-  );
-  // This device may have added photos to its previous copy after another device deleted it.
-  const copyIds = new Set([previousCopyId, ...sealedFiles.map((file) => file.copyId)]);
-  const directories = [...copyIds].filter((copyId) => copyId && copyId !== copy.id);
+  const sealedFiles = [
+    ...listing.sealedFiles.filter((file) => isSuperseded(file.copyId)),
+    ...filterCopyFiles(listing, copy.id, "upgrading")
+  ];
+  const copyIds = new Set(sealedFiles.map((file) => file.copyId));
+  // This device may have added photos to its former copy after another device deleted it.
+  if (formerCopyId && isFirstPull) copyIds.add(formerCopyId);
+  const directories = [...copyIds].filter(isSuperseded);
   if (plainFiles.length > 0) directories.push(PLAIN_PHOTO_DIRECTORY);
   return { directories, names: [...plainFiles, ...sealedFiles].map((file) => file.name) };
 }

@@ -45,11 +45,13 @@ function isTruncatedUpgradeFlag({ kind, byteCount }) {
   return kind === "upgrading" && byteCount < FLAG_CONTENT.length + SEAL_OVERHEAD_BYTES;
 }
 
-/** Every device picks the same one: the latest generation, then a ready copy, then by id. */
+/** Every device picks the same one, and a copy that is in use wins over one just begun. */
 function selectCurrentCopyId(sealedFiles, readyCopyIds) {
+  const hasBatches = (copyId) => filterCopyFiles({ sealedFiles }, copyId, "batch").length > 0;
   const compareCopies = (left, right) =>
     parseCopyId(left).generation - parseCopyId(right).generation ||
     readyCopyIds.includes(left) - readyCopyIds.includes(right) ||
+    hasBatches(left) - hasBatches(right) ||
     compareStrings(left, right);
   return [...new Set(sealedFiles.map((file) => file.copyId))].sort(compareCopies).pop() ?? null;
 }

@@ -2,7 +2,7 @@ import { SECRET_NAMES } from "../../../constants/secrets";
 import { createTaskQueue } from "../../../utils/async";
 import { createDiaryKey, deriveKeys, parseDiaryKey } from "../diaryKey";
 import { SyncError } from "../syncStore";
-import { parseCopyId, readListing } from "./cloudLayout";
+import { buildCopyId, parseCopyId, readListing } from "./cloudLayout";
 
 const EMPTY_KEY_STATE = {
   diaryKey: null,
@@ -12,6 +12,8 @@ const EMPTY_KEY_STATE = {
   isCreatedHere: false,
   /** The copy that the user agreed to give up for this key. */
   replacedCopyId: null,
+  /** The copy that this device held before this key. */
+  formerCopyId: null,
   /** Once set, nothing on the server can make this device merge a plain batch. */
   hasSeenReadyCopy: false
 };
@@ -41,11 +43,17 @@ export function createKeyring({ crypto, drive, secrets }) {
     return keyState.proposedKey;
   }
 
+  async function computeCopyId({ diaryKey, generation }) {
+    if (!diaryKey) return null;
+    return buildCopyId({ generation, keyId: (await deriveKeys(crypto, diaryKey)).keyId });
+  }
+
   async function activateKey(diaryKey, fields) {
-    await updateKeyState(({ hasSeenReadyCopy }) => ({
+    await updateKeyState(async (keyState) => ({
       ...EMPTY_KEY_STATE,
       diaryKey,
-      hasSeenReadyCopy,
+      formerCopyId: await computeCopyId(keyState),
+      hasSeenReadyCopy: keyState.hasSeenReadyCopy,
       ...fields
     }));
   }

@@ -59,5 +59,5 @@ export async function openCopy({ crypto, drive, keyring, secrets }, onProgress) 
     listing = await readCheckedListing();
   }
   if (!keyState.hasSeenReadyCopy) await keyring.markReadyCopySeen();
-  return { copy, listing };
+  return { copy, listing, formerCopyId: keyState.formerCopyId };
 }

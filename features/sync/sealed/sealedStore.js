@@ -34,7 +34,10 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
   }
 
   async function pullChanges(sinceToken, onProgress) {
-    const { copy, listing } = await openCopy({ crypto, drive, keyring, secrets }, onProgress);
+    const { copy, listing, formerCopyId } = await openCopy(
+      { crypto, drive, keyring, secrets },
+      onProgress
+    );
     const isSameCopy = sinceToken?.copyId === copy.id;
     const baseToken = isSameCopy ? sinceToken : createEmptyToken(copy.id);
     const pulled = await pullBatches(copy, listing, baseToken);
@@ -42,7 +45,10 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
     const nowMs = clock.getNow().getTime();
     const damage = classifyDamagedBatches(copy, baseToken, pulled.damagedNames, nowMs);
     const reportNames = listResolvedReportNames(copy, listing, damage.damagedBatches);
-    const superseded = listSupersededFiles(copy, listing, sinceToken?.copyId);
+    const superseded = listSupersededFiles(copy, listing, {
+      formerCopyId,
+      isFirstPull: !isSameCopy
+    });
     const reportedPhotoIds = filterCopyFiles(listing, copy.id, "photo-report").map(({ id }) => id);
     const { readFile, listByteCounts } = createPhotoFiles({ copy, drive }, reportedPhotoIds);
     return {
