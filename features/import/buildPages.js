@@ -2,12 +2,13 @@ import { toTimestamp } from "../../utils/localTime";
 import { resolveDateKey } from "./findDate";
 import { paginateEntry } from "./paginateEntry";
 
+const LINE_SEPARATOR_PATTERN = /[\v\f\u2028\u2029]/g;
 // Control characters but for tab and line feed, and the placeholder of an embedded object.
 // eslint-disable-next-line no-control-regex
 const UNPRINTABLE_PATTERN = /[\0-\b\v-\x1f\uFFFC]/g;
 
 function cleanText(text) {
-  return text.replace(UNPRINTABLE_PATTERN, "").normalize();
+  return text.replace(LINE_SEPARATOR_PATTERN, "\n").replace(UNPRINTABLE_PATTERN, "").normalize();
 }
 
 /** Returns a function that counts the earlier calls with the same key. */
@@ -36,38 +37,42 @@ function assignPhotoKeys(photos) {
 export function createPageBuilder({ format, dateOrder, timeZone, now }) {
   const countEarlierKeys = createOccurrenceCounter();
   const countEarlierTimes = createOccurrenceCounter();
-  const bodiesBySourceId = new Map();
+  const contentKeysBySourceId = new Map();
+
+  /** Without a time a page counts as created now, so its heading shows no invented hour. */
+  function getCreatedAtMs({ createdAtMs, time }, entryDate) {
+    return (
+      createdAtMs ?? (time ? Date.parse(toTimestamp(entryDate, time, timeZone)) : now.getTime())
+    );
+  }
+
+  /** Pages that share a time are a millisecond apart, which keeps the order of the source. */
+  function createUniqueTimestamp(entryDate, timeMs) {
+    return new Date(timeMs + countEarlierTimes(`${entryDate} ${timeMs}`)).toISOString();
+  }
 
   return function buildPages({ sourceId, exportedEntryId, mood = null, photos = [], ...entry }) {
-    // A zip can hold one journal twice.
-    if (sourceId && bodiesBySourceId.get(sourceId) === entry.body) return [];
-    bodiesBySourceId.set(sourceId, entry.body);
-
     const texts = [entry.title ?? "", entry.body];
     const [title, body] = exportedEntryId ? texts : texts.map(cleanText);
     const entryDate = resolveDateKey(entry.date, dateOrder);
-    const { time } = entry;
-    // Without a time the page counts as created now, so its heading shows no invented hour.
-    const createdAtMs =
-      entry.createdAtMs ??
-      (time ? Date.parse(toTimestamp(entryDate, time, timeZone)) : now.getTime());
-    const entryKey =
-      sourceId || [entryDate, time, title, body, ...photos.map((photo) => photo.name)].join("\n");
-    const occurrence = countEarlierKeys(entryKey);
+    const photoNames = photos.map((photo) => photo.name);
+    const contentKey = [entryDate, entry.time, title, body, ...photoNames].join("\n");
 
-    return paginateEntry({ title, body, photos: assignPhotoKeys(photos) }).map(
-      (page, pageIndex) => ({
-        ...page,
-        key: [format, occurrence, pageIndex, entryKey].join("\n"),
-        exportedEntryId,
-        isContinuation: pageIndex > 0,
-        entryDate,
-        // A millisecond apart, so pages that share a time keep the order of the source.
-        createdAt: new Date(
-          createdAtMs + countEarlierTimes(`${entryDate} ${createdAtMs}`)
-        ).toISOString(),
-        mood
-      })
-    );
+    // A zip can hold one journal twice.
+    if (sourceId && contentKeysBySourceId.get(sourceId) === contentKey) return [];
+    contentKeysBySourceId.set(sourceId, contentKey);
+
+    const entryKey = sourceId || contentKey;
+    const occurrence = countEarlierKeys(entryKey);
+    const pages = paginateEntry({ title, body, photos: assignPhotoKeys(photos) });
+    return pages.map((page, pageIndex) => ({
+      ...page,
+      key: [format, occurrence, pageIndex, entryKey].join("\n"),
+      exportedEntryId,
+      isContinuation: pageIndex > 0,
+      entryDate,
+      createdAt: createUniqueTimestamp(entryDate, getCreatedAtMs(entry, entryDate)),
+      mood
+    }));
   };
 }

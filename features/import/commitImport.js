@@ -2,10 +2,10 @@ import { processFiles } from "../backup/processFiles";
 import { putImportedEntry } from "../diary/importedEntries";
 import { getPhotoFileName } from "../store/schema";
 import { importPhotoFile } from "./importPhotoFile";
-import { prepareUndo } from "./undoImport";
 import { createOmissionTally } from "./omissions";
 import { keepPhotos } from "./paginateEntry";
 import { inspectPickedFile } from "./pickedFile";
+import { prepareUndo } from "./undoImport";
 
 /** Unless the source says otherwise, the first photo leads the page and the rest follow the text. */
 function layOutPhotos(photos, photoFiles) {
@@ -63,18 +63,12 @@ export async function commitImport(
 
   async function storePages() {
     await inspectPickedFile(files, "", storePhotoFiles);
+    const isStored = (photo) => photoFiles.has(photo.id);
     const pages = plan.pages
-      .map((page) =>
-        keepPhotos(
-          page,
-          page.photos.filter((photo) => photoFiles.has(photo.id))
-        )
-      )
+      .map((page) => keepPhotos(page, page.photos.filter(isStored)))
       .filter(Boolean);
-    const recordImport = await prepareUndo(
-      { store, files, crypto },
-      pages.map((page) => page.id)
-    );
+    const entryIds = pages.map((page) => page.id);
+    const recordImport = await prepareUndo({ store, files, crypto }, entryIds);
     return store.runTransaction((transaction) => {
       // Sync may have brought the same pages from another device since the plan was made.
       const newPages = pages.filter((page) => !transaction.getRecord("entries", page.id));

@@ -2,18 +2,21 @@ import { Parser } from "htmlparser2";
 import { isAttachment } from "./fileKinds";
 import { createLineWriter } from "./lineWriter";
 
-const LINE_TAGS = new Set(
-  "div section article header footer figure figcaption details summary center dl dt dd li tr".split(
-    " "
-  )
+function createTagSet(...nameLists) {
+  return new Set(nameLists.join(" ").split(" "));
+}
+
+const LINE_TAGS = createTagSet(
+  "div section article header footer figure figcaption details summary center",
+  "dl dt dd li tr"
 );
-const PARAGRAPH_TAGS = new Set("p h1 h2 h3 h4 h5 h6 blockquote pre table ul ol hr".split(" "));
-const MEDIA_TAGS = new Set(["img", "video", "audio", "source"]);
-const HIDDEN_TAGS = new Set(["head", "style", "script"]);
-const INLINE_TAGS =
-  "a b i u s em strong strike del ins mark small sub sup span font code br thead tbody td th".split(
-    " "
-  );
+const PARAGRAPH_TAGS = createTagSet("p h1 h2 h3 h4 h5 h6 blockquote pre table ul ol hr");
+const MEDIA_TAGS = createTagSet("img video audio source");
+const HIDDEN_TAGS = createTagSet("head style script");
+const INLINE_TAGS = createTagSet(
+  "a b i u s em strong strike del ins mark small sub sup span font code br",
+  "thead tbody td th"
+);
 
 const TAG_NAMES = [...LINE_TAGS, ...PARAGRAPH_TAGS, ...MEDIA_TAGS, ...INLINE_TAGS].join("|");
 const ATTRIBUTE = `\\s+(?:controls|[\\w-]+=(?:"[^"<]*"|'[^'<]*'|[^\\s"'<>]+))`;
@@ -104,8 +107,7 @@ export function convertHtmlToText(html, { separatesParagraphs = false } = {}) {
     else writer.writeText(text.replace(/\n\s*/g, " "));
   }
 
-  new Parser({ onopentag: handleOpenTag, onclosetag: handleCloseTag, ontext: handleText }).end(
-    html
-  );
+  const handlers = { onopentag: handleOpenTag, onclosetag: handleCloseTag, ontext: handleText };
+  new Parser(handlers).end(html);
   return { text: writer.joinLines(), mediaReferences };
 }

@@ -37,7 +37,12 @@ export function parseMarkdown(markdown) {
     .replaceAll("\0", "")
     .replace(WIKI_LINK_PATTERN, replaceWikiLink)
     .replace(EXTRA_EMPHASIS_PATTERN, "$1$3");
-  const html = parser.render(standardMarkdown);
+  const tokens = parser.parse(standardMarkdown, {});
+  // The parser discards what is nested deeper than maxNesting, as after a long row of ">".
+  if (tokens.some((token) => token.level >= parser.options.maxNesting - 1)) {
+    return { text: markdown.trim(), mediaReferences: [] };
+  }
+  const html = parser.renderer.render(tokens, parser.options, {});
   const { text, mediaReferences } = convertHtmlToText(html, { separatesParagraphs: true });
   const replaceTask = (_task, indent, state) => `${indent}${state === " " ? "☐" : "✓"} `;
   return { text: text.replace(TASK_PATTERN, replaceTask), mediaReferences };

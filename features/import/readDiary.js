@@ -3,11 +3,11 @@ import { createAttachmentFinder } from "./attachments";
 import { isInnerZip } from "./fileKinds";
 import { inferDateOrder } from "./findDate";
 import { ImportError } from "./importError";
-import { MAX_ENTRY_COUNT, MAX_TEXT_BYTES } from "./importLimits";
+import { MAX_ENTRY_COUNT, MAX_ENTRY_FILE_BYTES, MAX_TEXT_BYTES } from "./importLimits";
 import { createOmissionTally } from "./omissions";
 import { inspectPickedFile } from "./pickedFile";
 import { recognizeFormat } from "./recognizeFormat";
-import { getBaseName, readEntryText } from "./sourceFiles";
+import { getBaseName, readText } from "./sourceFiles";
 
 // Required on demand, so the parsers cost nothing at launch. docs/importing.md gives the interface.
 const READER_LOADERS = {
@@ -20,14 +20,14 @@ const READER_LOADERS = {
 
 async function rejectUnknownFiles(sourceFiles) {
   if (sourceFiles.some(isInnerZip)) throw new ImportError("innerZip");
-  const findFile = (kinds) => sourceFiles.find((file) => kinds.includes(file.kind));
-  // Text in another encoding matches no signature. Reading it rejects with that cause.
+  const findFile = (kinds) =>
+    sourceFiles.find((file) => kinds.includes(file.kind) && file.byteCount <= MAX_ENTRY_FILE_BYTES);
   const dataFile = findFile(["table", "json", "html"]);
-  if (dataFile) await readEntryText(dataFile);
-  const textFile = findFile(["markdown", "plainText"]);
-  if (dataFile || !textFile) throw new ImportError("unknownFormat");
-  await readEntryText(textFile);
-  throw new ImportError("undatedFile", getBaseName(textFile.path));
+  const file = dataFile ?? findFile(["markdown", "plainText"]);
+  // Text in another encoding matches no signature. Reading it rejects with that cause.
+  if (file) await readText(file);
+  if (file && !dataFile) throw new ImportError("undatedFile", getBaseName(file.path));
+  throw new ImportError("unknownFormat");
 }
 
 async function readEntries(sourceFiles, { format, entryFiles }, timeZone, options) {

@@ -1,6 +1,8 @@
 import { findDateInPath } from "./findDate";
 import { getBaseName } from "./sourceFiles";
 
+export const DAYLIO_HEADER_PATTERN = /^(.*[,;\t])?[ "]*full[_ ]date[ "]*([,;\t].*)?$/im;
+
 // A file is of a format when its head matches every one of `patterns`.
 const SIGNATURES = [
   { format: "backup", kind: "json", patterns: [/"app"\s*:\s*"dear-morrow"/] },
@@ -14,7 +16,7 @@ const SIGNATURES = [
   {
     format: "daylio",
     kind: "table",
-    patterns: [/\bfull[_ ]date\s*([",;\t]|$)/im, /[",;\t]\s*mood\b/i]
+    patterns: [DAYLIO_HEADER_PATTERN, /\bmood\b/i]
   }
 ];
 // How a file of each kind starts, for one that was picked alone and may have any name.

@@ -31,6 +31,7 @@ test.each([
   ["a footnote", "[^1]: aside", "[^1]: aside"],
   ["inline HTML", "a<br>b <u>c</u> &amp; d", "a\nb c & d"],
   ["brackets that are not tags", "<sigh> x<b and y>z <3", "<sigh> x<b and y>z <3"],
+  ["a long row of arrows", `${">".repeat(120)}\nend`, `${">".repeat(120)}\nend`],
   ["arithmetic", "C++ and C++, 2 == 2 == 2", "C++ and C++, 2 == 2 == 2"]
 ])("Markdown with %s becomes clean text", (_description, markdown, expected) => {
   expect(convertMarkdownToText(markdown).text).toBe(expected);

@@ -101,8 +101,13 @@ test("a dated folder around the whole export dates no file", async () => {
   expect((await importOnNewDevice({ zip })).pages).toMatchObject([{ entryDate: "2020-08-29" }]);
 });
 
-test("a note that quotes another format is still a note", async () => {
-  const body = 'At work: "entries": [ with "creationDate": and class="pageHeader"';
+test("a word processor's line breaks keep words apart, and control characters go", async () => {
+  expect(await importNote("a\vb\u2028c\0", "2021-03-14.txt")).toMatchObject({ body: "a\nb\nc" });
+});
 
+test.each([
+  'At work: "entries": [ with "creationDate": and class="pageHeader"',
+  "We had a full date, dinner and a film, mood was good"
+])("a note that resembles another format is still a note: %s", async (body) => {
   expect(await importNote(body, "2021-03-14.txt")).toMatchObject({ body });
 });

@@ -95,6 +95,17 @@ test("two devices in different zones that import one file hold it once", async (
   expect([snapshotDiary(first), snapshotDiary(second)]).toEqual([[IMPORTED], [IMPORTED]]);
 });
 
+test("two devices that import different versions of one entry keep both texts", async () => {
+  const [first, second] = await launchSyncedDevices();
+  await importFile(first, buildDayOneZip({ text: "Earlier" }, []));
+  await importFile(second, buildDayOneZip({ text: "Later" }, []));
+
+  await syncDevices(first, second, first);
+
+  expect(snapshotDiary(first).map((entry) => entry.body)).toEqual(["Earlier", "Later"]);
+  expect(listBodies(first)).toHaveLength(1);
+});
+
 test("a later import on another device does not overwrite an edit", async () => {
   const [first, second] = await launchSyncedDevices();
   await importFile(first, FILE);

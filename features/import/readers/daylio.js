@@ -3,6 +3,7 @@ import { findDate, findTime } from "../findDate";
 import { convertHtmlToText, escapeStrayBrackets } from "../htmlToText";
 import { ImportError } from "../importError";
 import { findMood } from "../moodWords";
+import { DAYLIO_HEADER_PATTERN } from "../recognizeFormat";
 import { getBaseName, readText } from "../sourceFiles";
 import { appendLines, formatListLine, normalizeLineEnds } from "./entryFields";
 
@@ -18,7 +19,6 @@ const KNOWN_COLUMNS = [
   "note_title",
   "note"
 ];
-const HEADER_LINE_PATTERN = /^.*\bfull[_ ]date\b.*/im;
 const DELIMITER_PATTERN = /[,;\t]/;
 const MAX_QUOTED_LENGTH = 24;
 
@@ -34,7 +34,7 @@ function trimQuotedFields(text, delimiter) {
 
 /** The column names, and each row's `cells` with its `rowNumber` in a spreadsheet. */
 function parseTable(text, fileName) {
-  const headerMatch = HEADER_LINE_PATTERN.exec(text);
+  const headerMatch = DAYLIO_HEADER_PATTERN.exec(text);
   if (!headerMatch) throw new ImportError("damagedFile", fileName);
   const headerRowNumber = text.slice(0, headerMatch.index).split("\n").length;
   const delimiter = DELIMITER_PATTERN.exec(headerMatch[0])?.[0] ?? ",";
