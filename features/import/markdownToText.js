@@ -11,6 +11,9 @@ const TITLE_PATTERN = /^\s*# +(.*)/;
 const ESCAPE_PATTERN = /\\(?=[!-/:-@[\]-`{-~])/g;
 const INLINE_MARKUP_PATTERN = /[*_`~[<&|=+](?<!\\.)/;
 const BLOCK_MARKUP_PATTERN = /^([-#>:]|\d+[.)])/;
+// A word after a blank line ends every list, quote and table, but not a code fence or a tag.
+const PARAGRAPH_START_PATTERN = /\n\n(?=\p{L})/u;
+const SPANNING_MARKUP = ["```", "~~~", "<"];
 
 // The disabled rules would drop "[note]: text" and HTML comments, and treat indented prose as code.
 const parser = new MarkdownIt({ html: true, breaks: true }).disable([
@@ -57,15 +60,29 @@ function isProseLine(line) {
   );
 }
 
-/**
- * `{ text, mediaReferences }`, as parseMarkdown gives. Most entries are prose whose only markup is
- * backslashes, and those skip the parser, which is slow without a JIT.
- */
-export function convertMarkdownToText(markdown) {
+function convertBlock(markdown) {
   const lines = markdown.split("\n").map((line) => line.trim());
   if (!lines.every(isProseLine)) return parseMarkdown(markdown);
   const text = lines.filter((line, index) => line !== "" || lines[index - 1]).join("\n");
   return { text: text.replace(ESCAPE_PATTERN, "").trim(), mediaReferences: [] };
+}
+
+/**
+ * `{ text, mediaReferences }`, as parseMarkdown gives. Most paragraphs are prose whose only markup
+ * is backslashes, and those skip the parser, which is slow without a JIT.
+ */
+export function convertMarkdownToText(markdown) {
+  const canSplit = !SPANNING_MARKUP.some((markup) => markdown.includes(markup));
+  const blocks = (canSplit ? markdown.split(PARAGRAPH_START_PATTERN) : [markdown]).map(
+    convertBlock
+  );
+  return {
+    text: blocks
+      .map((block) => block.text)
+      .filter(Boolean)
+      .join("\n\n"),
+    mediaReferences: blocks.flatMap((block) => block.mediaReferences)
+  };
 }
 
 /** Like convertMarkdownToText, with a leading "# " line as the `title`. */

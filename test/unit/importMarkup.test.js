@@ -72,7 +72,12 @@ test("skipping the parser for prose gives the parser's result", () => {
     "  ",
     "\n",
     "\n\n",
-    "word "
+    "word ",
+    "\n\nword",
+    "- ",
+    "1. ",
+    "```",
+    "<ul>"
   );
   fc.assert(
     fc.property(fc.string({ unit: piece }), (markdown) => {
