@@ -37,7 +37,6 @@ export default function LetterSheet({ letter }) {
           <Stamp {...getPenPalStamp(letter.penPalId)} width={42} rotation={5} />
         </View>
         <Paragraphs
-          isDiaryText
           text={letter.body}
           scale={textScale}
           style={{ lineHeight: BODY_LINE_HEIGHT * textScale }}

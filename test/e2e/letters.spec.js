@@ -1,7 +1,7 @@
 import { expect, NEXT_MORNING, test } from "../support/e2eFixtures";
 
-async function receiveLetter(app) {
-  await app.writeEntry({ title: "Soup", body: "A pot on the step" });
+async function receiveLetter(app, body = "A pot on the step") {
+  await app.writeEntry({ title: "Soup", body });
   await app.callDev("skipTo", NEXT_MORNING);
 }
 
@@ -13,10 +13,48 @@ async function createPenPal(app, name) {
 
 const getLetterHeading = (app) => app.getControl("A letter from Sunny", "heading");
 
-test("the Editor says who will write and when", async ({ app }) => {
-  await app.tapControl("New entry");
+test("the Editor introduces the pal once, and its stamp chooses who writes", async ({ app }) => {
+  const introduction = app.getText(/is your pen pal/);
+  await app.startEntry({ body: "text" });
+  await expect(introduction).toContainText("model on this device");
 
-  await expect(app.getText(/^From Sunny, tomorrow at 0?8:00$/)).toBeVisible();
+  await app.tapControl("Choose a pen pal, now Sunny");
+  await app.tapControl(/^Fern/, "radio");
+  await expect(app.getText(/^Fern, tomorrow 0?8:00$/)).toBeVisible();
+
+  await app.saveEntry();
+  await app.startEntry({ body: "text" });
+  await expect(introduction).toBeHidden();
+});
+
+test("a letter is found from Cover's mailbox and answered", async ({ app }) => {
+  const question = "Which part of it would you most like to keep?";
+  await receiveLetter(app);
+
+  await app.tapButtons("Mailbox, 1 unread", /In reply to “Soup”/, "Write back");
+  await expect(app.getText(question)).toBeVisible();
+  await app.fillField("Entry text", "The tea towel.");
+  await app.saveEntry();
+  await expect(app.getControl("Mailbox")).toBeVisible();
+  await app.callDev("skipTo", "2027-01-09T08:01:00.000Z");
+
+  expect((await app.callDev("prompts")).at(-2)).toContain(`<question_being_answered>\n${question}`);
+});
+
+test("a letter stays unread while only its edge is on screen @tablet", async ({ app, page }) => {
+  await receiveLetter(app);
+  await page.clock.install();
+  await app.openTab("Index");
+  await app.tapControl(/^Soup/);
+  const envelope = app.getControl("Open the letter from Sunny");
+  await expect(envelope).toBeInViewport();
+  await expect(envelope).not.toBeInViewport({ ratio: 1 });
+
+  await page.clock.runFor(5000);
+  expect((await app.callDev("records")).letters[0].readAt).toBeNull();
+
+  await envelope.evaluate((element) => element.scrollIntoView());
+  await expect(getLetterHeading(app)).toBeVisible();
 });
 
 test("Index announces a letter until it has been read", async ({ app }) => {
@@ -31,12 +69,19 @@ test("Index announces a letter until it has been read", async ({ app }) => {
   await expect(app.getControl(/^A letter from Sunny/)).toBeHidden();
 });
 
-test("a notification opens its letter", async ({ app }) => {
-  await receiveLetter(app);
+test("a notification scrolls to its letter, also on a page that is already open", async ({
+  app
+}) => {
+  await receiveLetter(app, "A line\n".repeat(60));
+  const [{ id }] = (await app.callDev("records")).entries;
+  await app.callDev("openNotification", id);
+  await expect(getLetterHeading(app)).toBeInViewport();
+  await app.getControl("Soup", "heading").scrollIntoViewIfNeeded();
+  await expect(getLetterHeading(app)).not.toBeInViewport();
 
-  await app.callDev("openNotification", (await app.callDev("records")).entries[0].id);
+  await app.callDev("openNotification", id);
 
-  await expect(getLetterHeading(app)).toBeVisible();
+  await expect(getLetterHeading(app)).toBeInViewport();
 });
 
 test("a reply can be cancelled from Detail", async ({ app }) => {
@@ -46,6 +91,17 @@ test("a reply can be cancelled from Detail", async ({ app }) => {
   await app.tapButtons("More", "Cancel the reply");
 
   await expect(app.getText("A letter is on its way")).toBeHidden();
+});
+
+test("switching letters off says that it cancels a waiting letter", async ({ app }) => {
+  await app.writeEntry({ body: "text" });
+  await app.tapControl("Settings");
+
+  await app.tapControl("Letters", "switch");
+  await expect(app.getText(/^This cancels 1 letter still on the way/)).toBeVisible();
+  await app.tapControl("Switch off");
+
+  await expect(app.getControl("Letters", "switch")).not.toBeChecked();
 });
 
 test("a letter that failed three times can be retried", async ({ app }) => {
@@ -79,7 +135,9 @@ test("a pal needs a name", async ({ app }) => {
 test("deleting the active pal selects the first preset", async ({ app }) => {
   await createPenPal(app, "Captain Moss");
 
-  await app.tapButtons("Edit Captain Moss", "Delete pal", "Delete");
+  await app.tapButtons("Edit Captain Moss", "Delete pal");
+  await expect(app.getText(/still on its way will come from Sunny/)).toBeVisible();
+  await app.tapControl("Delete");
 
   await expect(app.getControl(/^Sunny/, "radio")).toBeChecked();
 });

@@ -5,11 +5,18 @@ async function skipDays(app, dayCount) {
 }
 
 async function tourLetters(app, visitScreen) {
-  await app.tapControl(/^Soup, again/);
+  await app.tapControl(/^Mailbox/);
+  await visitScreen("mailbox");
+  await app.tapControl(/In reply to “Soup, again”/);
   await app.getControl("A letter from Fern", "heading").waitFor();
   await visitScreen("letter");
-  await app.relaunchApp();
-  await app.writeEntry({ body: "Took the pot back, full of plums. She made me stay for tea." });
+  await app.tapControl("Write back");
+  await app.fillField("Entry text", "Took the pot back, full of plums. She made me stay for tea.");
+  await visitScreen("write-back");
+  await app.tapControl(/^Choose a pen pal/);
+  await visitScreen("pal-chooser");
+  await app.tapControl(/^Fern/, "radio");
+  await app.saveEntry();
   await visitScreen("cover-untitled");
   await app.getCurrentCover().tap();
   await visitScreen("letter-pending");
@@ -41,4 +48,32 @@ async function tourPenPals(app, visitScreen) {
   await visitScreen("pen-pals-unsupported");
 }
 
-module.exports = [tourLetters, tourPenPals];
+async function tourMemory(app, visitScreen) {
+  await app.tapButtons("Settings", /^Pen pals/, "What your pal should know");
+  await visitScreen("about-me");
+  await app.tapButtons("Back", "What Fern remembers", /The fourth loaf/);
+  await visitScreen("memory-menu");
+  await app.tapControl("Keep for good");
+  await visitScreen("memory");
+  await app.tapButtons(/long-delayed call/, "Forget");
+  await visitScreen("memory-forget");
+  await app.openPath("/?diary=empty");
+  await app.tapControl("Mailbox");
+  await visitScreen("mailbox-empty");
+  await app.tapButtons("Pen pals", "What Sunny remembers");
+  await visitScreen("memory-empty");
+}
+
+async function tourSupport(app, visitScreen) {
+  await app.writeEntry({ body: "I don't think I want to be here any more.", mood: "Sad" });
+  await visitScreen("support-cover");
+  await app.getCurrentCover().tap();
+  await visitScreen("support-page");
+  await app.tapControl("Find someone to talk to");
+  await visitScreen("support");
+  await app.tapButtons("Back", "Back", "Settings");
+  await app.tapControl("Letters", "switch");
+  await visitScreen("letters-off");
+}
+
+module.exports = [tourLetters, tourPenPals, tourMemory, tourSupport];
