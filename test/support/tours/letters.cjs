@@ -51,7 +51,7 @@ async function tourPenPals(app, visitScreen) {
 async function tourMemory(app, visitScreen) {
   await app.tapButtons("Settings", /^Pen pals/, "What your pal should know");
   await visitScreen("about-me");
-  await app.tapButtons("Back", "What Fern remembers", /The fourth loaf/);
+  await app.tapButtons("Back", "What Fern remembers", /saved the good mug/);
   await visitScreen("memory-menu");
   await app.tapControl("Keep for good");
   await visitScreen("memory");
