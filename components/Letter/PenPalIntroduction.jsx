@@ -1,8 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
 import { useEditorState } from "../../contexts/EditorContext";
 import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
 import { useLetter, useOffersReply, useWritingPenPal } from "../../contexts/useLetters";
 import AppText from "../common/AppText";
+import { useIsFullyVisible } from "./useIsFullyVisible";
 
 // Names the draft that showed the introduction, which then stays for as long as that draft does.
 const LOCAL_VALUE_NAME = "penPalIntroduction";
@@ -16,19 +18,23 @@ export default function PenPalIntroduction() {
   const letter = useLetter(entryId);
   const penPal = useWritingPenPal(letter);
   const offersReply = useOffersReply(letter);
+  const viewRef = useRef(null);
+  const isFirstSeen = useIsFullyVisible(viewRef, offersReply && !firstDraftKey);
 
   useEffect(() => {
-    if (!offersReply || firstDraftKey) return;
+    if (!isFirstSeen) return;
     store
       .writeLocalValue(LOCAL_VALUE_NAME, draftKey)
       .catch(errorReporter.createHandler("storePenPalIntroduction"));
-  }, [store, errorReporter, offersReply, firstDraftKey, draftKey]);
+  }, [store, errorReporter, isFirstSeen, draftKey]);
 
   if (!offersReply || (firstDraftKey && firstDraftKey !== draftKey)) return null;
   return (
-    <AppText variant="label" className="text-center">
-      {penPal.name} is your pen pal, written by a model on this device. Nothing you write leaves it
-      for a reply. Tap the stamp to choose another pal.
-    </AppText>
+    <View ref={viewRef} collapsable={false}>
+      <AppText variant="label" className="text-center">
+        Your pen pal {penPal.name} is a model on this device, and nothing leaves it. Tap the stamp
+        to meet the others.
+      </AppText>
+    </View>
   );
 }

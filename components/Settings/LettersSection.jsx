@@ -48,7 +48,7 @@ export default function LettersSection() {
       {cancelCount > 0 && (
         <Dialog
           title="Switch letters off?"
-          message={`This cancels ${formatCount(cancelCount, "letter")} still on the way. The letters you have received stay in your diary.`}
+          message={`This cancels ${formatCount(cancelCount, "letter")} still on the way. Those you have received stay.`}
           cancelLabel="Keep them on"
           confirmLabel="Switch off"
           onConfirm={() => setLettersEnabled(store, false).catch(handleWriteError)}

@@ -21,7 +21,7 @@ export default function SupportNote({ entry, className = "" }) {
           You don't have to carry it alone. Could you tell someone you trust? If you may be in
           danger, call your local emergency number now.
         </AppText>
-        <View className="my-1 flex-row flex-wrap items-center justify-between">
+        <View className="mb-1 mt-2 flex-row flex-wrap items-center justify-between">
           <Button
             label="Find someone to talk to"
             className="shrink"

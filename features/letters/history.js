@@ -1,7 +1,7 @@
 import { findExchange, listExchanges } from "./exchanges";
 import { isSourceIntact } from "./letterSource";
 import { getClosing, getClosingQuestion } from "./letterText";
-import { selectMemoryNotes } from "./memory";
+import { readSummary, selectMemoryNotes } from "./memory";
 import { ABOUT_ME_ID, isEndingQuotable, readAboutMe } from "./quoting";
 import { recallExcerpts } from "./recall";
 
@@ -33,7 +33,7 @@ export function collectHistory(reader, penPalId, entry) {
   const aboutMe = readAboutMe(reader);
   return {
     aboutMe,
-    memory: reader.getRecord("memories", penPalId)?.summary ?? "",
+    memory: readSummary(reader, penPalId),
     excerpts: excerpts.map(({ line }) => line).join("\n"),
     sources: [{ id: ABOUT_ME_ID, text: aboutMe }, ...notes, ...excerpts],
     ...quoteEarlierLetter(reader, entry, exchanges)

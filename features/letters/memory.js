@@ -68,9 +68,17 @@ export function listRememberedNotes(reader, penPalId) {
   return exchanges.map(getNote).filter((note) => isKept(note) || selectedNotes.includes(note));
 }
 
+export function readSummary(reader, penPalId) {
+  return reader.getRecord("memories", penPalId)?.summary ?? "";
+}
+
+function listSummaryLines(reader, penPalId) {
+  return readSummary(reader, penPalId).split("\n").filter(Boolean);
+}
+
 function putSummary(transaction, penPalId, lines) {
   const summary = lines.join("\n");
-  if (summary === (transaction.getRecord("memories", penPalId)?.summary ?? "")) return;
+  if (summary === readSummary(transaction, penPalId)) return;
   transaction.putRecord("memories", { id: penPalId, penPalId, summary });
 }
 
@@ -99,7 +107,7 @@ export function refreshMemoryOfEntry(transaction, entryId) {
   const previousLine = getNote(previous).line;
   if (current && getNote(current).line === previousLine) return;
   const { penPalId } = previous.letter;
-  const lines = transaction.getRecord("memories", penPalId)?.summary?.split("\n") ?? [];
+  const lines = listSummaryLines(transaction, penPalId);
   // A Memory from format 1 holds the stored note, whether or not that was still true.
   const outdatedLines = [previousLine, previous.letter.note];
   putSummary(
@@ -109,10 +117,24 @@ export function refreshMemoryOfEntry(transaction, entryId) {
   );
 }
 
-/** Rebuilds each Memory record that no longer matches its pal's notes. */
+function hasOutdatedLine(transaction, penPalId) {
+  const lines = listSummaryLines(transaction, penPalId);
+  if (lines.length === 0) return false;
+  const currentLines = listExchanges(transaction, penPalId)
+    .filter(({ entry }) => lines.some((line) => line.startsWith(entry.entryDate)))
+    .map((exchange) => getNote(exchange).line);
+  return lines.some((line) => !currentLines.includes(line));
+}
+
+/**
+ * Follows a merge. A Memory that only has space to spare is left alone, or each edit that arrives
+ * by sync would be answered with an upload.
+ */
 export function refreshMemories(transaction) {
+  const changedLetters = transaction.listStagedRows().filter((row) => row.namespace === "letters");
   for (const { id } of listPenPals(transaction.listRecords("penPals"))) {
-    refreshMemory(transaction, id);
+    const hasChangedLetter = changedLetters.some((row) => row.value.penPalId === id);
+    if (hasChangedLetter || hasOutdatedLine(transaction, id)) refreshMemory(transaction, id);
   }
   for (const { id } of transaction.listRecords("memories").filter(hasContent)) {
     if (!findPenPal(transaction, id)) transaction.putTombstone("memories", id);

@@ -184,6 +184,17 @@ describe("with a second device", () => {
     });
   });
 
+  test("an edit leaves a newer Memory that the other device wrote meanwhile", async () => {
+    tablet.flags.cloudFails = true;
+    await writeEntry(runtime, { entryId, body: "Lunch." });
+    await completeExchange(tablet, { body: "Rain." });
+    tablet.flags.cloudFails = false;
+
+    await syncDevices(runtime, tablet);
+
+    expect(getMemorySummary(tablet)).not.toMatch(SECRET_PATTERN);
+  });
+
   test("forgetting outranks a later keep", async () => {
     await forgetNote(runtime.store, entryId);
     await keepNote(tablet.store, entryId);

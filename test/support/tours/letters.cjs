@@ -67,7 +67,7 @@ async function tourMemory(app, visitScreen) {
 async function tourSupport(app, visitScreen) {
   await app.writeEntry({ body: "I don't think I want to be here any more.", mood: "Sad" });
   await visitScreen("support-cover");
-  await app.getCurrentCover().tap();
+  await app.getCurrentCover().tap({ position: { x: 60, y: 20 } });
   await visitScreen("support-page");
   await app.tapControl("Find someone to talk to");
   await visitScreen("support");
