@@ -1,6 +1,7 @@
 import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEditorState } from "../../contexts/EditorContext";
 import { useMeasuredSize } from "../../contexts/useMeasuredSize";
 import { usePageWidth } from "../../contexts/usePageWidth";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
@@ -17,6 +18,7 @@ const SIDEBAR_WIDTH = 384;
 
 export default function Editor() {
   const photoSources = usePhotoSources();
+  const hasSelectedPhoto = useEditorState((state) => state.selectedPhotoId !== null);
   const insets = useSafeAreaInsets();
   const pageWidth = usePageWidth();
   const { hasTwoPanes, isShort } = useWindowLayout();
@@ -39,7 +41,9 @@ export default function Editor() {
           <EditorPage
             keyboardHeight={keyboardHeight}
             toolbarHeight={showsToolbar ? (toolbarSize?.height ?? 0) : 0}
-            footer={isShort && !hasTwoPanes && tools}
+            footer={
+              isShort && !hasTwoPanes && <View className="border-t border-line">{tools}</View>
+            }
           />
           <PhotoBar />
         </View>
@@ -51,7 +55,10 @@ export default function Editor() {
         </View>
       )}
       {!hasTwoPanes && !showsToolbar && (
-        <ScrollView className="max-h-[40%] shrink-0 grow-0" alwaysBounceVertical={false}>
+        <ScrollView
+          className={`shrink-0 grow-0 ${hasSelectedPhoto ? "max-h-[30%]" : "max-h-[40%]"}`}
+          alwaysBounceVertical={false}
+        >
           {tools}
         </ScrollView>
       )}

@@ -43,7 +43,7 @@ export default function EditorTools({ photoSources, isSidebar }) {
             <ReplySwitch />
           </>
         ) : (
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center">
             {photoButtons}
             <View className="shrink grow" style={{ flexBasis: MIN_REPLY_WIDTH * fontScale }}>
               <ReplySwitch />

@@ -10,6 +10,8 @@ import MoodSeal from "../Mood/MoodSeal";
 
 const MIN_TARGET_SIZE = 44;
 const MAX_ROW_PADDING = 14;
+// Cuts a seal at the edge of a 320-point window, which shows that the row scrolls.
+const SCROLLING_ROW_PADDING = 26;
 
 function MoodOption({ mood, isSelected, isGridCell, onPress }) {
   const { isTablet } = useWindowLayout();
@@ -50,7 +52,9 @@ export default function MoodPicker({ isGrid = false, onSelected }) {
   const selectedMood = useDraftField("mood");
   const spareWidth = useWindowDimensions().width - MOODS.length * MIN_TARGET_SIZE;
   const isScrollable = spareWidth < 0;
-  const rowPadding = isScrollable ? 2 * MAX_ROW_PADDING : Math.min(MAX_ROW_PADDING, spareWidth / 2);
+  const rowPadding = isScrollable
+    ? SCROLLING_ROW_PADDING
+    : Math.min(MAX_ROW_PADDING, spareWidth / 2);
 
   function selectMood(mood) {
     haptics.playSelection();

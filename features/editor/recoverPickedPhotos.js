@@ -1,14 +1,17 @@
 import { listOfferedDrafts } from "../diary/draftStorage";
 
 // Where expo-image-picker and expo-image-manipulator put their files.
-const CACHE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
+const PICKER_CACHE_NAME = "ImagePicker";
+const MANIPULATOR_CACHE_NAME = "ImageManipulator";
 
-async function importPendingPhotos({ store, photoPicker, createSession }) {
+async function importPendingPhotos({ store, photoPicker, createSession }, cachedUris) {
   const draft = listOfferedDrafts(store).find(({ isAwaitingPicker }) => isAwaitingPicker);
   if (!draft) return;
   const session = createSession({ entryId: draft.entryId });
   await session.setAwaitingPicker(false);
-  await session.importPhotos(await photoPicker.takePendingResult());
+  // A result is pending only if the process outlived its activity. The camera's file outlives both.
+  const pendingUris = await photoPicker.takePendingResult();
+  await session.importPhotos(pendingUris.length > 0 ? pendingUris : cachedUris);
   await session.interruptSession();
 }
 
@@ -18,12 +21,13 @@ async function importPendingPhotos({ store, photoPicker, createSession }) {
  * originals, which hold location data. No picker may be open meanwhile.
  */
 export async function recoverPickedPhotos({ store, files, photoPicker, createSession }) {
-  const uriLists = await Promise.all(
-    CACHE_DIRECTORY_NAMES.map((name) => files.listCacheUris(name))
-  );
+  const [pickerUris, manipulatorUris] = await Promise.all([
+    files.listCacheUris(PICKER_CACHE_NAME),
+    files.listCacheUris(MANIPULATOR_CACHE_NAME)
+  ]);
   try {
-    await importPendingPhotos({ store, photoPicker, createSession });
+    await importPendingPhotos({ store, photoPicker, createSession }, pickerUris);
   } finally {
-    await Promise.all(uriLists.flat().map((uri) => files.deleteUri(uri)));
+    await Promise.all([...pickerUris, ...manipulatorUris].map((uri) => files.deleteUri(uri)));
   }
 }

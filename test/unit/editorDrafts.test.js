@@ -211,6 +211,15 @@ describe("after the system ends the app behind the camera", () => {
     ]);
   });
 
+  test("the camera's cached file is used when the result was lost", async () => {
+    await createEditorSession(runtime).setAwaitingPicker(true);
+    await runtime.disk.writeFile("cache/ImagePicker/original.jpg", new Uint8Array(1));
+
+    await relaunchWithResult([]);
+
+    expect(listOfferedDrafts(runtime.store)[0].fields.photos).toHaveLength(1);
+  });
+
   test("the cached originals are deleted, also when no page was waiting", async () => {
     await runtime.disk.writeFile("cache/ImagePicker/original.jpg", new Uint8Array(1));
     await runtime.disk.writeFile("cache/ImageManipulator/resized.jpg", new Uint8Array(1));
