@@ -18,9 +18,9 @@ import RangeRows from "./RangeRows";
 import VolumeActions from "./VolumeActions";
 
 const PERIOD_OPTIONS = [
-  { value: "month", label: "A month" },
-  { value: "year", label: "A year" },
-  { value: "range", label: "A range" }
+  { value: "month", label: "Month" },
+  { value: "year", label: "Year" },
+  { value: "range", label: "Range" }
 ];
 const CALENDAR_PERIODS = {
   month: { getRange: getMonthRange, monthCount: 1 },

@@ -38,6 +38,9 @@ const COLOR_CLASSES = {
   danger: "text-danger"
 };
 
+// Truncated text is clipped to its box, which would cut the last letter of a slanted imported font.
+const OVERHANG_PADDING = { paddingRight: 4 };
+
 function scaleSize(size, scale) {
   if (scale === 1) return size;
   return { ...size, fontSize: size.fontSize * scale, lineHeight: size.lineHeight * scale };
@@ -66,6 +69,7 @@ export default function AppText({
       // NativeWind appends the classes to an array, where old ones would stay once it is memoized.
       style={StyleSheet.flatten([
         size,
+        typeface.importedFile && props.numberOfLines > 0 && OVERHANG_PADDING,
         getFaceStyle(typeface, face ?? defaults.face, size.fontSize),
         style
       ])}

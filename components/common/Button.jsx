@@ -28,7 +28,7 @@ export default function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-sheet px-5 py-2.5 ${backgroundClass} ${opacityClass} ${className}`}
+      className={`min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-sheet px-5 py-2.5 ${backgroundClass} ${opacityClass} ${className}`}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}

@@ -5,12 +5,12 @@ async function tourBook(app, visitScreen) {
   await app.tapButtons("Settings", "Make a book");
   await visitScreen("book");
   await Promise.all([app.page.waitForEvent("download"), app.tapControl("Make the book")]);
-  await app.tapControl("A range", "radio");
+  await app.tapControl("Range", "radio");
   await visitScreen("book-range");
   const entries = Array(800).fill({ entryDate: "2020-06-01", body: "A line" });
   await app.callDev("addEntries", entries);
   await app.openPath("/settings/book");
-  await app.tapControl("A range", "radio");
+  await app.tapControl("Range", "radio");
   await app.getControl(/^Volume 2/).scrollIntoViewIfNeeded();
   await visitScreen("book-volumes");
   await app.openPath("/?diary=empty");
