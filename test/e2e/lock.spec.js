@@ -93,3 +93,12 @@ test("turning the lock off needs the passcode", async ({ app }) => {
 
   await expect(app.getControl("Lock", "switch")).not.toBeChecked();
 });
+
+test("a wrong passcode turns the prompt to the danger color", async ({ app }) => {
+  await app.enableLock(PASSCODE);
+  await app.leaveAndResume();
+
+  await app.enterPasscode(OTHER_PASSCODE);
+
+  await expect(app.getText("That isn't your passcode")).toHaveCSS("color", "rgb(169, 50, 38)");
+});

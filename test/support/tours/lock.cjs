@@ -7,7 +7,8 @@ async function tourLock(app, visitScreen) {
   await visitScreen("passcode");
   await app.tapButtons("Continue", ...PASSCODE);
   await visitScreen("recovery-code");
-  await app.tapControl("I've written it down");
+  await app.tapButtons("I've written it down", /^Backup/, "Export a backup");
+  await visitScreen("owner-confirmation");
   await app.relaunchApp();
   await visitScreen("lock");
   await app.tapControl("Forgot passcode?");
