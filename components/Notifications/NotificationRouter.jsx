@@ -5,7 +5,7 @@ import { useLockState } from "../../contexts/useLockState";
 import { openEditor, openLetter } from "../common/navigation";
 
 // A form that is covered by another screen would ask "Discard?" about text that is out of sight.
-const FORM_PATHS = ["/write", "/pals/edit", "/pals/about-me"];
+const FORM_PATHS = ["/write", "/pals/edit", "/pals/about-me", "/settings/sync"];
 
 /** Opens the letter or the Editor for a tapped notification. It mounts with the navigator. */
 export default function NotificationRouter() {

@@ -37,7 +37,7 @@ export default function ReminderTimeChooser({ initialTime, onChoose, onClose }) 
         <PostmarkClock time={time} />
         <InlineMessage
           title="When do you write?"
-          message="One quiet note at that time, and none on a day you have already written."
+          message="One quiet note, and none on a day you have already written."
         />
         <View className="flex-row items-center gap-2 px-5">
           <IconAction
