@@ -6,14 +6,14 @@ import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Icon from "../common/Icon";
-import { listPageNames } from "./pageNames";
+import { getPageName } from "./pageNames";
 
 const INITIAL_NAME_COUNT = 3;
 const NAMES_PER_STEP = 50;
 
 /** Names the pages whose photos a staged `backup` cannot restore. */
 export default function LostFilesNote({ backup }) {
-  const dates = useDates();
+  const { formatShortDate } = useDates();
   const [nameCount, setNameCount] = useState(INITIAL_NAME_COUNT);
   const { photoCount, entries, includesFont } = summarizeLostFiles(backup);
   const subject = [includesFont && "The font", photoCount > 0 && formatCount(photoCount, "photo")]
@@ -27,20 +27,20 @@ export default function LostFilesNote({ backup }) {
         <AppText variant="strong">
           {`${subject} ${backup.lostFiles.length === 1 ? "is" : "are"} missing or damaged`}
         </AppText>
-        {entries.length > 0 && (
-          <AppText variant="secondary" color="ink">
-            {listPageNames(entries, nameCount, dates).join("\n")}
+        {entries.slice(0, nameCount).map((entry) => (
+          <AppText key={entry.id} variant="secondary" color="ink">
+            {[formatShortDate(entry.entryDate), getPageName(entry)].filter(Boolean).join(", ")}
           </AppText>
-        )}
+        ))}
         {entries.length > nameCount && (
           <Button
-            label="Show more pages"
+            label={formatCount(entries.length - nameCount, "more page")}
             variant="text"
-            className="-ml-5"
+            className="-my-2 -ml-5"
             onPress={() => setNameCount(nameCount + NAMES_PER_STEP)}
           />
         )}
-        <AppText variant="secondary">The rest can be restored, with every word.</AppText>
+        <AppText variant="secondary">The rest can still be restored.</AppText>
       </View>
     </View>
   );

@@ -1,16 +1,9 @@
-import { collapseWhitespace, formatNumber, truncateText } from "../../utils/text";
+import { collapseWhitespace, truncateText } from "../../utils/text";
 
-const MAX_NAME_LENGTH = 32;
+const MAX_NAME_LENGTH = 28;
 
-function getPageName({ title, body, entryDate }, { formatShortDate }) {
+/** The quoted title or opening words of an entry, or null when it has only photos. */
+export function getPageName({ title, body }) {
   const words = truncateText(title || collapseWhitespace(body), MAX_NAME_LENGTH);
-  const date = formatShortDate(entryDate);
-  return words === "" ? date : `“${words}” (${date})`;
-}
-
-/** The names of the first `maxCount` of `entries`, followed by the number of the others. */
-export function listPageNames(entries, maxCount, dates) {
-  const names = entries.slice(0, maxCount).map((entry) => getPageName(entry, dates));
-  const otherCount = entries.length - names.length;
-  return otherCount > 0 ? [...names, `and ${formatNumber(otherCount)} more`] : names;
+  return words === "" ? null : `“${words}”`;
 }

@@ -40,7 +40,7 @@ export default function TrashActions({ entry, onPurged }) {
 
   return (
     <View className="flex-row flex-wrap items-center justify-end pl-2.5">
-      <AppText variant="secondary" face="italic" className="min-w-[40%] flex-1">
+      <AppText variant="secondary" face="italic" className="min-w-36 flex-1">
         {describeRetention(entry, dayCount)}
       </AppText>
       <Button label="Restore" variant="text" onPress={handleRestore} />

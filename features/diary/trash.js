@@ -62,7 +62,8 @@ export function restoreEntries(store, entryIds) {
         transaction.putRecord("entries", { ...entry, ...LIVE_FIELDS })
       );
     }
-    refreshMemories(transaction);
+    if (entries.length === 1) refreshMemoryOfEntry(transaction, entries[0].id);
+    else refreshMemories(transaction);
     return entries.length;
   });
 }

@@ -43,7 +43,9 @@ export function getRecoveredEntryId(entryId) {
 /** A version of the recovered entry that holds the text of `unseenEntry`. */
 export function buildRecoveredText(unseenEntry) {
   const id = getRecoveredEntryId(unseenEntry.id);
-  const { updatedAt, partVersions, revisionIds } = unseenEntry;
+  const { updatedAt, partVersions } = unseenEntry;
+  // Its other revisions may include text whose only copy is this same recovered entry.
+  const revisionIds = [getRevisionId(unseenEntry)];
   const copy = buildTrashCopy(unseenEntry, { id, trashReason: "recovered" });
   return setPartVersions(
     { ...copy, updatedAt, partVersions, revisionIds },

@@ -1,3 +1,4 @@
+import { PASSCODE } from "../../dev/testLogins.cjs";
 import { expect, test } from "../support/e2eFixtures";
 
 test("an unrelated file gives the message with its reason", async ({ app }) => {
@@ -37,4 +38,15 @@ test("the reminder after a month can be dismissed", async ({ app }) => {
   await app.tapControl("Dismiss");
 
   await expect(app.getText("A month of pages, only here")).toBeHidden();
+});
+
+test("with the lock on, an export waits for the passcode", async ({ app, page }) => {
+  await app.enableLock(PASSCODE);
+  await app.tapButtons("Settings", /^Backup and restore/, "Export a backup");
+  await app.getControl(PASSCODE[0]).waitFor();
+  expect(await app.callDev("listFileNames", "tmp")).toEqual([]);
+
+  await Promise.all([page.waitForEvent("download"), app.enterPasscode(PASSCODE)]);
+
+  await expect(app.getControl("It's saved")).toBeVisible();
 });

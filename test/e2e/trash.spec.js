@@ -31,3 +31,13 @@ test("Delete for good removes the photo files", async ({ app }) => {
 
   await expect.poll(() => app.callDev("listFileNames", "photos")).toEqual([]);
 });
+
+test("Restore all returns every entry to Index", async ({ app }) => {
+  await app.callDev("addEntries", [{ entryDate: "2027-01-05", title: "Walk", body: "text" }]);
+  await app.tapButtons(/^Walk/, "More", "Delete", "Delete", "Settings", /^Recently deleted/);
+
+  await app.tapButtons("Restore all", "Restore all");
+
+  await expect(app.getText("2 pages are back in your diary")).toBeVisible();
+  await expect(app.getText("Nothing is waiting here.")).toBeVisible();
+});

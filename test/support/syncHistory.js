@@ -1,6 +1,6 @@
 import assert from "node:assert";
 import { BACKUP_STEPS, undoReplaceAll } from "./histories/backupSteps";
-import { omitTrash, readRawText, readView } from "./histories/diaryView";
+import { readRawText, readView } from "./histories/diaryView";
 import { createLossOracle } from "./histories/lossOracle";
 import { createOutcomeOracle } from "./histories/outcomeOracle";
 import { createSimulation } from "./histories/simulation";
@@ -70,8 +70,8 @@ async function addInitialDevices(simulation) {
   await simulation.addDevice();
 }
 
-function checkConvergence(devices, views) {
-  views.forEach((view) => assert.deepEqual(view, views[0]));
+function checkConvergence(devices) {
+  devices.forEach((device) => assert.deepEqual(readView(device), readView(devices[0])));
   devices.forEach(({ store }) => assert.equal(store.countUnsentRecords(), 0));
 }
 
@@ -92,17 +92,15 @@ export async function checkSyncHistory(steps) {
     else await SIMULATION_STEPS[name](simulation, index, value);
   }
 
-  // The trash can differ at first, because each device counts its own 30 days.
   await simulation.settleDevices();
   const views = devices.map(readView);
-  views.forEach(lossOracle.checkSettledView);
+  lossOracle.checkSettledViews(views);
   views.forEach(outcomeOracle.checkSettledView);
-  checkConvergence(devices, views.map(omitTrash));
   outcomeOracle.checkErasure([...devices.map(readRawText), await readCloudText(cloud)].join("\n"));
 
   simulation.clockOffsetsMs.fill(0);
   for (const dayCount of [0, 400, 31]) await simulation.passDays(dayCount, [...devices.keys()]);
   await simulation.settleDevices();
   outcomeOracle.checkExpiry(readView(devices[0]));
-  checkConvergence(devices, devices.map(readView));
+  checkConvergence(devices);
 }

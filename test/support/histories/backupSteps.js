@@ -1,4 +1,5 @@
 import assert from "node:assert";
+import { isDeepStrictEqual } from "node:util";
 import { createBackupBytes, restoreBackupBytes } from "../backups";
 import { omitTrash, readView } from "./diaryView";
 
@@ -66,6 +67,9 @@ export async function undoReplaceAll(simulation, deviceIndex, value) {
   const isForeignBackup = (mistakenBackup.deviceIndex ?? deviceIndex) !== deviceIndex;
   if (lastsAMonth || isForeignBackup) await simulation.settleDevices();
   if (!hasAllPhotoFiles(devices[deviceIndex])) return;
+  // Until an entry has expired everywhere, a trash can hold text that this device has not seen.
+  const views = devices.map(readView);
+  if (lastsAMonth && !views.every((view) => isDeepStrictEqual(view, views[0]))) return;
   // A Merge removes nothing that only the mistaken backup had, and repeats no earlier Replace all.
   const checkedIds = listKnownIds(devices[deviceIndex]).filter((id) => !replacedIds.includes(id));
   const expectedSummary = filterSummary(readSummaries()[deviceIndex], checkedIds);

@@ -12,7 +12,7 @@ export function createLossOracle() {
   const releasedItems = new Set();
   const replacedItems = new Set();
   const expiredItems = new Set();
-  const seenItems = new Set();
+  const expiredEntryIds = new Set();
   // Both are keyed by "<deviceIndex>/<entryId>".
   const trashArrivals = new Map();
   const expiredItemsByKey = new Map();
@@ -60,10 +60,9 @@ export function createLossOracle() {
     const locallyExpiredItems = expiredEntries.flatMap(listEntryItems);
     for (const entry of expiredEntries) {
       const key = `${change.deviceIndex}/${entry.id}`;
-      expiredItems.add(getLetterItem(entry.id));
+      expiredEntryIds.add(entry.id);
       expiredItemsByKey.set(key, [...(expiredItemsByKey.get(key) ?? []), ...listEntryItems(entry)]);
     }
-    items.forEach((item) => seenItems.add(item));
     locallyExpiredItems.forEach((item) => expiredItems.add(item));
     releaseItems(change, removedItems);
     recordTrashArrivals(change);
@@ -78,14 +77,14 @@ export function createLossOracle() {
     assert.deepEqual(lostItems, [], `Lost on device ${change.deviceIndex}: ${lostItems}`);
   }
 
-  /** Once all devices have synced, each holds whatever was neither given up nor expired. */
-  function checkSettledView(view) {
-    const items = new Set(listItems(view));
-    const missingItems = [...seenItems].filter(
-      (item) => !items.has(item) && !releasedItems.has(item) && !expiredItems.has(item)
-    );
-    assert.deepEqual(missingItems, [], `Missing after sync: ${missingItems}`);
+  /** Once all devices have synced, they differ only by entries that have expired on some. */
+  function checkSettledViews(views) {
+    const [expectedView, ...otherViews] = views.map(({ entries, penPals }) => ({
+      entries: entries.filter(({ id, isTrashed }) => !isTrashed || !expiredEntryIds.has(id)),
+      penPals
+    }));
+    otherViews.forEach((view) => assert.deepEqual(view, expectedView));
   }
 
-  return { checkChange, checkSettledView };
+  return { checkChange, checkSettledViews };
 }
