@@ -1,7 +1,0 @@
-import NoticeCard from "../common/NoticeCard";
-import { useBackupReminder } from "./useBackupReminder";
-
-export default function BackupReminder() {
-  const notice = useBackupReminder();
-  return notice && <NoticeCard {...notice} />;
-}

@@ -1,7 +1,0 @@
-import NoticeCard from "../common/NoticeCard";
-import { useConflictNotice } from "../Backup/useConflictNotice";
-
-export default function ConflictNotice() {
-  const notice = useConflictNotice();
-  return notice && <NoticeCard {...notice} />;
-}
