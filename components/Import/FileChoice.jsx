@@ -8,7 +8,7 @@ import UndoSection from "./UndoSection";
 const INVITATION = {
   icon: "book-open-page-variant",
   tint: "sky",
-  title: "Your earlier years belong here too",
+  title: "Bring your earlier years in",
   message:
     "Export them from your other diary, then choose the file. You'll see what it holds before anything changes."
 };

@@ -31,7 +31,7 @@ export default function UndoSection({ onUndo }) {
         <Dialog
           title="Undo the import?"
           message={`This removes the ${pages} it brought, on synced devices too. Any that you have changed since go to Recently deleted.`}
-          confirmLabel="Undo import"
+          confirmLabel="Undo"
           isDestructive
           onConfirm={onUndo}
           onClose={() => setIsConfirming(false)}

@@ -3,7 +3,7 @@ export const SOURCES = {
   dayOne: {
     name: "Day One",
     icon: "bookmark-outline",
-    fileHint: "Its JSON export. The zip has the photos too."
+    fileHint: "The zip of its JSON export."
   },
   appleJournal: {
     name: "Apple Journal",

@@ -27,7 +27,7 @@ test("the empty diary leads to an import, which asks about dates and can be undo
   await expect(app.getText("1 page added.")).toBeVisible();
   expect(await listLiveEntries(app)).toMatchObject([{ entryDate: "2021-03-04", mood: "happy" }]);
 
-  await app.tapButtons("Undo the last import", "Undo import");
+  await app.tapButtons("Undo the last import", "Undo");
   await expect(app.getText("1 page removed")).toBeVisible();
   expect(await listLiveEntries(app)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { buildDayOneJson, buildDayOneZip, escapeDayOneText } from "../support/diaryExports.cjs";
-import { importOnNewDevice } from "../support/imports";
+import { importFile, importOnNewDevice } from "../support/imports";
+import { launchRuntime } from "../support/testRuntime";
 
 function importDayOne(...entries) {
   return importOnNewDevice({ name: "Journal.json", content: buildDayOneJson(entries) });
@@ -16,6 +17,18 @@ test.each([
   const { pages } = await importDayOne({ creationDate, timeZone, text: "Text" });
 
   expect(pages).toMatchObject([{ entryDate }]);
+});
+
+test("an all-day entry does not take midnight as its time", async () => {
+  const runtime = await launchRuntime();
+  runtime.clock.setNow("2027-02-01T09:00:00.000Z");
+  const entry = { creationDate: "2024-04-16T23:00:00Z", isAllDay: true, text: "Text" };
+
+  await importFile(runtime, buildDayOneZip(entry, []));
+
+  expect(runtime.store.getTimeline()).toMatchObject([
+    { entryDate: "2024-04-17", createdAt: "2027-02-01T09:00:00.000Z" }
+  ]);
 });
 
 test("a heading is the title, and tags are the last line", async () => {
