@@ -10,14 +10,14 @@ import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const GROUPS_PER_LINE = 4;
 // One typeface for every user, in which no two characters of a key look alike.
-const KEY_STYLE = { ...TYPEFACES.serif.semibold, letterSpacing: 1, lineHeight: 32 };
+const KEY_STYLE = { ...TYPEFACES.serif.semibold, letterSpacing: 0.5, lineHeight: 32 };
 
 /** Shows `diaryKey` and offers to save it. `children` are the buttons beneath. */
 export default function DiaryKeyPanel({ diaryKey, title = "Your diary key", message, children }) {
   const handleWriteError = useWriteErrorHandler("shareDiaryKey");
   const { appLock, sharing } = useRuntime();
   const groups = splitIntoGroups(diaryKey);
-  const lines = splitIntoChunks(groups, GROUPS_PER_LINE).map((line) => line.join(" "));
+  const lines = splitIntoChunks(groups, GROUPS_PER_LINE).map((line) => line.join("  "));
 
   // Shared as text, so that the key is never in a file of the app's.
   function shareKey() {

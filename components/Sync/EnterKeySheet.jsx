@@ -45,6 +45,8 @@ export default function EnterKeySheet({ keyStep, onKeyLost }) {
           value={text}
           error={error && (ERRORS_BY_REASON[error.reason] ?? describeRequestError(error))}
           multiline
+          className="min-h-[76px]"
+          textAlignVertical="top"
           submitBehavior="blurAndSubmit"
           // Android's keyboards neither learn nor suggest what is typed with this type.
           keyboardType={Platform.OS === "android" ? "visible-password" : "ascii-capable"}

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
 import { useObservable, useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
+import { needsPassword } from "../../features/sync/syncEngine";
 import { countUnsentEntries } from "../../features/sync/unsentMarks";
 import Button from "../common/Button";
 import InlineMessage from "../common/InlineMessage";
@@ -64,7 +65,12 @@ export default function SyncStatusSheet() {
       />
       <View className="gap-4 px-7 pb-6 pt-4">
         {state.progress && <ProgressBar label={PHASE_LABELS.syncing} progress={state.progress} />}
-        <Button label="Sync now" isBusy={state.phase === "syncing"} onPress={syncEngine.checkNow} />
+        <Button
+          label="Sync now"
+          variant={needsPassword(state) ? "secondary" : "primary"}
+          isBusy={state.phase === "syncing"}
+          onPress={syncEngine.checkNow}
+        />
       </View>
     </Sheet>
   );
