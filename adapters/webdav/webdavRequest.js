@@ -60,7 +60,7 @@ async function fetchWholeResponse(url, init) {
 }
 
 /** Rejects with SyncError after a network failure, a timeout or an abort of `signal`. */
-async function fetchWithTimeout(url, init, signal) {
+async function runAbortableRequest(url, init, signal) {
   if (signal?.aborted) throw new SyncError("disconnected");
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
@@ -99,7 +99,7 @@ export async function sendRequest(account, method, path, options = {}) {
     redirect: "manual",
     credentials: "omit"
   };
-  const { response, bytes } = await fetchWithTimeout(account.url + path, init, signal);
+  const { response, bytes } = await runAbortableRequest(account.url + path, init, signal);
   if (toleratedStatuses.includes(response.status)) return null;
   if (!response.ok) throw new SyncError(getFailureReason(response));
   if (isFailedWrite(method, response, bytes)) throw new SyncError("unexpectedResponse");

@@ -1,3 +1,4 @@
+import { deleteEntry, purgeEntries } from "../../features/diary/trash";
 import { encodeText } from "../../utils/bytes";
 import { MS_PER_DAY } from "../../utils/dates";
 import {
@@ -148,6 +149,19 @@ test.each([
   await checkDevices(tablet);
 
   expect(snapshotDiary(tablet)).toEqual(DIARY);
+});
+
+test("a device that only reads an old tombstone leaves a damaged batch as it is", async () => {
+  const { id } = await writeEntry(phone, { body: "purged" });
+  await deleteEntry(phone.store, id);
+  await purgeEntries(phone.store, [id]);
+  await syncDevices(phone);
+  truncateFiles(listBatchPaths(cloud).slice(0, 1));
+  const expectedCloud = new Map(cloud);
+
+  await launchSyncDevice(cloud);
+
+  expect(cloud).toEqual(expectedCloud);
 });
 
 test("the half of a batch that an outage left is removed by its sender", async () => {

@@ -1,7 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
 import { DIARY_KEY } from "../../dev/testLogins.cjs";
-import { decodeText, encodeText } from "../../utils/bytes";
+import { createDiaryKey } from "../../features/sync/diaryKey";
+import { SyncError } from "../../features/sync/syncStore";
+import { decodeText } from "../../utils/bytes";
+import { createSeededCrypto } from "../standins/seededCrypto";
 import {
   getSyncPhase,
   keepNewKey,
@@ -9,32 +10,16 @@ import {
   recordRequests,
   syncDevices
 } from "../support/syncDevices";
+import {
+  BODY,
+  buildLateBatch,
+  createPlainCloud,
+  LATE_BATCH_PATH,
+  MARKER_PATH,
+  PLAIN_BATCH,
+  PLAIN_PHOTOS
+} from "../support/syncVersion1Cloud";
 import { listBodies } from "../support/testRuntime";
-
-const FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures/v1/cloud");
-const BODY = "Tea at the café 🌙\nكان يوما جميلا.\n今日は晴れ。";
-const MARKER_PATH = "batches/00000000-0000-0000-0000-000000000000.json";
-const LATE_BATCH_PATH = "batches/11111111-1111-4111-8111-111111111111.json";
-
-function readFixtureFiles(directory) {
-  return readdirSync(path.join(FIXTURE_DIRECTORY, directory)).map((name) => [
-    `${directory}/${name}`,
-    Uint8Array.from(readFileSync(path.join(FIXTURE_DIRECTORY, directory, name)))
-  ]);
-}
-
-const [PLAIN_BATCH] = readFixtureFiles("batches");
-const PLAIN_PHOTOS = readFixtureFiles("photos");
-const createPlainCloud = () => new Map([PLAIN_BATCH, ...PLAIN_PHOTOS]);
-
-/** A version 1 batch with one more entry. */
-function buildLateBatch() {
-  const batch = JSON.parse(decodeText(PLAIN_BATCH[1]));
-  const id = "22222222-2222-4222-8222-222222222222";
-  const entry = batch.records.entries.find(({ body }) => body === BODY);
-  batch.records.entries.push({ ...entry, id, revisionIds: [id], coverPhotoId: null, body: "late" });
-  return encodeText(JSON.stringify(batch));
-}
 
 let cloud;
 beforeEach(() => {
@@ -158,6 +143,27 @@ test("two devices that upgrade at once with their own keys leave one whole copy"
   }
 });
 
+test.each([0, 1])(
+  "a finished upgrade (key %i) wins over another key's unfinished one",
+  async (index) => {
+    const diaryKeys = [DIARY_KEY, await createDiaryKey(createSeededCrypto("rival"))];
+    async function runUpgrade(diaryKey, requestsUntilOutage) {
+      cloud = createPlainCloud();
+      const device = await launchWithoutKey();
+      await device.syncStore.diaryKey.startFirstCopy(diaryKey);
+      device.flags.requestsUntilOutage = requestsUntilOutage;
+      await syncDevices(device);
+    }
+    await runUpgrade(diaryKeys[1 - index], 10);
+    const rivalFiles = [...cloud];
+
+    await runUpgrade(diaryKeys[index], Infinity);
+    cloud = new Map([...rivalFiles, ...cloud]);
+
+    expect(listBodies(await launchWithKey(diaryKeys[index]))).toEqual([BODY]);
+  }
+);
+
 describe("the plain copy is kept", () => {
   const expectedPaths = [...createPlainCloud().keys()];
 
@@ -189,6 +195,20 @@ describe("the plain copy is kept", () => {
   });
 });
 
+test("an upload that was not read back before an outage is checked afterwards", async () => {
+  function onCloudRequest({ method, path: name }) {
+    if (method !== "GET" || /^(batches|photos)\//.test(name)) return;
+    cloud.set(name, cloud.get(name).toReversed());
+    throw new SyncError("unreachable");
+  }
+  const device = await launchSyncDevice(cloud, { onCloudRequest });
+  device.flags.onCloudRequest = null;
+
+  await syncDevices(device);
+
+  await expectWholeSealedCloud();
+});
+
 test("a batch that 1.0.0 was still sending when the upgrade began is included", async () => {
   const onCloudRequest = (request) =>
     request.path === PLAIN_PHOTOS[0][0] && cloud.set(LATE_BATCH_PATH, buildLateBatch());
@@ -216,6 +236,10 @@ describe("after the upgrade, a plain batch", () => {
     await syncDevices(device);
 
     await expectWholeSealedCloud();
+  });
+
+  test("is not merged by a new device", async () => {
+    expect(listBodies(await launchWithKey(DIARY_KEY))).toEqual([BODY]);
   });
 
   test("is not merged when the server poses as a version 1 cloud", async () => {

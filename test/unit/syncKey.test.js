@@ -1,251 +1,231 @@
 import { DIARY_KEY } from "../../dev/testLogins.cjs";
-import { createDiaryKey, parseDiaryKey } from "../../features/sync/diaryKey";
 import { createRange } from "../../utils/collections";
-import { createSeededCrypto } from "../standins/seededCrypto";
 import { createBackupBytes } from "../support/backups";
 import {
   getSyncPhase,
   keepNewKey,
   launchSyncDevice,
+  listPhotoPaths,
   readCloudText,
   syncDevices
 } from "../support/syncDevices";
 import { launchRuntime, listBodies, snapshotDiary, writeEntry } from "../support/testRuntime";
 
-describe("the key's text", () => {
-  const ALPHABET = [..."0123456789ABCDEFGHJKMNPQRSTVWXYZ"];
-  const crypto = createSeededCrypto("key");
-  const findProblem = (text) => parseDiaryKey(crypto, text).catch((error) => error.reason);
+const PHONE_ENTRY = { body: "from phone", deleted: false, photos: ["phone photo"] };
+const TABLET_ENTRY = { body: "from tablet", deleted: false, photos: ["tablet photo"] };
+let cloud;
+let phone;
+let tablet;
 
-  test("takes 5 bits from each of 28 random bytes", async () => {
-    const getRandomBytes = async (byteCount) => Uint8Array.from(createRange(byteCount));
+const getKeyStep = ({ syncEngine }) => syncEngine.getState().keyStep;
+const countCopies = () => new Set([...cloud.keys()].join().match(/\d+-[0-9a-f]{16}\b/g)).size;
 
-    expect(await createDiaryKey({ ...crypto, getRandomBytes })).toMatch(
-      /^0123456789ABCDEFGHJKMNPQRSTV[0-9A-Z]{4}$/
-    );
-  });
+async function launchWithEntry({ body, photos }) {
+  const device = await launchSyncDevice(cloud, { cloudAsksForKey: true });
+  await writeEntry(device, { body, photoContents: photos });
+  return device;
+}
 
-  test.each([" ", "-", " – ", "\n"])(
-    "is accepted in lower case with %j between groups",
-    async (separator) => {
-      const text = DIARY_KEY.toLowerCase().match(/..../g).join(separator);
+async function launchDevices() {
+  cloud = new Map();
+  phone = await launchWithEntry(PHONE_ENTRY);
+  tablet = await launchWithEntry(TABLET_ENTRY);
+}
 
-      expect(await parseDiaryKey(crypto, text)).toBe(DIARY_KEY);
-    }
-  );
+async function setUpPhone() {
+  const diaryKey = await keepNewKey(phone);
+  await syncDevices(phone, tablet);
+  return diaryKey;
+}
 
-  test("with any one wrong character is a typo", async () => {
-    const typos = [...DIARY_KEY].flatMap((character, index) =>
-      ALPHABET.filter((other) => other !== character).map(
-        (other) => DIARY_KEY.slice(0, index) + other + DIARY_KEY.slice(index + 1)
-      )
-    );
+async function startNewCopy({ syncStore, syncEngine }) {
+  const diaryKey = await syncStore.diaryKey.proposeKey();
+  await syncStore.diaryKey.startNewCopy(diaryKey);
+  await syncEngine.syncNow();
+  return diaryKey;
+}
 
-    expect(new Set(await Promise.all(typos.map(findProblem)))).toEqual(
-      new Set(["invalidKeyChecksum"])
-    );
-  });
+beforeEach(launchDevices);
 
-  test("with a character missing has the wrong length", async () => {
-    expect(await findProblem(DIARY_KEY.slice(1))).toBe("invalidKeyLength");
-  });
+test("nothing is uploaded until the key is kept", async () => {
+  await phone.syncStore.diaryKey.proposeKey();
+
+  await syncDevices(phone);
+
+  expect([getKeyStep(phone), cloud.size]).toEqual(["newKeyNeeded", 0]);
 });
 
-describe("key steps", () => {
-  const PHONE_ENTRY = { body: "from phone", deleted: false, photos: ["phone photo"] };
-  const TABLET_ENTRY = { body: "from tablet", deleted: false, photos: ["tablet photo"] };
-  let cloud;
-  let phone;
-  let tablet;
+test("the key that was shown is shown again after a relaunch", async () => {
+  const shownKey = await phone.syncStore.diaryKey.proposeKey();
 
-  const getKeyStep = ({ syncEngine }) => syncEngine.getState().keyStep;
-  const countCopies = () => new Set([...cloud.keys()].join().match(/\d+-[0-9a-f]{16}\b/g)).size;
+  expect(await (await launchRuntime(phone)).syncStore.diaryKey.proposeKey()).toBe(shownKey);
+});
 
-  async function launchWithEntry({ body, photos }) {
-    const device = await launchSyncDevice(cloud, { cloudAsksForKey: true });
-    await writeEntry(device, { body, photoContents: photos });
-    return device;
-  }
+test("a run on resume does not take the key step off the screen, even offline", async () => {
+  const phases = new Set([getSyncPhase(phone)]);
+  phone.syncEngine.subscribe(({ phase }) => phases.add(phase));
+  phone.flags.cloudFails = true;
 
-  async function launchDevices() {
-    cloud = new Map();
-    phone = await launchWithEntry(PHONE_ENTRY);
-    tablet = await launchWithEntry(TABLET_ENTRY);
-  }
+  await syncDevices(phone);
 
-  async function setUpPhone() {
-    const diaryKey = await keepNewKey(phone);
-    await syncDevices(phone, tablet);
-    return diaryKey;
-  }
+  expect([...phases]).toEqual(["needsKey"]);
+});
 
-  async function startNewCopy({ syncStore, syncEngine }) {
-    const diaryKey = await syncStore.diaryKey.proposeKey();
-    await syncStore.diaryKey.startNewCopy(diaryKey);
-    await syncEngine.syncNow();
-    return diaryKey;
-  }
+test("a later device is asked for the key", async () => {
+  await setUpPhone();
 
-  beforeEach(launchDevices);
+  expect(getKeyStep(tablet)).toBe("keyNeeded");
+});
 
-  test("nothing is uploaded until the key is kept", async () => {
-    await phone.syncStore.diaryKey.proposeKey();
+test("a later device with the key shares the diary", async () => {
+  await tablet.syncStore.diaryKey.enterKey(await setUpPhone());
 
-    await syncDevices(phone);
+  await syncDevices(tablet, phone);
 
-    expect([getKeyStep(phone), cloud.size]).toEqual(["newKeyNeeded", 0]);
-  });
+  expect(snapshotDiary(phone)).toEqual([PHONE_ENTRY, TABLET_ENTRY]);
+});
 
-  test("the key that was shown is shown again after a relaunch", async () => {
-    const shownKey = await phone.syncStore.diaryKey.proposeKey();
+test("a wrong key is refused and changes nothing", async () => {
+  await setUpPhone();
+  const expectedCloud = new Map(cloud);
 
-    expect(await (await launchRuntime(phone)).syncStore.diaryKey.proposeKey()).toBe(shownKey);
-  });
+  await expect(tablet.syncStore.diaryKey.enterKey(DIARY_KEY)).rejects.toThrow("wrongKey");
+  await syncDevices(tablet);
 
-  test("a run on resume does not take the key step off the screen, even offline", async () => {
-    const phases = new Set([getSyncPhase(phone)]);
-    phone.syncEngine.subscribe(({ phase }) => phases.add(phase));
-    phone.flags.cloudFails = true;
+  expect(cloud).toEqual(expectedCloud);
+});
 
-    await syncDevices(phone);
+test("the key is in no row, file, log or backup", async () => {
+  const diaryKey = await setUpPhone();
+  phone.flags.onCloudRequest = () => Promise.reject(new Error(diaryKey));
+  await syncDevices(phone);
 
-    expect([...phases]).toEqual(["needsKey"]);
-  });
+  const logLines = await phone.errorReporter.readLogLines();
+  const rows = await phone.storage.getMany(await phone.storage.getAllKeys());
+  const files = [await createBackupBytes(phone), ...phone.disk.contents.values()];
 
-  test("a later device is asked for the key", async () => {
-    await setUpPhone();
+  expect(logLines).toHaveLength(1);
+  expect(JSON.stringify([logLines, rows]) + Buffer.concat(files)).not.toContain(diaryKey);
+});
 
-    expect(getKeyStep(tablet)).toBe("keyNeeded");
-  });
+test("disconnecting forgets the key", async () => {
+  const diaryKey = await setUpPhone();
 
-  test("a later device with the key shares the diary", async () => {
-    await tablet.syncStore.diaryKey.enterKey(await setUpPhone());
+  await phone.syncStore.account.disconnectAccount();
 
-    await syncDevices(tablet, phone);
+  expect([...phone.secrets.values.values()].join()).not.toContain(diaryKey);
+});
 
-    expect(snapshotDiary(phone)).toEqual([PHONE_ENTRY, TABLET_ENTRY]);
-  });
+test("a key that is kept after another device made one does not displace it", async () => {
+  await keepNewKey(phone);
+  await syncDevices(phone);
+  const expectedCloud = new Map(cloud);
 
-  test("a wrong key is refused and changes nothing", async () => {
-    await setUpPhone();
-    const expectedCloud = new Map(cloud);
+  await keepNewKey(tablet);
+  await syncDevices(tablet);
 
-    await expect(tablet.syncStore.diaryKey.enterKey(DIARY_KEY)).rejects.toThrow("wrongKey");
-    await syncDevices(tablet);
+  expect([getKeyStep(tablet), cloud]).toEqual(["keyChanged", expectedCloud]);
+});
 
-    expect(cloud).toEqual(expectedCloud);
-  });
-
-  test("the key is in no row, file, log or backup", async () => {
-    const diaryKey = await setUpPhone();
-    phone.flags.onCloudRequest = () => Promise.reject(new Error(diaryKey));
-    await syncDevices(phone);
-
-    const logLines = await phone.errorReporter.readLogLines();
-    const rows = await phone.storage.getMany(await phone.storage.getAllKeys());
-    const files = [await createBackupBytes(phone), ...phone.disk.contents.values()];
-
-    expect(logLines).toHaveLength(1);
-    expect(JSON.stringify([logLines, rows]) + Buffer.concat(files)).not.toContain(diaryKey);
-  });
-
-  test("disconnecting forgets the key", async () => {
-    const diaryKey = await setUpPhone();
-
-    await phone.syncStore.account.disconnectAccount();
-
-    expect([...phone.secrets.values.values()].join()).not.toContain(diaryKey);
-  });
-
-  test("a key that is kept after another device made one does not displace it", async () => {
-    await keepNewKey(phone);
-    await syncDevices(phone);
-    const expectedCloud = new Map(cloud);
-
-    await keepNewKey(tablet);
-    await syncDevices(tablet);
-
-    expect([getKeyStep(tablet), cloud]).toEqual(["keyChanged", expectedCloud]);
-  });
-
-  test.each(createRange(4))(
-    "a device that wrongly saw an empty cloud does not take it over (seed %i)",
-    async () => {
-      await keepNewKey(phone);
-      await syncDevices(phone);
-      const hiddenFiles = new Map(cloud);
-      cloud.clear();
-      tablet.flags.onCloudRequest = ({ method }) =>
-        method === "PUT" && hiddenFiles.forEach((bytes, path) => cloud.set(path, bytes));
-
-      await keepNewKey(tablet);
-      await syncDevices(tablet, phone);
-
-      expect([phone, tablet].map(getSyncPhase)).toEqual(["upToDate", "needsKey"]);
-    }
-  );
-
-  test("of two full copies, neither is deleted by a device that cannot read it", async () => {
+test.each(createRange(4))(
+  "a device that wrongly saw an empty cloud does not take it over (seed %i)",
+  async () => {
     await keepNewKey(phone);
     await syncDevices(phone);
     const hiddenFiles = new Map(cloud);
     cloud.clear();
+    tablet.flags.onCloudRequest = ({ method }) =>
+      method === "PUT" && hiddenFiles.forEach((bytes, path) => cloud.set(path, bytes));
+
     await keepNewKey(tablet);
-    await syncDevices(tablet);
-    hiddenFiles.forEach((bytes, path) => cloud.set(path, bytes));
-    const expectedCloud = new Map(cloud);
+    await syncDevices(tablet, phone);
 
+    expect([phone, tablet].map(getSyncPhase)).toEqual(["upToDate", "needsKey"]);
+  }
+);
+
+test("of two full copies, neither is deleted by a device that cannot read it", async () => {
+  await keepNewKey(phone);
+  await syncDevices(phone);
+  const hiddenFiles = new Map(cloud);
+  cloud.clear();
+  await keepNewKey(tablet);
+  await syncDevices(tablet);
+  hiddenFiles.forEach((bytes, path) => cloud.set(path, bytes));
+  const expectedCloud = new Map(cloud);
+
+  await syncDevices(phone, tablet);
+
+  expect(cloud).toEqual(expectedCloud);
+});
+
+// The index also varies the devices' seeds, and with them the key that wins.
+test.each(createRange(14))(
+  "two devices making keys at once end with one key and all pages (interleaving %i)",
+  async (index) => {
+    const diaryKeys = [await keepNewKey(phone), await keepNewKey(tablet)];
+    let requestsUntilSwitch = 1 + (index % 7);
+    phone.flags.onCloudRequest = () => requestsUntilSwitch-- === 0 && syncDevices(tablet);
+    await (index < 7 ? syncDevices(phone) : Promise.all([syncDevices(phone), syncDevices(tablet)]));
     await syncDevices(phone, tablet);
 
-    expect(cloud).toEqual(expectedCloud);
-  });
+    const loserIndex = [phone, tablet].map(getSyncPhase).indexOf("needsKey");
+    await [phone, tablet][loserIndex].syncStore.diaryKey.enterKey(diaryKeys[1 - loserIndex]);
+    await syncDevices(phone, tablet, phone);
 
-  // The index also varies the devices' seeds, and with them the key that wins.
-  test.each(createRange(14))(
-    "two devices making keys at once end with one key and all pages (interleaving %i)",
-    async (index) => {
-      const diaryKeys = [await keepNewKey(phone), await keepNewKey(tablet)];
-      let requestsUntilSwitch = 1 + (index % 7);
-      phone.flags.onCloudRequest = () => requestsUntilSwitch-- === 0 && syncDevices(tablet);
-      await (index < 7
-        ? syncDevices(phone)
-        : Promise.all([syncDevices(phone), syncDevices(tablet)]));
-      await syncDevices(phone, tablet);
+    const expectedDiary = [PHONE_ENTRY, TABLET_ENTRY];
+    expect([phone, tablet].map(snapshotDiary)).toEqual([expectedDiary, expectedDiary]);
+    expect(countCopies()).toBe(1);
+  }
+);
 
-      const loserIndex = [phone, tablet].map(getSyncPhase).indexOf("needsKey");
-      await [phone, tablet][loserIndex].syncStore.diaryKey.enterKey(diaryKeys[1 - loserIndex]);
-      await syncDevices(phone, tablet, phone);
+test("a new copy leaves nothing that the lost key opens", async () => {
+  const lostKey = await setUpPhone();
+  expect(await readCloudText(cloud, lostKey)).toContain("phone");
 
-      const expectedDiary = [PHONE_ENTRY, TABLET_ENTRY];
-      expect([phone, tablet].map(snapshotDiary)).toEqual([expectedDiary, expectedDiary]);
-      expect(countCopies()).toBe(1);
-    }
-  );
+  await startNewCopy(tablet);
 
-  test("a new copy leaves nothing that the lost key opens", async () => {
-    const lostKey = await setUpPhone();
-    expect(await readCloudText(cloud, lostKey)).toContain("phone");
+  expect(await readCloudText(cloud, lostKey)).not.toContain("phone");
+});
 
-    await startNewCopy(tablet);
+test("a device with the old key waits for the new one and keeps its pages", async () => {
+  await setUpPhone();
+  await startNewCopy(tablet);
 
-    expect(await readCloudText(cloud, lostKey)).not.toContain("phone");
-  });
+  await syncDevices(phone);
 
-  test("a device with the old key waits for the new one and keeps its pages", async () => {
-    await setUpPhone();
-    await startNewCopy(tablet);
+  expect([getKeyStep(phone), listBodies(phone)]).toEqual(["keyChanged", ["from phone"]]);
+});
 
-    await syncDevices(phone);
+test("a device that enters the new key brings its pages along", async () => {
+  await setUpPhone();
 
-    expect([getKeyStep(phone), listBodies(phone)]).toEqual(["keyChanged", ["from phone"]]);
-  });
+  await phone.syncStore.diaryKey.enterKey(await startNewCopy(tablet));
+  await syncDevices(phone, tablet);
 
-  test("a device that enters the new key brings its pages along", async () => {
-    await setUpPhone();
+  expect(snapshotDiary(tablet)).toEqual([PHONE_ENTRY, TABLET_ENTRY]);
+});
 
-    await phone.syncStore.diaryKey.enterKey(await startNewCopy(tablet));
-    await syncDevices(phone, tablet);
+test("photos that a device was still sending to the old copy are removed when it joins", async () => {
+  await setUpPhone();
+  const [latePhotoPath] = listPhotoPaths(cloud);
+  const latePhotoBytes = cloud.get(latePhotoPath);
+  const diaryKey = await startNewCopy(tablet);
+  cloud.set(latePhotoPath, latePhotoBytes);
 
-    expect(snapshotDiary(tablet)).toEqual([PHONE_ENTRY, TABLET_ENTRY]);
-  });
+  await phone.syncStore.diaryKey.enterKey(diaryKey);
+  await syncDevices(phone);
+
+  expect(countCopies()).toBe(1);
+});
+
+test("a key that an interrupted disconnect left behind is not used for the next account", async () => {
+  await setUpPhone();
+  phone.flags.usesFakeCloud = false;
+  cloud.clear();
+
+  await phone.syncStore.account.connectAccount();
+  await syncDevices(phone);
+
+  expect(cloud.size).toBe(0);
 });

@@ -156,6 +156,17 @@ test("a lost photo of a page in the trash is not waited for", async () => {
   expect(getSyncPhase(tablet)).toBe("upToDate");
 });
 
+test("the photo of a page that arrives already in the trash is fetched", async () => {
+  await writeEntry(phone, { photoContents: ["earlier"] });
+  await syncDevices(phone, tablet);
+  const { id } = await writeEntry(phone, { photoContents: ["a"] });
+  await deleteEntry(phone.store, id);
+
+  await syncDevices(phone, tablet);
+
+  expect(listPhotoContents(tablet, id)).toEqual(["a"]);
+});
+
 describe("requests", () => {
   let entryId;
 
@@ -187,6 +198,15 @@ describe("requests", () => {
 
     expect(await listMethods(phone)).toHaveLength(2 + 10);
     expect(await listMethods(tablet)).toHaveLength(2 + 10);
+  });
+
+  test("a run after an outage sends only the remaining photos", async () => {
+    await writePhotoEntries(1);
+    phone.flags.requestsUntilOutage = 2 + 6;
+    await syncDevices(phone);
+    phone.flags.requestsUntilOutage = Infinity;
+
+    expect((await listMethods(phone)).filter((method) => method === "PUT")).toHaveLength(4);
   });
 
   test("removing a photo downloads nothing", async () => {

@@ -123,6 +123,15 @@ describe("with another kind of server", () => {
     await expect(launchWebDavDevice(url)).rejects.toThrow(reason);
   });
 
+  test("a body that expo/fetch on Android resolves cut off is a lost connection", async () => {
+    const response = new Response("30%", { headers: { "Content-Length": "10" } });
+    jest.spyOn(global, "fetch").mockResolvedValueOnce(response);
+
+    const request = sendRequest({ ...SYNC_LOGIN, url: await serveRequests() }, "GET", "/photo");
+
+    await expect(request).rejects.toThrow("unreachable");
+  });
+
   test("a request without an answer times out", async () => {
     const arrival = createDeferred();
     const url = await serveRequests(arrival.resolve);

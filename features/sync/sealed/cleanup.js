@@ -6,6 +6,7 @@ import {
   parseSealedName,
   PLAIN_PHOTO_DIRECTORY
 } from "./cloudLayout";
+import { listTextRecords } from "./syncToken";
 
 // After this long, a device that has the batch notices its absence instead of its damage.
 const REPAIR_TIMEOUT_MS = 30 * MS_PER_DAY;
@@ -58,6 +59,17 @@ export function listSupersededFiles(copy, listing, { formerCopyId, isFirstPull }
   const directories = [...copyIds].filter(isSuperseded);
   if (plainFiles.length > 0) directories.push(PLAIN_PHOTO_DIRECTORY);
   return { directories, names: [...plainFiles, ...sealedFiles].map((file) => file.name) };
+}
+
+/**
+ * A damaged batch may hold the text that `records` purge. Its name stays, so that a device that has
+ * its other records still repairs it.
+ */
+export async function emptyDamagedBatches(drive, token, records) {
+  if (!listTextRecords(records).some(({ record }) => record.purged)) return;
+  for (const name of Object.keys(token.damagedBatches)) {
+    await drive.writeFile(getBatchPath(name), Uint8Array.of(0));
+  }
 }
 
 /** Directories go first: the listed files are what makes a later pull schedule them again. */

@@ -23,13 +23,6 @@ function selectSourceNames({ mergedBatches, hasPendingPurge }) {
   ];
 }
 
-/** They may hold the purged text. Their names stay, so the devices that have them still repair. */
-async function emptyDamagedBatches(drive, { damagedBatches }) {
-  for (const name of Object.keys(damagedBatches)) {
-    await drive.writeFile(getBatchPath(name), Uint8Array.of(0));
-  }
-}
-
 function listReplacedIds(sources) {
   const sourceIds = sources.map(({ name }) => parseSealedName(name).id);
   const inheritedIds = sources.flatMap((batch) => batch.replaces);
@@ -42,7 +35,6 @@ function listReplacedIds(sources) {
  * Resolves to the next token.
  */
 export async function compactBatches({ copy, drive }, token) {
-  if (token.hasPendingPurge) await emptyDamagedBatches(drive, token);
   const sourceNames = selectSourceNames(token);
   const { batches: sources, damagedNames } = await readBatches(copy, sourceNames);
   if (damagedNames.length > 0) {

@@ -4,6 +4,7 @@ import { joinBatchRecords } from "./batchFormat";
 import {
   classifyDamagedBatches,
   deleteObsoleteFiles,
+  emptyDamagedBatches,
   listResolvedReportNames,
   listSupersededFiles
 } from "./cleanup";
@@ -76,6 +77,7 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
 
   async function pushChanges(records, files, token) {
     const copy = await reopenCopy(token.copyId);
+    await emptyDamagedBatches(drive, token, records);
     const pushedToken = addMergedBatches(token, await writeBatches(copy, records));
     const photoFiles = createPhotoFiles({ copy, drive }, token.reportedPhotoIds);
     for (const file of files) await photoFiles.pushFile(file);

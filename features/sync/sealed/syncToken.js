@@ -30,8 +30,12 @@ function splitKeys(joinedKeys) {
 }
 
 /** Photo records are left out: they hold no content, so a superseded one can stay where it is. */
+export function listTextRecords(recordSet) {
+  return flattenRecordSet({ ...recordSet, photos: [] });
+}
+
 function summarizeBatch({ records }) {
-  const items = flattenRecordSet({ ...records, photos: [] });
+  const items = listTextRecords(records);
   return {
     recordKeys: joinKeys(items),
     purgedKeys: joinKeys(items.filter(({ record }) => record.purged))
