@@ -59,9 +59,11 @@ export function createPhotoTransfers({ store, files, photoStorage, photoCleaner 
 
   /** For a photo whose sizes differ: either side can hold the damaged copy. */
   async function repairPhoto(fileName) {
-    const remoteBytes = await remote.readFile(fileName);
     const localBytes = await readLocalBytes(fileName);
     if (!localBytes) return;
+    const isRemoteTruncated =
+      isImage(localBytes) && index.byteCounts.get(fileName) < localBytes.length;
+    const remoteBytes = isRemoteTruncated ? null : await remote.readFile(fileName);
     const order = remoteBytes ? comparePhotoCopies(localBytes, remoteBytes) : 1;
     if (order > 0) return pushBytes(fileName, localBytes);
     index.byteCounts.set(fileName, remoteBytes.length);

@@ -26,7 +26,7 @@ beforeEach(async () => {
 async function writePhotoEntries(entryCount) {
   for (const entryIndex of createRange(entryCount)) {
     await writeEntry(phone, {
-      photoContents: createRange(10).map((index) => `${entryIndex}/${index}`)
+      photoContents: createRange(10).map((index) => Uint8Array.of(0xff, 0xd8, entryIndex, index))
     });
   }
 }

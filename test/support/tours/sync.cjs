@@ -7,7 +7,7 @@ async function tourSync(app, visitScreen) {
   await app.openPath("/");
   await app.callDev("setFlags", { usesFakeCloud: true, cloudAsksForKey: true });
   await visitScreen("sync-key-notice");
-  await app.tapButtons("Settings", /^Sync,/);
+  await app.tapControl(/Sync is waiting for you/);
   await visitScreen("sync-new-key");
   await keepShownKey(app);
   await app.getControl("Up to date", "heading").waitFor();
