@@ -19,14 +19,13 @@ export function buildAttachmentTombstone({ id, updatedAt, rank, entryId }) {
 }
 
 /**
- * For an `entry` that has left the trash. Its attachments may have expired elsewhere, so they are
- * ranked above those tombstones, and the letter that the deletion cancelled is requested again.
+ * For an `entry` that has outlived a deletion. Its attachments may have been erased elsewhere, so
+ * they are ranked above those tombstones. A letter that the deletion cancelled is requested again.
  */
 export function reviveAttachments(transaction, entry) {
   for (const { tableName, record } of listAttachments(transaction, entry.id)) {
-    const isUnchanged = record === transaction.committed.getRecord(tableName, record.id);
-    if (isUnchanged) transaction.importRecord(tableName, rankAbove(record, record));
+    transaction.importRecord(tableName, rankAbove(record, record));
   }
   const isCancelled = transaction.getRecord("letters", entry.id)?.state === "cancelled";
-  if (entry.wantsReply && isCancelled) requestLetter(transaction, entry.id);
+  if (isCancelled && entry.wantsReply && !entry.deleted) requestLetter(transaction, entry.id);
 }

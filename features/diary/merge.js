@@ -94,6 +94,15 @@ function listEntryChanges(transaction, entryIds) {
     .filter(({ previous, entry }) => previous !== entry);
 }
 
+/** True when the entry has left the trash, or stays in it after winning over a tombstone. */
+function hasOutlivedDeletion(transaction, id, incomingVersions) {
+  const entry = transaction.getRecord("entries", id);
+  if (isLiveRecord(entry)) return isInTrash(transaction.committed.getRecord("entries", id));
+  const tombstones = incomingVersions.filter((version) => version.purged);
+  if (entry.purged || tombstones.length === 0) return false;
+  return hasContent(mergeEntryVersions([entry, ...tombstones]));
+}
+
 /** The entries that have entered the trash, or have received new text or a photo in it. */
 function listTrashArrivals(transaction, changes, incomingPhotos) {
   const isArrival = ({ previous, entry }) =>
@@ -131,9 +140,11 @@ export function mergeRecords(transaction, recordSet) {
     );
   }
 
-  changes
-    .filter(({ previous, entry }) => isInTrash(previous) && isLiveRecord(entry))
-    .forEach(({ entry }) => reviveAttachments(transaction, entry));
+  for (const [id, versions] of entryVersions) {
+    if (hasOutlivedDeletion(transaction, id, versions)) {
+      reviveAttachments(transaction, transaction.getRecord("entries", id));
+    }
+  }
   startRetention(transaction, listTrashArrivals(transaction, changes, recordSet.photos));
   refreshMemories(transaction);
 }

@@ -146,8 +146,7 @@ describe("an entry that expires here after an unsynced edit elsewhere", () => {
       syncBothDevices
     );
 
-    expect(snapshotDiary(phone)).toMatchObject([{ body: "edited", deleted: true }]);
-    expect(snapshotDiary(tablet)).toEqual([{ ...SHARED, body: "edited", deleted: true }]);
+    expectOnBothDevices([{ ...SHARED, body: "edited", deleted: true }]);
   });
 });
 

@@ -104,7 +104,8 @@ describe("dropSupersededVersions", () => {
 
   test.each([
     ["overwritten", { ...laterFields, revisions: [1, 2] }],
-    ["erased", { ...erasedFields, revisions: [1] }]
+    ["erased", { ...erasedFields, revisions: [1] }],
+    ["expired", { ...erasedFields, isExpired: true, revisions: [1] }]
   ])("drops text that was %s", (_change, fields) => {
     const later = buildEntry(fields);
 
@@ -113,7 +114,8 @@ describe("dropSupersededVersions", () => {
 
   test.each([
     ["edit", { ...laterFields, revisions: [2] }],
-    ["erasure", { ...erasedFields, revisions: [2] }]
+    ["erasure", { ...erasedFields, revisions: [2] }],
+    ["expiry", { ...erasedFields, isExpired: true, revisions: [2] }]
   ])("keeps text that a later %s had not seen", (_change, fields) => {
     const later = buildEntry(fields);
 

@@ -27,3 +27,20 @@ test(
     fc.assert(fc.asyncProperty(history, checkSyncHistory), { seed: SEED, numRuns: HISTORY_COUNT }),
   TIMEOUT_MS
 );
+
+test("text recovered from an erased entry survives a second recovery", () => {
+  const steps = [
+    ["editText", 1, 10],
+    ["deleteEntry", 0, 9],
+    ["addDevice", 0, 0],
+    ["syncDevice", 0, 0],
+    ["setClock", 3, 9],
+    ["purgeEntry", 3, 0],
+    ["purgeEntry", 0, 0],
+    ["passDay", 0, 0],
+    ["passDay", 1, 0],
+    ["replaceAll", 1, 0]
+  ].map(([name, deviceIndex, value]) => ({ name, deviceIndex, value }));
+
+  return expect(checkSyncHistory(steps)).resolves.toBeUndefined();
+});
