@@ -2,13 +2,14 @@ import { toTimestamp } from "../../utils/localTime";
 import { resolveDateKey } from "./findDate";
 import { paginateEntry } from "./paginateEntry";
 
-const LINE_SEPARATOR_PATTERN = /[\v\f\u2028\u2029]/g;
+const LINE_SEPARATORS = "\v\f\u2028\u2029";
 // Control characters but for tab and line feed, and the placeholder of an embedded object.
 // eslint-disable-next-line no-control-regex
-const UNPRINTABLE_PATTERN = /[\0-\b\v-\x1f\uFFFC]/g;
+const UNPRINTABLE_PATTERN = /[\0-\b\v-\x1f\u2028\u2029\uFFFC]/g;
 
 function cleanText(text) {
-  return text.replace(LINE_SEPARATOR_PATTERN, "\n").replace(UNPRINTABLE_PATTERN, "").normalize();
+  const getReplacement = (character) => (LINE_SEPARATORS.includes(character) ? "\n" : "");
+  return text.replace(UNPRINTABLE_PATTERN, getReplacement).normalize();
 }
 
 /** Returns a function that counts the earlier calls with the same key. */

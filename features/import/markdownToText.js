@@ -10,10 +10,9 @@ const TITLE_PATTERN = /^\s*# +(.*)/;
 
 const ESCAPE_PATTERN = /\\(?=[!-/:-@[\]-`{-~])/g;
 const INLINE_MARKUP_PATTERN = /[*_`~[<&|=+](?<!\\.)/;
-const BLOCK_MARKUP_PATTERN = /^([-#>:]|\d+[.)])/;
-// A word after a blank line ends every list, quote and table, but not a code fence or a tag.
-const PARAGRAPH_START_PATTERN = /\n\n(?=\p{L})/u;
-const SPANNING_MARKUP = ["```", "~~~", "<"];
+const BLOCK_MARKUP_PATTERN = /^([-#>:]|\d+[.)]|$)/;
+// Fences, tags and hard breaks, which unlike lists and quotes can reach past a blank line.
+const SPANNING_MARKUP = ["```", "~~~", "<", "\\\n"];
 
 // The disabled rules would drop "[note]: text" and HTML comments, and treat indented prose as code.
 const parser = new MarkdownIt({ html: true, breaks: true }).disable([
@@ -60,27 +59,45 @@ function isProseLine(line) {
   );
 }
 
-function convertBlock(markdown) {
-  const lines = markdown.split("\n").map((line) => line.trim());
-  if (!lines.every(isProseLine)) return parseMarkdown(markdown);
-  const text = lines.filter((line, index) => line !== "" || lines[index - 1]).join("\n");
-  return { text: text.replace(ESCAPE_PATTERN, "").trim(), mediaReferences: [] };
+/** The text of a `paragraph` whose only markup is backslashes, or null. */
+function readProse(paragraph) {
+  // After a blank line, an indented paragraph may still belong to a list.
+  if (/^\s/.test(paragraph)) return null;
+  const lines = paragraph
+    .trimEnd()
+    .split("\n")
+    .map((line) => line.trim());
+  return lines.every(isProseLine) ? lines.join("\n").replace(ESCAPE_PATTERN, "") : null;
 }
 
 /**
- * `{ text, mediaReferences }`, as parseMarkdown gives. Most paragraphs are prose whose only markup
- * is backslashes, and those skip the parser, which is slow without a JIT.
+ * `{ text, mediaReferences }`, as parseMarkdown gives. Most paragraphs are prose, and those skip the
+ * parser, which is slow without a JIT.
  */
 export function convertMarkdownToText(markdown) {
-  const canSplit = !SPANNING_MARKUP.some((markup) => markdown.includes(markup));
-  const blocks = (canSplit ? markdown.split(PARAGRAPH_START_PATTERN) : [markdown]).map(
-    convertBlock
-  );
+  if (SPANNING_MARKUP.some((markup) => markdown.includes(markup))) return parseMarkdown(markdown);
+  const blocks = [];
+  const markupParagraphs = [];
+
+  function parseMarkupParagraphs() {
+    if (markupParagraphs.length === 0) return;
+    blocks.push(parseMarkdown(markupParagraphs.splice(0).join("\n\n")));
+  }
+
+  for (const paragraph of markdown.replace(/^\n+/, "").split(/\n\n+/).filter(Boolean)) {
+    const text = readProse(paragraph);
+    if (text === null) {
+      markupParagraphs.push(paragraph);
+    } else {
+      parseMarkupParagraphs();
+      blocks.push({ text, mediaReferences: [] });
+    }
+  }
+  parseMarkupParagraphs();
+
+  const texts = blocks.map((block) => block.text).filter(Boolean);
   return {
-    text: blocks
-      .map((block) => block.text)
-      .filter(Boolean)
-      .join("\n\n"),
+    text: texts.join("\n\n"),
     mediaReferences: blocks.flatMap((block) => block.mediaReferences)
   };
 }
