@@ -15,24 +15,16 @@ export default function QuestionSlip({ letterId, onDismiss }) {
   return (
     <View className="mb-3 flex-row items-center gap-2.5 rounded-lg bg-well py-1.5 pl-3">
       <Stamp {...getPenPalStamp(letter.penPalId)} width={26} rotation={-5} />
-      <AppText
-        isDiaryText
-        variant="secondary"
-        face="italic"
-        color="ink"
-        className={`flex-1 py-1 ${onDismiss ? "" : "pr-3"}`}
-      >
+      <AppText isDiaryText variant="secondary" face="italic" color="ink" className="flex-1 py-1">
         {question}
       </AppText>
-      {onDismiss && (
-        <IconAction
-          icon="close"
-          size={18}
-          label="Put the question away"
-          className="-ml-2.5"
-          onPress={onDismiss}
-        />
-      )}
+      <IconAction
+        icon="close"
+        size={18}
+        label="Put the question away"
+        className="-ml-2.5"
+        onPress={onDismiss}
+      />
     </View>
   );
 }

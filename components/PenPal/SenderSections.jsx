@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useIsStoreComplete } from "../../contexts/RuntimeContext";
 import {
   useAreLettersSupported,
   usePenPals,
@@ -13,6 +14,7 @@ import SettingsSection from "../Settings/SettingsSection";
 /** The Memory of each pal who has one, and the letters of each who has written, deleted or not. */
 export default function SenderSections() {
   const isSupported = useAreLettersSupported();
+  const isComplete = useIsStoreComplete();
   const activeId = useWritingPenPal().id;
   const penPals = usePenPals();
   const senders = listSenders(useReadableLetters(), penPals);
@@ -44,7 +46,7 @@ export default function SenderSections() {
               key={penPalId}
               icon={getPenPalStamp(penPalId).icon}
               label={name}
-              detail={formatCount(letterCount, "letter")}
+              detail={isComplete && formatCount(letterCount, "letter")}
               onPress={() => router.navigate(`/pals/${penPalId}`)}
             />
           ))}

@@ -99,8 +99,8 @@ export function capDueDate(transaction, entry) {
 }
 
 /**
- * Updates the letter and the Memory line of a saved `entry`. Only `isNewChoice` can order one: the entry is new, or
- * the user has just switched its reply on.
+ * Updates the letter and the Memory line of a saved `entry`. Only `isNewChoice` can order a letter:
+ * the entry is new, or the user has just switched its reply on.
  */
 export function applyReplyChoice(transaction, entry, { isNewChoice }) {
   if (!entry.wantsReply) transitionLetter(transaction, entry.id, "cancel");

@@ -61,7 +61,7 @@ export function selectMemoryNotes(exchanges) {
   return notes.filter((note) => selectedNotes.has(note));
 }
 
-/** A pal's Memory for the user to read. Kept notes that two devices overfilled it with are listed too. */
+/** A pal's Memory for the user to read, with any kept notes that no longer fit after a sync. */
 export function listRememberedNotes(reader, penPalId) {
   const exchanges = listExchanges(reader, penPalId);
   const selectedNotes = selectMemoryNotes(exchanges);

@@ -3,7 +3,10 @@ import { isContentWord, splitWords } from "./keywords";
 import { createPhraseMatcher } from "./phraseMatcher";
 import { RELATIVES } from "./vocabulary";
 
-const MID_SENTENCE_CAPITAL_PATTERN = /[^\s.!?…:"”)] +(\p{Lu}[\p{L}\p{M}]*)/gu;
+const PROPER_NOUN_PATTERNS = [
+  /[^\s.!?…:"”)] +(\p{Lu}[\p{L}\p{M}]*)/gu,
+  /(\p{Lu}\p{L}+)(?:['’]s| and I)\b/gu
+];
 // Capitalized in English, but never a person.
 const CALENDAR_WORD_PATTERN =
   /day$|^(january|february|march|july|august|october|(septem|novem|decem)ber)$/;
@@ -23,9 +26,8 @@ export function extractPeople(text) {
   return new Set([...listRelatives(foldText(text)), ...names]);
 }
 
-/** The folded words of `text` that have a capital although they do not begin a sentence. */
+/** The folded words of `text` that are capitalized in mid-sentence, or are used as names are. */
 export function extractProperNouns(text) {
-  return new Set(
-    [...text.matchAll(MID_SENTENCE_CAPITAL_PATTERN)].map(([, word]) => foldText(word))
-  );
+  const matches = PROPER_NOUN_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
+  return new Set(matches.map(([, word]) => foldText(word)));
 }

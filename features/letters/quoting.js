@@ -30,8 +30,8 @@ export function collectBorrowedTerms(letterBody, entry, { sources, quotedLetter 
   for (const group of sourceGroups) {
     for (const [id, roots] of group) {
       const sharedRoots = roots.filter((root) => pendingRoots.has(root));
-      if (sharedRoots.length > 0)
-        borrowedTerms[id] = [...(borrowedTerms[id] ?? []), ...sharedRoots];
+      if (sharedRoots.length === 0) continue;
+      borrowedTerms[id] = [...(borrowedTerms[id] ?? []), ...sharedRoots];
     }
     for (const root of Object.values(borrowedTerms).flat()) pendingRoots.delete(root);
   }

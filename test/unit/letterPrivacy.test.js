@@ -184,7 +184,7 @@ describe("with a second device", () => {
     });
   });
 
-  test("an edit leaves a newer Memory that the other device wrote meanwhile", async () => {
+  test("removed words leave a Memory that the other device rebuilt meanwhile", async () => {
     tablet.flags.cloudFails = true;
     await writeEntry(runtime, { entryId, body: "Lunch." });
     await completeExchange(tablet, { body: "Rain." });
