@@ -12,7 +12,7 @@ import {
 } from "../support/correspondence";
 import { createFakeServices } from "../support/fakeServices";
 import { seedEntries } from "../support/seedEntries";
-import { connectFakeStore, syncDevices } from "../support/syncDevices";
+import { connectBatchStore, syncDevices } from "../support/syncDevices";
 import { launchRuntime, writeEntry } from "../support/testRuntime";
 
 const SECRET_BODY = "I kissed Rupert. Then lunch.";
@@ -33,7 +33,7 @@ let cloud;
 let runtime;
 
 async function launchDevice() {
-  const device = await launchRuntime(connectFakeStore(createFakeServices(), cloud));
+  const device = await launchRuntime(connectBatchStore(createFakeServices(), cloud));
   installEchoWriter(device);
   return device;
 }
