@@ -2,12 +2,15 @@ import { FlashList } from "@shopify/flash-list";
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { ROW_LIST_PADDING } from "../../constants/layout";
+import { useTabContentSize } from "../../contexts/useTabContentSize";
 import { findLowerBound, findLowerBoundIndex } from "../../utils/collections";
 import MonthHeading from "./MonthHeading";
-import { useRowWindow } from "./useRowWindow";
+import { SCREEN_ENTRY_COUNT, useRowWindow } from "./useRowWindow";
 
 // A row that ends above this line is hidden by the pinned heading.
 const PINNED_HEADING_HEIGHT = 44;
+// A heading and one row.
+const MIN_MONTH_HEIGHT = 116;
 
 const isHeading = (row) => row.entries.length === 0;
 const getRowKey = (row) => row.key;
@@ -42,6 +45,9 @@ export default function MonthListWindow({
     findLowerBound(rows, (row) => row.index + Math.max(1, row.entries.length) <= initialIndex)
   );
   const startsAtTop = initialIndex === 0;
+  // The oldest months need room below them to reach the top.
+  const isNearEnd = !startsAtTop && entries.length - initialIndex < SCREEN_ENTRY_COUNT;
+  const paddingBottom = useTabContentSize().height - MIN_MONTH_HEIGHT;
   const [pinnedProps, setPinnedProps] = useState(() =>
     startsAtTop ? null : getHeadingProps(rows[initialRowIndex])
   );
@@ -64,7 +70,7 @@ export default function MonthListWindow({
       const layout = listRef.current.getLayout(index);
       return layout && layout.y + layout.height < rowOffset + PINNED_HEADING_HEIGHT;
     });
-    return rows[rowIndex] ?? null;
+    return rows[rowIndex] ?? rows.at(-1) ?? null;
   }
 
   function handleScroll(event) {
@@ -93,7 +99,9 @@ export default function MonthListWindow({
         // At the top, this would keep a new first entry out of sight above the viewport.
         maintainVisibleContentPosition={{ disabled: startsAtTop }}
         ListHeaderComponent={<View className="px-2.5">{header}</View>}
-        contentContainerStyle={ROW_LIST_PADDING}
+        contentContainerStyle={
+          isNearEnd ? { ...ROW_LIST_PADDING, paddingBottom } : ROW_LIST_PADDING
+        }
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={handleScroll}

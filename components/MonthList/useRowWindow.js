@@ -2,8 +2,8 @@ import { useMemo, useState } from "react";
 import { useEntryCursor } from "../../contexts/useEntryIndex";
 import { buildMonthRows, findMonthStartIndex } from "../../features/browsing/monthRows";
 
-// The entries on either side of the first one shown: more than a tablet's screen of cards.
-const INITIAL_MARGIN = 40;
+/** More entries than any screen shows. A window starts with as many on either side. */
+export const SCREEN_ENTRY_COUNT = 40;
 const GROWTH_FACTOR = 4;
 
 /**
@@ -15,9 +15,11 @@ export function useRowWindow(entries, { initialIndex, columnCount, sectionIndex 
   const getStartId = (index) => (index > 0 ? entries[index]?.id : null);
   const [firstIndex, selectFirst] = useEntryCursor(
     entries,
-    getStartId(initialIndex - INITIAL_MARGIN)
+    getStartId(initialIndex - SCREEN_ENTRY_COUNT)
   );
-  const [length, setLength] = useState(Math.min(initialIndex, INITIAL_MARGIN) + INITIAL_MARGIN);
+  const [length, setLength] = useState(
+    Math.min(initialIndex, SCREEN_ENTRY_COUNT) + SCREEN_ENTRY_COUNT
+  );
 
   const rows = useMemo(
     () =>

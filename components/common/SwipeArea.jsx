@@ -3,6 +3,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSequence,
   withTiming
 } from "react-native-reanimated";
@@ -17,6 +18,8 @@ const FADE_DISTANCE = 360;
 const BACK_GESTURE_WIDTH = 24;
 // How far the content follows a drag toward a side that has nothing.
 const RESISTANCE_FACTOR = 0.2;
+// If a step brings no new content within this time, the old content returns.
+const STEP_TIMEOUT_MS = 800;
 const TIMING = { duration: MOTION_DURATION_MS };
 
 /**
@@ -55,7 +58,8 @@ export default function SwipeArea({
         offset.set(withTiming(0, TIMING));
         return;
       }
-      offset.set(withTiming(Math.sign(translationX) * FADE_DISTANCE, TIMING));
+      const fadeOut = withTiming(Math.sign(translationX) * FADE_DISTANCE, TIMING);
+      offset.set(withSequence(fadeOut, withDelay(STEP_TIMEOUT_MS, withTiming(0, TIMING))));
       scheduleOnRN(onStep, -Math.sign(translationX));
     });
 

@@ -3,12 +3,13 @@ import { foldText } from "./foldText";
 
 // Languages pair these in different ways, so any of them opens or closes a phrase. Folding has
 // already turned the curly and full-width marks into straight ones.
-const DOUBLE_QUOTES = '"‟«»‹›「」『』〝〞〟《》〈〉״';
+const DOUBLE_QUOTES = '"‟«»‹›「」『』〝〞〟《》〈〉';
 // A phrase that is still being typed has no closing mark.
 const DOUBLE_QUOTED = `[${DOUBLE_QUOTES}]([^${DOUBLE_QUOTES}]*)[${DOUBLE_QUOTES}]?`;
 // A single mark is an apostrophe unless a pair of them encloses whole words.
 const SINGLE_QUOTED = "['‚‛](.+?)'(?=\\s|$)";
-const WORD = `([^\\s${DOUBLE_QUOTES}]+)`;
+// An unpaired mark inside a word belongs to it, as in 12" or a Hebrew abbreviation.
+const WORD = `([^\\s${DOUBLE_QUOTES}]+(?:"(?!.*[${DOUBLE_QUOTES}])\\S*)?)`;
 const TERM_PATTERN = new RegExp([DOUBLE_QUOTED, SINGLE_QUOTED, WORD].join("|"), "g");
 
 /** The distinct folded terms of `query`. A term is a word, or a quoted phrase with single spaces. */

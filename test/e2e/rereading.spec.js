@@ -25,6 +25,16 @@ test("an old month is four taps away in every view", async ({ app }) => {
   }
 });
 
+test("a jump to a short oldest month puts it at the top", async ({ app }) => {
+  await addDailyEntries(app, 38);
+
+  await app.getControl("January 2027").tap();
+  await app.tapButtons("Previous year", "November 2026");
+
+  await expect(app.getByTestId("pinned-month")).toContainText("November 2026");
+  await expect(getEntryOf(app, "1 December 2026")).not.toBeInViewport({ ratio: 0.1 });
+});
+
 test.describe("after a jump, Index", () => {
   test.beforeEach(async ({ app }) => {
     await addDailyEntries(app, 700);

@@ -82,9 +82,41 @@ describe("on a date with pages of earlier years", () => {
     expect(queryButton(/^From you, three years ago/)).toBeOnTheScreen();
   });
 
+  test("a third card waits until one of the first two is dealt with", async () => {
+    const letter = { body: "Dear friend", isUnread: true };
+    const fields = { entryDate: "2026-11-01", createdAt: "2026-11-01T20:00:00.000Z", letter };
+    await act(() => seedEntries(runtime, [{ ...fields, body: "Never backed up" }]));
+    expect(screen.getAllByTestId("notice-card")).toHaveLength(2);
+
+    await pressControl("Put away for today");
+
+    expect(screen.getAllByTestId("notice-card")).toHaveLength(2);
+  });
+
   test("the envelope stays away when it is switched off", async () => {
     await act(() => runtime.store.updateSettings({ showsPastPages: false }));
 
     expect(queryButton(/^From you/)).toBeNull();
   });
+});
+
+test("tapping the Cover tab again returns to the newest page", async () => {
+  await renderApp(await launchWithEntries(3));
+  await pressControl("Cover", "tab");
+  await pressControl("Older entry");
+  expect(queryButton("2 of 3")).toBeOnTheScreen();
+
+  await pressControl("Cover", "tab");
+
+  expect(queryButton("3 of 3")).toBeOnTheScreen();
+});
+
+test("Index offers to add to today's page only on its day", async () => {
+  const runtime = await renderApp(await launchWithEntries(1));
+  expect(queryButton("Add to today's page")).toBeOnTheScreen();
+
+  runtime.clock.advanceTime(MS_PER_DAY);
+  await setAppState("active");
+
+  expect(queryButton("Add to today's page")).toBeNull();
 });

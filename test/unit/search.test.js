@@ -84,6 +84,7 @@ describe("a phrase", () => {
     ["'tis cold", ["'tis", "cold"]],
     ["‘didn’t go’ home", ["didn't go", "home"]],
     ['rain "green tea" "old shed"', ["rain", "green tea", "old shed"]],
+    ['12" vinyl shop', ['12"', "vinyl", "shop"]],
     ['""', []]
   ])("among other words in %s", (query, expectedTerms) => {
     expect(parseQuery(query)).toEqual(expectedTerms);
