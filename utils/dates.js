@@ -1,4 +1,3 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { createRange, splitIntoChunks } from "./collections";
 
 // A date key is a plain "YYYY-MM-DD" and a month key a plain "YYYY-MM". Arithmetic on keys runs
@@ -6,11 +5,6 @@ import { createRange, splitIntoChunks } from "./collections";
 
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 export const EPOCH_TIMESTAMP = new Date(0).toISOString();
-
-/** The local calendar day of `instant`, a Date or an ISO timestamp. */
-export function toDateKey(instant) {
-  return lightFormat(instant, "yyyy-MM-dd");
-}
 
 export function toMonthKey(dateKey) {
   return dateKey.slice(0, 7);
