@@ -74,6 +74,8 @@ export default function MonthListWindow({
   }
 
   function handleScroll(event) {
+    // A throttled event can arrive after a jump has replaced this window.
+    if (!listRef.current) return;
     const row = findTopRow(event.nativeEvent.contentOffset.y);
     const nextProps = row && getHeadingProps(row);
     onTopEntryChange(row && entries[row.index].id);

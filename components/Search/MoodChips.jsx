@@ -18,7 +18,7 @@ export default function MoodChips({ selectedMoods, onChange }) {
         key={mood}
         role="checkbox"
         aria-checked={isSelected}
-        className="min-h-11 grow justify-center px-0.5"
+        className={`min-h-11 justify-center px-0.5 ${moodColumnCount === 2 ? "w-1/2" : "grow"}`}
         onPress={() => onChange(isSelected ? otherMoods : [...otherMoods, mood])}
       >
         <View
