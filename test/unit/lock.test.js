@@ -73,6 +73,14 @@ describe("the recovery code", () => {
     expect(relaunchedLock.getState().recoveryCode).toBe(appLock.getState().recoveryCode);
   });
 
+  test("stays valid through a change of passcode while it is unacknowledged", async () => {
+    const { recoveryCode } = appLock.getState();
+
+    await appLock.enableLock(OTHER_PASSCODE);
+
+    expect(await appLock.verifyRecoveryCode(recoveryCode)).toBe(true);
+  });
+
   test("is not shown again once it is acknowledged", async () => {
     await appLock.acknowledgeRecoveryCode();
 

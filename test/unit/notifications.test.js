@@ -22,6 +22,14 @@ test("permission is not requested before a reply is", async () => {
   expect(requestPermission).not.toHaveBeenCalled();
 });
 
+test("the first reply asks for permission", async () => {
+  runtime.flags.needsNotificationPrompt = true;
+
+  await writeEntry(runtime, { body: "text" });
+
+  expect(await readSchedule()).toHaveLength(1);
+});
+
 test("two letters for one morning share one notification without diary text", async () => {
   await writeEntry(runtime, { title: "Secret", body: "secret" });
   await writeEntry(runtime, { body: "secret" });
