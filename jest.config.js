@@ -16,9 +16,7 @@ function defineScreenProject(platform) {
     globalSetup: "<rootDir>/test/support/compileNativeStyles.cjs",
     setupFilesAfterEnv: ["<rootDir>/test/support/nativeSetup.js"],
     moduleNameMapper: {
-      "\\.css$": "<rootDir>/test/support/emptyModule.js",
-      // Metro bundles this package's source, whereas Jest would load its CommonJS build.
-      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx"
+      "\\.css$": "<rootDir>/test/support/emptyModule.js"
     },
     transformIgnorePatterns: nativePreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES.join("|")}|`)
