@@ -1,4 +1,5 @@
 import { toTimestamp } from "../../utils/localTime";
+import { UNKNOWN_WRITING_TIME_MS } from "../diary/writingTime";
 import { resolveDateKey } from "./findDate";
 import { paginateEntry } from "./paginateEntry";
 
@@ -35,16 +36,14 @@ function assignPhotoKeys(photos) {
  * Returns a function from a reader's entry to its pages. A page's `key` depends only on the source,
  * never on the device, the file's name or the folders around it.
  */
-export function createPageBuilder({ format, dateOrder, timeZone, now }) {
+export function createPageBuilder({ format, dateOrder, timeZone }) {
   const countEarlierKeys = createOccurrenceCounter();
   const countEarlierTimes = createOccurrenceCounter();
   const contentKeysBySourceId = new Map();
 
-  /** Without a time a page counts as created now, so its heading shows no invented hour. */
   function getCreatedAtMs({ createdAtMs, time }, entryDate) {
-    return (
-      createdAtMs ?? (time ? Date.parse(toTimestamp(entryDate, time, timeZone)) : now.getTime())
-    );
+    if (Number.isFinite(createdAtMs)) return createdAtMs;
+    return time ? Date.parse(toTimestamp(entryDate, time, timeZone)) : UNKNOWN_WRITING_TIME_MS;
   }
 
   /** Pages that share a time are a millisecond apart, which keeps the order of the source. */

@@ -53,12 +53,7 @@ async function findMissingPart({ store, crypto }, page) {
 export async function planImport({ store, crypto, clock }, diary, options) {
   await store.loadAllRecords();
   const { format, dateOrder, entries } = diary;
-  const buildPages = createPageBuilder({
-    format,
-    dateOrder,
-    timeZone: clock.getTimeZone(),
-    now: clock.getNow()
-  });
+  const buildPages = createPageBuilder({ format, dateOrder, timeZone: clock.getTimeZone() });
   const { omissions, addOmission } = createOmissionTally();
   const counts = { new: 0, present: 0, deleted: 0 };
   const pages = [];

@@ -54,6 +54,8 @@ test("an imported photo is upright, and a text export holds it without its locat
     "Choose a file",
     toUpload("a.zip", await zip.generateAsync({ type: "uint8array" }))
   );
+  await expect(app.getText(/14 March 2021$/)).toBeVisible();
+  await expect(app.getText(/^written /)).toBeHidden();
   await app.tapControl("Import");
   await expect(app.getText("1 page and 1 photo added.")).toBeVisible();
   expect((await app.callDev("records")).photos).toMatchObject([{ width: 300, height: 400 }]);

@@ -21,13 +21,12 @@ test.each([
 
 test("an all-day entry does not take midnight as its time", async () => {
   const runtime = await launchRuntime();
-  runtime.clock.setNow("2027-02-01T09:00:00.000Z");
   const entry = { creationDate: "2024-04-16T23:00:00Z", isAllDay: true, text: "Text" };
 
   await importFile(runtime, buildDayOneZip(entry, []));
 
   expect(runtime.store.getTimeline()).toMatchObject([
-    { entryDate: "2024-04-17", createdAt: "2027-02-01T09:00:00.000Z" }
+    { entryDate: "2024-04-17", createdAt: "1970-01-01T00:00:00.000Z" }
   ]);
 });
 

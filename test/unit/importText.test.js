@@ -26,16 +26,18 @@ test("front matter gives the title and mood, and its other fields become last li
 
 test.each([
   ["---\ndate: 2021-03-14 20:30\n---\nText", "2021-03-14T11:30:00.000Z"],
-  ["Text", "2027-02-01T09:00:00.000Z"]
-])("a page is created at its local time, or else at the import: %j", async (content, createdAt) => {
-  const runtime = await launchRuntime();
-  runtime.clock.setTimeZone("Asia/Tokyo");
-  runtime.clock.setNow("2027-02-01T09:00:00.000Z");
+  ["Text", "1970-01-01T00:00:00.000Z"]
+])(
+  "a page is created at its local time, or marked as having none: %j",
+  async (content, createdAt) => {
+    const runtime = await launchRuntime();
+    runtime.clock.setTimeZone("Asia/Tokyo");
 
-  await importFile(runtime, { name: "2021-03-14.md", content });
+    await importFile(runtime, { name: "2021-03-14.md", content });
 
-  expect(runtime.store.getTimeline()).toMatchObject([{ createdAt }]);
-});
+    expect(runtime.store.getTimeline()).toMatchObject([{ createdAt }]);
+  }
+);
 
 test("a mood on an unknown scale stays as text", async () => {
   expect(await importNote("---\nmood: 4\n---\nText")).toMatchObject({
