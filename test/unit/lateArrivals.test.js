@@ -68,6 +68,16 @@ test("a photo that arrives after the expiry brings the entry back to the trash",
   expect(snapshotDiary(phone)).toEqual([{ body: "original", deleted: true, photos: ["a", "b"] }]);
 });
 
+test("text that arrives after the expiry of newer text returns the entry to the trash", async () => {
+  await editEntry(tablet, { body: "older" });
+  await editEntry(phone, { body: "newer" });
+  await expireOnPhone();
+
+  await syncBothDevices();
+
+  expect(snapshotDiary(phone)).toEqual([{ body: "older", deleted: true, photos: ["a"] }]);
+});
+
 test("devices stop exchanging a photo that has expired on only one of them", async () => {
   await expireOnPhone();
   await syncBothDevices();

@@ -2,7 +2,8 @@ import assert from "node:assert";
 import { findEntry, getLetterItem, listEntryItems, listItems } from "./diaryView";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const RETENTION_MS = 30 * DAY_MS;
+// A clock can be a few hours off without the device noticing.
+const MIN_RETENTION_MS = 29.5 * DAY_MS;
 
 /**
  * Follows every item on every device. An item may leave a device only if a user gave it up while
@@ -13,74 +14,67 @@ export function createLossOracle() {
   const replacedItems = new Set();
   const expiredItems = new Set();
   const expiredEntryIds = new Set();
-  // Both are keyed by "<deviceIndex>/<entryId>".
-  const trashArrivals = new Map();
-  const expiredItemsByKey = new Map();
-
-  function hasExpired(arrival, { trueTimeMs, clockMs }) {
-    // A device cannot tell a clock that is ahead from time that has passed.
-    const isClockAhead = clockMs - trueTimeMs > DAY_MS;
-    const trueAgeMs = trueTimeMs - arrival.trueTimeMs;
-    return isClockAhead || trueAgeMs > RETENTION_MS - DAY_MS / 2;
-  }
+  const purgedEntryIds = new Set();
+  const trashArrivalTimes = new Map();
 
   function recordTrashArrivals({ deviceIndex, before, after, time }) {
     after.entries
       .filter((entry) => entry.isTrashed && !findEntry(before, entry.id)?.isTrashed)
-      .forEach((entry) => trashArrivals.set(`${deviceIndex}/${entry.id}`, time));
+      .forEach((entry) => trashArrivalTimes.set(`${deviceIndex}/${entry.id}`, time.trueTimeMs));
   }
 
   function listExpiredEntries({ deviceIndex, before, after, time }) {
+    // A device cannot tell a clock that is ahead from time that has passed.
+    const isClockAhead = time.clockMs - time.trueTimeMs > DAY_MS;
+    const getAgeMs = ({ id }) => time.trueTimeMs - trashArrivalTimes.get(`${deviceIndex}/${id}`);
     return before.entries
       .filter((entry) => entry.isTrashed && !findEntry(after, entry.id))
-      .filter((entry) => hasExpired(trashArrivals.get(`${deviceIndex}/${entry.id}`), time));
+      .filter((entry) => isClockAhead || getAgeMs(entry) > MIN_RETENTION_MS);
   }
 
-  function releaseItems({ action, before, deviceIndex }, removedItems) {
-    if (action?.type === "replace") {
-      removedItems
-        .filter((item) => before.penPals.some((penPal) => penPal.id === item))
-        .forEach((item) => releasedItems.add(item));
-      listItems(before).forEach((item) => replacedItems.add(item));
-    }
+  function recordAction({ action, before, after }) {
     action?.releasedItems?.forEach((item) => releasedItems.add(item));
-    if (action?.type !== "purge") return;
-    expiredItemsByKey
-      .get(`${deviceIndex}/${action.entryId}`)
-      ?.forEach((item) => releasedItems.add(item));
-    // A letter quotes its entry, so it is erased with it even where it had not yet arrived.
-    releasedItems.add(getLetterItem(action.entryId));
+    if (action?.type === "replace") {
+      listItems(before).forEach((item) => replacedItems.add(item));
+      before.penPals
+        .filter(({ id }) => !listItems(after).includes(id))
+        .forEach(({ id }) => releasedItems.add(id));
+    }
+    if (action?.type === "purge") {
+      purgedEntryIds.add(action.entryId);
+      // A letter quotes its entry, so it is erased with it even where it had not yet arrived.
+      releasedItems.add(getLetterItem(action.entryId));
+    }
   }
 
   /** `change` is `{ deviceIndex, before, after, time, action }`, with two views of the device. */
   function checkChange(change) {
-    const items = new Set(listItems(change.after));
-    const removedItems = listItems(change.before).filter((item) => !items.has(item));
+    const { deviceIndex, before, after } = change;
     const expiredEntries = listExpiredEntries(change);
     const locallyExpiredItems = expiredEntries.flatMap(listEntryItems);
-    for (const entry of expiredEntries) {
-      const key = `${change.deviceIndex}/${entry.id}`;
-      expiredEntryIds.add(entry.id);
-      expiredItemsByKey.set(key, [...(expiredItemsByKey.get(key) ?? []), ...listEntryItems(entry)]);
-    }
+    expiredEntries.forEach((entry) => expiredEntryIds.add(entry.id));
     locallyExpiredItems.forEach((item) => expiredItems.add(item));
-    releaseItems(change, removedItems);
+    recordAction(change);
     recordTrashArrivals(change);
 
-    const lostItems = removedItems.filter(
-      (item) =>
-        !releasedItems.has(item) &&
-        !locallyExpiredItems.includes(item) &&
-        // The copy that Replace all made can expire before this device has received it.
-        !(replacedItems.has(item) && expiredItems.has(item))
+    // Expiry elsewhere is enough only after a Replace all, or a purge of the item's entry.
+    const purgedItems = before.entries
+      .filter(({ id }) => purgedEntryIds.has(id))
+      .flatMap(listEntryItems);
+    const isAbandoned = (item) =>
+      expiredItems.has(item) && (replacedItems.has(item) || purgedItems.includes(item));
+    const accountedItems = [...listItems(after), ...locallyExpiredItems];
+    const lostItems = listItems(before).filter(
+      (item) => !accountedItems.includes(item) && !releasedItems.has(item) && !isAbandoned(item)
     );
-    assert.deepEqual(lostItems, [], `Lost on device ${change.deviceIndex}: ${lostItems}`);
+    assert.deepEqual(lostItems, [], `Lost on device ${deviceIndex}: ${lostItems}`);
   }
 
-  /** Once all devices have synced, they differ only by entries that have expired on some. */
+  /** Once all devices have synced, they differ only in trashed entries that some had erased. */
   function checkSettledViews(views) {
+    const wasErased = (id) => expiredEntryIds.has(id) || purgedEntryIds.has(id);
     const [expectedView, ...otherViews] = views.map(({ entries, penPals }) => ({
-      entries: entries.filter(({ id, isTrashed }) => !isTrashed || !expiredEntryIds.has(id)),
+      entries: entries.filter(({ id, isTrashed }) => !isTrashed || !wasErased(id)),
       penPals
     }));
     otherViews.forEach((view) => assert.deepEqual(view, expectedView));
