@@ -53,7 +53,8 @@ function putPhotos(transaction, { entryId, fields, initialFields }) {
   }
 
   const remainingPhotos = initialFields.photos.filter((photo) => keptIds.has(photo.id));
-  let minOrder = 0;
+  let nextOrder = 0;
+  let lastWrittenOrder = -1;
   fields.photos.forEach((photo, index) => {
     const stored = transaction.getRecord("photos", photo.id);
     const isRemovedByUser = stored?.purged && !stored.entryId;
@@ -62,10 +63,15 @@ function putPhotos(transaction, { entryId, fields, initialFields }) {
     const isUntouched =
       hasContent(stored) &&
       stored.entryId === entryId &&
+      stored.order > lastWrittenOrder &&
       JSON.stringify(photo) === JSON.stringify(remainingPhotos[index]);
-    const order = isUntouched ? stored.order : minOrder;
-    if (!isUntouched) transaction.putRecord("photos", { ...photo, entryId, order });
-    minOrder = Math.max(minOrder, order + 1);
+    if (isUntouched) {
+      nextOrder = Math.max(nextOrder, stored.order + 1);
+    } else {
+      transaction.putRecord("photos", { ...photo, entryId, order: nextOrder });
+      lastWrittenOrder = nextOrder;
+      nextOrder += 1;
+    }
   });
 }
 

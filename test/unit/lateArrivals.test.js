@@ -170,3 +170,14 @@ describe("a Merge that undoes a Replace all", () => {
     });
   });
 });
+
+test("the trash expires while sync is paused", async () => {
+  await deleteEntry(phone.store, entryId);
+  phone.flags.cloudFails = true;
+  advanceClocks(30);
+
+  await phone.runDueTasks();
+
+  expect(phone.syncEngine.getState().phase).toBe("paused");
+  expect(snapshotDiary(phone)).toEqual([]);
+});

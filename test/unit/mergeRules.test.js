@@ -96,6 +96,18 @@ describe("changes to different parts", () => {
   });
 });
 
+test("photos that two devices added at the same index keep a later reordering", async () => {
+  await editEntry(phone, { photoContents: ["x", "y"] });
+  await editEntry(tablet, { photoContents: ["v", "w"] });
+  await syncBothDevices();
+  const [first, second, third, ...others] = createEditorSession(phone, { entryId }).getFields()
+    .photos;
+
+  await editEntry(phone, { photos: [third, second, first, ...others] });
+
+  expect(phone.store.getEntryPhotos(entryId).map(({ order }) => order)).toEqual([0, 1, 2, 3, 4, 5]);
+});
+
 test("of two moods the newer one wins, without a conflict copy", async () => {
   await runOnSuccessiveDays(
     () => editEntry(tablet, { mood: "tired" }),
@@ -250,15 +262,4 @@ describe("one device's wrong clock", () => {
 
     expect(snapshotDiary(tablet)).toEqual([{ ...SHARED, deleted: true }]);
   });
-});
-
-test("the trash expires while sync is paused", async () => {
-  await deleteEntry(phone.store, entryId);
-  phone.flags.cloudFails = true;
-  advanceClocks(30);
-
-  await phone.runDueTasks();
-
-  expect(phone.syncEngine.getState().phase).toBe("paused");
-  expect(snapshotDiary(phone)).toEqual([]);
 });
