@@ -5,6 +5,7 @@ import { useEditorState } from "../../contexts/EditorContext";
 import { useMeasuredSize } from "../../contexts/useMeasuredSize";
 import { usePageWidth } from "../../contexts/usePageWidth";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
+import DeferredContent from "./DeferredContent";
 import EditorHeader from "./EditorHeader";
 import EditorPage from "./EditorPage";
 import EditorToolbar from "./EditorToolbar";
@@ -15,6 +16,7 @@ import { usePhotoSources } from "./usePhotoSources";
 
 const GUTTER_WIDTH = 20;
 const SIDEBAR_WIDTH = 384;
+const TOOLS_HEIGHT = 180;
 
 export default function Editor() {
   const photoSources = usePhotoSources();
@@ -25,7 +27,12 @@ export default function Editor() {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [toolbarSize, handleToolbarLayout] = useMeasuredSize();
   const showsToolbar = !hasTwoPanes && (keyboardHeight > 0 || isShort);
-  const tools = <EditorTools photoSources={photoSources} isSidebar={hasTwoPanes} />;
+  // The page comes first. On a phone the keyboard is about to replace the tools anyway.
+  const tools = (
+    <DeferredContent placeholderHeight={TOOLS_HEIGHT}>
+      <EditorTools photoSources={photoSources} isSidebar={hasTwoPanes} />
+    </DeferredContent>
+  );
 
   return (
     <View

@@ -4,13 +4,13 @@ import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { useDates } from "../../contexts/DateContext";
 import { useDraftField, useEditorSession, useEditorState } from "../../contexts/EditorContext";
 import AppText from "../common/AppText";
-import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import Icon from "../common/Icon";
 import IconAction from "../common/IconAction";
 import { goBack } from "../common/navigation";
 import Touchable from "../common/Touchable";
 import DatePicker from "./DatePicker";
+import SaveButton from "./SaveButton";
 import { useEditorExit } from "./useEditorExit";
 
 export default function EditorHeader() {
@@ -19,8 +19,6 @@ export default function EditorHeader() {
   const { saveAndExit, dialog } = useEditorExit();
   const entryDate = useDraftField("entryDate");
   const errorMessage = useEditorState((state) => state.errorMessage);
-  const isSaving = useEditorState((state) => state.phase === "saving");
-  const isImporting = useEditorState((state) => state.photoProgress !== null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateLabel = dates.isInCurrentYear(entryDate)
     ? dates.formatDateWithWeekday(entryDate)
@@ -47,13 +45,7 @@ export default function EditorHeader() {
           </AppText>
           <Icon name="chevron-down" size={18} color="ink" />
         </Touchable>
-        <Button
-          label="Save"
-          isBusy={isSaving}
-          disabled={isImporting}
-          maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}
-          onPress={saveAndExit}
-        />
+        <SaveButton onPress={saveAndExit} />
       </View>
       {session.isRecovered && !errorMessage && (
         <AppText
