@@ -4,9 +4,9 @@ import { countCharacters, formatNumber } from "../../utils/text";
 import AppText from "../common/AppText";
 
 const VISIBLE_FROM_FRACTION = 0.9;
-const RECOUNT_DELAY_MS = 100;
+const RECOUNT_DELAY_MS = 300;
 
-/** Lags behind the typing, so that a keystroke is painted before its text is counted. */
+/** Counts at a pause in the typing, so that a keystroke neither counts nor renders the counter. */
 function useCharacterCount(fieldName) {
   const { getFields, subscribe } = useEditorSession();
   const [count, setCount] = useState(() => countCharacters(getFields()[fieldName]));

@@ -36,7 +36,8 @@ function createPageViewport({ getState, selectPhoto }) {
 
   function handleScroll(event) {
     viewport.top = event.nativeEvent.contentOffset.y;
-    if (selectedFrame && !isFrameInView(selectedFrame, viewport)) selectPhoto(null);
+    if (!selectedFrame || !getState().selectedPhotoId) return;
+    if (!isFrameInView(selectedFrame, viewport)) selectPhoto(null);
   }
 
   function handleLayout(event) {

@@ -70,7 +70,7 @@ export function validateDraftFields({ title, body, photos }) {
   if (body.trim() === "" && photos.length === 0) {
     return title.trim() === ""
       ? "Write a few words or add a photo first."
-      : "A title needs a page. Write a few words under “Dear future me,” or add a photo.";
+      : "A title alone can't be saved. Write a few words under “Dear future me,” or add a photo.";
   }
   return (
     describeExcess("The title", title, MAX_TITLE_LENGTH) ??
