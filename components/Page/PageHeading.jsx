@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { MOOD_LABELS } from "../../constants/moods";
 import { useDates } from "../../contexts/DateContext";
+import { hasWritingTime } from "../../features/diary/writingTime";
 import { shiftDateKey } from "../../utils/dates";
 import { isLateNight } from "../../utils/lateNight";
 import AppText from "../common/AppText";
@@ -25,14 +26,16 @@ function Dateline({ entry: { entryDate, createdAt } }) {
       <AppText variant="handwriting" className="mr-3 shrink">
         {dates.formatFullDate(entryDate)}
       </AppText>
-      <View className="shrink">
-        <AppText aria-hidden variant="handwriting" className="absolute -left-3">
-          ·
-        </AppText>
-        <AppText variant="handwriting">
-          {isSameDay ? time : `written ${dates.formatShortDate(createdDate)}, ${time}`}
-        </AppText>
-      </View>
+      {hasWritingTime({ createdAt }) && (
+        <View className="shrink">
+          <AppText aria-hidden variant="handwriting" className="absolute -left-3">
+            ·
+          </AppText>
+          <AppText variant="handwriting">
+            {isSameDay ? time : `written ${dates.formatShortDate(createdDate)}, ${time}`}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
