@@ -12,7 +12,7 @@ const WRONG_PATH_REASONS = ["notFound", "forbidden", "redirected", "unexpectedRe
 /** Rejects with SyncError unless `account.url` is a WebDAV directory that accepts the login. */
 async function checkDirectory(account, signal) {
   const options = { ...buildPropfindOptions("0"), signal };
-  parseListing(await sendRequest(account, "PROPFIND", "", options));
+  await parseListing(await sendRequest(account, "PROPFIND", "", options));
 }
 
 async function findAccount({ address, userName, password }, signal) {

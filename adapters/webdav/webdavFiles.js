@@ -1,6 +1,9 @@
+import { BATCH_DIRECTORY } from "../../features/sync/sealed/cloudLayout";
 import { buildPropfindOptions, parseListing } from "./webdavListing";
 
 const ROOT_DIRECTORY = "DearMorrow";
+// Enough for a batch, a photo or a listing of all photos on a slow mobile connection.
+const LONG_TIMEOUT = { timeoutMs: 120 * 1000 };
 // Some servers answer 409 instead of 404 under a directory that does not exist.
 const MISSING_STATUSES = [404, 409];
 const FORBIDDEN = 403;
@@ -19,7 +22,11 @@ export function createWebDavFiles(sendRequest) {
   }
 
   async function listFiles(directory) {
-    const bytes = await requestIfPresent("PROPFIND", `${directory}/`, buildPropfindOptions("1"));
+    const options = {
+      ...buildPropfindOptions("1"),
+      ...(directory !== BATCH_DIRECTORY && LONG_TIMEOUT)
+    };
+    const bytes = await requestIfPresent("PROPFIND", `${directory}/`, options);
     return bytes ? parseListing(bytes) : [];
   }
 
@@ -31,7 +38,8 @@ export function createWebDavFiles(sendRequest) {
 
   // There is no PUT and MOVE: behind a TLS proxy, servers refuse MOVE's https Destination.
   async function writeFile(path, bytes) {
-    const options = { headers: { "Content-Type": "application/octet-stream" }, body: bytes };
+    const headers = { "Content-Type": "application/octet-stream" };
+    const options = { ...LONG_TIMEOUT, headers, body: bytes };
     try {
       await sendFileRequest("PUT", path, options);
     } catch (error) {
@@ -45,9 +53,9 @@ export function createWebDavFiles(sendRequest) {
   return {
     listFiles,
     createDirectory,
-    readFile: (path) => requestIfPresent("GET", path),
+    readFile: (path) => requestIfPresent("GET", path, LONG_TIMEOUT),
     writeFile,
     deleteFile: (path) => requestIfPresent("DELETE", path),
-    deleteDirectory: (directory) => requestIfPresent("DELETE", `${directory}/`)
+    deleteDirectory: (directory) => requestIfPresent("DELETE", `${directory}/`, LONG_TIMEOUT)
   };
 }

@@ -2,9 +2,7 @@ import { SyncError } from "../../features/sync/syncStore";
 import { runWithTimeout } from "../../utils/async";
 import { encodeText } from "../../utils/bytes";
 
-const TIMEOUT_MS = 30 * 1000;
-// Enough for a 1 MB batch or a photo on a slow mobile connection.
-const TRANSFER_TIMEOUT_MS = 120 * 1000;
+const DEFAULT_TIMEOUT_MS = 30 * 1000;
 
 const REASONS_BY_STATUS = {
   401: "unauthorized",
@@ -60,12 +58,11 @@ async function fetchWholeResponse(url, init) {
 }
 
 /** Rejects with SyncError after a network failure, a timeout or an abort of `signal`. */
-async function runAbortableRequest(url, init, signal) {
+async function runAbortableRequest(url, init, { signal, timeoutMs }) {
   if (signal?.aborted) throw new SyncError("disconnected");
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   signal?.addEventListener("abort", abortRequest);
-  const timeoutMs = ["GET", "PUT"].includes(init.method) ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS;
   try {
     const request = fetchWholeResponse(url, { ...init, signal: controller.signal });
     const result = await runWithTimeout(request, timeoutMs);
@@ -85,7 +82,7 @@ async function runAbortableRequest(url, init, signal) {
  * of `toleratedStatuses`; any other failure rejects with SyncError.
  */
 export async function sendRequest(account, method, path, options = {}) {
-  const { headers, body, signal, toleratedStatuses = [] } = options;
+  const { headers, body, signal, timeoutMs = DEFAULT_TIMEOUT_MS, toleratedStatuses = [] } = options;
   const init = {
     method,
     body,
@@ -99,7 +96,10 @@ export async function sendRequest(account, method, path, options = {}) {
     redirect: "manual",
     credentials: "omit"
   };
-  const { response, bytes } = await runAbortableRequest(account.url + path, init, signal);
+  const { response, bytes } = await runAbortableRequest(account.url + path, init, {
+    signal,
+    timeoutMs
+  });
   if (toleratedStatuses.includes(response.status)) return null;
   if (!response.ok) throw new SyncError(getFailureReason(response));
   if (isFailedWrite(method, response, bytes)) throw new SyncError("unexpectedResponse");

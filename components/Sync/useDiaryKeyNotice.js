@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useObservable, useRuntime } from "../../contexts/RuntimeContext";
 
-const NEW_KEY_MESSAGE = "Keep your new diary key to carry on.";
-const ENTER_KEY_MESSAGE = "Enter your diary key to carry on.";
+const NEW_KEY_MESSAGE = "Keep your new diary key";
+const ENTER_KEY_MESSAGE = "Enter your diary key";
 const MESSAGES = {
   newKeyNeeded: NEW_KEY_MESSAGE,
   upgradeKeyNeeded: NEW_KEY_MESSAGE,

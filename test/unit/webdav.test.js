@@ -43,23 +43,26 @@ describe("addresses", () => {
 });
 
 describe("a listing", () => {
-  test("gives each file's name and size, without the directory itself", () => {
-    expect(parseListing(encodeText(LISTING))).toEqual([
+  const parseText = (text) => parseListing(encodeText(text));
+
+  test.each([
+    ["with a namespace prefix", LISTING],
+    ["without one", LISTING.replace(/\bd:|:d\b/g, "")]
+  ])("%s gives each file's name and size, but not the directory", async (_style, text) => {
+    expect(await parseText(text)).toEqual([
       { name: "first", byteCount: 0 },
       { name: "second", byteCount: 120 }
     ]);
   });
 
-  test("that is cut off at any byte is refused", () => {
+  test("that is cut off at any byte is refused", async () => {
     for (const length of createRange(LISTING.length)) {
-      expect(() => parseListing(encodeText(LISTING.slice(0, length)))).toThrow("Sync failed");
+      await expect(parseText(LISTING.slice(0, length))).rejects.toThrow("Sync failed");
     }
   });
 
-  test("that ends in the server's error message is refused", () => {
-    expect(() => parseListing(encodeText(`${LISTING}Internal Server Error`))).toThrow(
-      "unreachable"
-    );
+  test("that ends in the server's error message is refused", async () => {
+    await expect(parseText(`${LISTING}Internal Server Error`)).rejects.toThrow("unreachable");
   });
 });
 
