@@ -18,8 +18,6 @@ export function connectBatchStore(services, cloud) {
   };
 }
 
-export const connectFakeStore = connectBatchStore;
-
 /** Launches a new device on `cloud`, which includes its first sync. */
 export function launchSyncDevice(cloud, flags = {}) {
   const services = createFakeServices();
