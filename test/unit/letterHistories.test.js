@@ -29,6 +29,10 @@ const STEPS = {
   deleteEntry: defineEntryStep(({ store }, entryId) => deleteEntry(store, entryId)),
   restoreEntry: defineEntryStep(restoreEntry, (store) => store.listRecords("entries")),
   setReply: defineEntryStep(({ store }, id, value) => setWantsReply(store, id, value > 15)),
+  deleteAndUndo: defineEntryStep(async (runtime, entryId) => {
+    await deleteEntry(runtime.store, entryId);
+    await restoreEntry(runtime, entryId);
+  }),
   retryLetter: defineEntryStep(({ store }, entryId) => retryLetter(store, entryId)),
   setLetters: ({ store }, value) => setLettersEnabled(store, value % 3 > 0),
   setFaults: async ({ flags }, value) =>

@@ -89,6 +89,15 @@ describe("the Memory", () => {
     expect(getMemorySummary(runtime)).toContain("I got the job.");
   });
 
+  test("keeps one of several older notes that say the same", async () => {
+    await completeExchange(runtime, { body: "I miss the sea.", mood: "sad" });
+    await completeExchange(runtime, { body: "I still miss the sea.", mood: "sad" });
+
+    await completeOrdinaryExchanges(runtime, 20);
+
+    expect(getMemorySummary(runtime).match(/miss the sea/g)).toHaveLength(1);
+  });
+
   test("lets a note about self-harm fade", async () => {
     await completeExchange(runtime, { body: "I want to end my life.", mood: "sad" });
 

@@ -115,6 +115,15 @@ test("words that are removed while their letter is being written reach no later 
   expect(runtime.prompts.join()).not.toMatch(SECRET_PATTERN);
 });
 
+test("the letter of an edited entry is not quoted, since it may paraphrase what was removed", async () => {
+  runtime.letterWriter.write.mockResolvedValueOnce("What a romance.");
+  const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
+
+  await writeEntry(runtime, { entryId: entry.id, body: "Lunch." });
+
+  expect(await getNextPrompt(runtime)).not.toContain("romance");
+});
+
 test("words removed from what the pal should know are not quoted from a letter", async () => {
   await runtime.store.updateSettings({ aboutMe: "I love Rupert." });
   await completeExchange(runtime, { body: "Rain." });
