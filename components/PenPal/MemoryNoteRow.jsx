@@ -16,7 +16,7 @@ import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 export default function MemoryNoteRow({ note, penPalName }) {
   const handleWriteError = useWriteErrorHandler("markNote");
   const { store } = useRuntime();
-  const { formatShortDate } = useDates();
+  const date = useDates().formatShortDate(note.entry.entryDate);
   const [openPopup, setOpenPopup] = useState(null);
   const closePopup = () => setOpenPopup(null);
 
@@ -49,7 +49,7 @@ export default function MemoryNoteRow({ note, penPalName }) {
       >
         <View className="flex-1">
           <AppText variant="smallHandwriting" className="-ml-0.5">
-            {formatShortDate(note.entry.entryDate)}
+            {date}
           </AppText>
           <AppText isDiaryText>{note.text}</AppText>
         </View>
@@ -64,7 +64,7 @@ export default function MemoryNoteRow({ note, penPalName }) {
       )}
       {openPopup === "forget" && (
         <Dialog
-          title="Forget this?"
+          title={`Forget ${date}?`}
           message={`${penPalName} will never draw on this page again. The page and its letter stay in your diary.`}
           confirmLabel="Forget"
           isDestructive
