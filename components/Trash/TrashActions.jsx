@@ -43,13 +43,15 @@ export default function TrashActions({ entry, onPurged }) {
       <AppText variant="secondary" face="italic" className="min-w-36 flex-1">
         {describeRetention(entry, dayCount)}
       </AppText>
-      <Button label="Restore" variant="text" onPress={handleRestore} />
-      <IconAction
-        icon="delete-forever-outline"
-        label="Delete for good"
-        color="danger"
-        onPress={() => setIsConfirming(true)}
-      />
+      <View className="flex-row items-center">
+        <Button label="Restore" variant="text" onPress={handleRestore} />
+        <IconAction
+          icon="delete-forever-outline"
+          label="Delete for good"
+          color="danger"
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
       {isConfirming && (
         <PurgeDialog entries={[entry]} onPurged={onPurged} onClose={() => setIsConfirming(false)} />
       )}

@@ -9,6 +9,8 @@ import { isInTrash } from "../store/records";
 const PERIODS_NAME = "trashPeriods";
 export const LATEST_READING_NAME = "latestClockReading";
 const CLOCK_TOLERANCE_MS = MS_PER_DAY;
+// `expectedAt` can come from a clock that was ahead, so a correction need not reach it.
+const MAX_PLAUSIBLE_AGE_MS = 2 * TRASH_RETENTION_DAYS * MS_PER_DAY;
 const NO_PERIODS = [];
 
 const startIndexes = new WeakMap();
@@ -50,7 +52,10 @@ export function startRetention(transaction, entries) {
   if (entries.length === 0) return;
   const entryIds = new Set(entries.map((entry) => entry.id));
   const latestTimestamps = ["createdAt", "updatedAt"].map((fieldName) =>
-    entries.map((entry) => entry[fieldName]).sort().pop()
+    entries
+      .map((entry) => entry[fieldName])
+      .sort()
+      .pop()
   );
   transaction.setLocalValue(PERIODS_NAME, [
     ...filterEntryIds(listPeriods(transaction), (id) => !entryIds.has(id)),
@@ -60,7 +65,9 @@ export function startRetention(transaction, entries) {
 
 function adjustPeriod(transaction, period) {
   const { startedAt, expectedAt, entryIds } = period;
-  const isClockCorrected = expectedAt !== null && !isClearlyBefore(transaction.timestamp, expectedAt);
+  const hasClockJumped = transaction.now - Date.parse(startedAt) > MAX_PLAUSIBLE_AGE_MS;
+  const isClockCorrected =
+    expectedAt !== null && (hasClockJumped || !isClearlyBefore(transaction.timestamp, expectedAt));
   const isClockSetBack = isClearlyBefore(transaction.timestamp, startedAt);
   return isClockCorrected || isClockSetBack
     ? buildPeriod(transaction, entryIds, [startedAt])

@@ -181,3 +181,15 @@ test("the trash expires while sync is paused", async () => {
   expect(phone.syncEngine.getState().phase).toBe("paused");
   expect(snapshotDiary(phone)).toEqual([]);
 });
+
+test("photos that two devices added at the same index keep a later reordering", async () => {
+  await editEntry(phone, { photoContents: ["x", "y", "z"] });
+  await editEntry(tablet, { photoContents: ["v", "w"] });
+  await syncBothDevices();
+  const [first, second, third, ...others] = createEditorSession(phone, { entryId }).getFields()
+    .photos;
+
+  await editEntry(phone, { photos: [third, second, first, ...others] });
+
+  expect(phone.store.getEntryPhotos(entryId).map(({ order }) => order)).toEqual([0, 1, 2, 3, 4, 5]);
+});

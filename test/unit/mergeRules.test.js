@@ -96,18 +96,6 @@ describe("changes to different parts", () => {
   });
 });
 
-test("photos that two devices added at the same index keep a later reordering", async () => {
-  await editEntry(phone, { photoContents: ["x", "y"] });
-  await editEntry(tablet, { photoContents: ["v", "w"] });
-  await syncBothDevices();
-  const [first, second, third, ...others] = createEditorSession(phone, { entryId }).getFields()
-    .photos;
-
-  await editEntry(phone, { photos: [third, second, first, ...others] });
-
-  expect(phone.store.getEntryPhotos(entryId).map(({ order }) => order)).toEqual([0, 1, 2, 3, 4, 5]);
-});
-
 test("of two moods the newer one wins, without a conflict copy", async () => {
   await runOnSuccessiveDays(
     () => editEntry(tablet, { mood: "tired" }),

@@ -28,19 +28,26 @@ test(
   TIMEOUT_MS
 );
 
-test("text recovered from an erased entry survives a second recovery", () => {
-  const steps = [
-    ["editText", 1, 10],
-    ["deleteEntry", 0, 9],
-    ["addDevice", 0, 0],
-    ["syncDevice", 0, 0],
-    ["setClock", 3, 9],
-    ["purgeEntry", 3, 0],
-    ["purgeEntry", 0, 0],
-    ["passDay", 0, 0],
-    ["passDay", 1, 0],
-    ["replaceAll", 1, 0]
-  ].map(([name, deviceIndex, value]) => ({ name, deviceIndex, value }));
+// Rare histories from the long run. Each step is "<name> <deviceIndex> <value>".
+test.each([
+  [
+    "text recovered from an erased entry survives a second recovery",
+    "editText 1 10, deleteEntry 0 9, addDevice 0 0, syncDevice 0 0, setClock 3 9, " +
+      "purgeEntry 3 0, purgeEntry 0 0, passDay 0 0, passDay 1 0, replaceAll 1 0"
+  ],
+  [
+    "a Memory that is sent during a purge does not keep the text in the cloud",
+    "setClock 0 0, deleteEntry 0 0, purgeEntry 0 0, syncConcurrently 0 0"
+  ]
+])("%s", (_rule, stepList) => {
+  const steps = stepList
+    .split(", ")
+    .map((text) => text.split(" "))
+    .map(([name, deviceIndex, value]) => ({
+      name,
+      deviceIndex: Number(deviceIndex),
+      value: Number(value)
+    }));
 
   return expect(checkSyncHistory(steps)).resolves.toBeUndefined();
 });

@@ -149,6 +149,7 @@ describe("the retention period", () => {
     { clock: "a year behind", before: [100, -365], after: [365] },
     { clock: "a year behind, for a two-year-old entry", before: [730, -365], after: [365] },
     { clock: "a year behind, after having been ahead", before: [200, -565], after: [365] },
+    { clock: "ahead, and then a year behind", before: [100], after: [-465, 365] },
     { clock: "a year ahead", before: [365], after: [-365] }
   ])("of a deletion with the clock $clock", ({ before, after }) => {
     beforeEach(async () => {

@@ -44,7 +44,7 @@ async function replaceAll(context) {
   const backup = selectBackup(context);
   const replacedIds = listKnownIds(device);
   await restoreBackupBytes(device, backup.bytes, "replace");
-  context.simulation.replacedIds.push(...replacedIds);
+  context.simulation.replacedIds.push(...listKnownIds(device));
   assert.deepEqual(summarizeView(readView(device)), summarizeView(backup.view));
   return { type: "replace", replacedIds };
 }

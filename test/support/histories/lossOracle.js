@@ -59,10 +59,10 @@ export function createLossOracle() {
 
     // Expiry elsewhere is enough only after a Replace all, or a purge of the item's entry.
     const purgedItems = before.entries
-      .filter(({ id }) => purgedEntryIds.has(id))
+      .filter(({ id }) => purgedEntryIds.has(id) && expiredEntryIds.has(id))
       .flatMap(listEntryItems);
     const isAbandoned = (item) =>
-      expiredItems.has(item) && (replacedItems.has(item) || purgedItems.includes(item));
+      (expiredItems.has(item) && replacedItems.has(item)) || purgedItems.includes(item);
     const accountedItems = [...listItems(after), ...locallyExpiredItems];
     const lostItems = listItems(before).filter(
       (item) => !accountedItems.includes(item) && !releasedItems.has(item) && !isAbandoned(item)
