@@ -28,7 +28,7 @@ function getNote({ note, body }) {
   return note ?? body.split(/\s+/).slice(0, NOTE_WORD_COUNT).join(" ");
 }
 
-/** Writes `entries` day by day in the app at `directory`, and resolves to the last letter prompt. */
+/** Its result writes `entries` day by day in the app at `directory`. */
 function createAppRunner(directory) {
   const app = loadAppModule(directory, "test/support/testRuntime.js");
   return async function buildLastPrompt(entries) {

@@ -4,7 +4,7 @@ import { isLiveRecord } from "../store/records";
 // `reader` is a store or a transaction.
 
 /** How many of a pal's newest exchanges the Memory and recall draw on, besides the kept ones. */
-export const HISTORY_EXCHANGE_COUNT = 1000;
+const HISTORY_EXCHANGE_COUNT = 1000;
 
 /** The letter `letterId` if it is delivered and its entry is not deleted, otherwise null. */
 export function findReadableLetter(reader, letterId) {

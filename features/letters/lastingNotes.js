@@ -4,7 +4,7 @@ import { extractRoots } from "./keywords";
 
 // Several times what a Memory holds.
 const CANDIDATE_COUNT = 100;
-// Each further note of one kind counts for this much less, so grief does not displace all good news.
+// Applied to each further note of one kind, so that grief does not displace all good news.
 const REPEAT_DISCOUNT = 0.85;
 const MAX_SHARED_ROOT_FRACTION = 0.7;
 
@@ -28,7 +28,7 @@ export function rankLastingNotes(notes) {
     .filter((note) => note.weight > 0)
     .sort((left, right) => right.weight - left.weight)
     .slice(0, CANDIDATE_COUNT)
-    // The model may refuse a prompt that mentions self-harm, so such a note must not stay for years.
+    // The model may refuse a prompt that mentions self-harm, so such a note must not last.
     .filter((note) => !mentionsSelfHarm(note.text));
 
   const countsByKind = new Map();

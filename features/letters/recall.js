@@ -40,7 +40,7 @@ function listMentions(person, exchanges) {
     });
 }
 
-/** For the people who matter most: their weightiest day, their latest event, their latest mention. */
+/** For the people who matter most: their weightiest day, latest event and latest mention. */
 function matchPeople(entry, exchanges) {
   return [...getSubjects(entry).people]
     .map((person) => ({ person, mentions: listMentions(person, exchanges) }))

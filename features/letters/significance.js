@@ -13,7 +13,7 @@ const MOOD_WEIGHTS = { sad: 1.5, angry: 1, loved: 1, happy: 0.5, grateful: 0.5 }
 // At most 160 characters, ending at a space where there is one.
 const PASSAGE_PATTERN = /\S.{0,159}(?=\s|$)|\S{1,160}/g;
 
-// An event this many words after "I" or "we" happened to the writer, and not to an acquaintance.
+// An event this many words after "I" or "we" is taken to concern the writer.
 const MAX_SUBJECT_DISTANCE = 4;
 
 const findEventPhrases = createPhraseMatcher(LIFE_EVENTS);
@@ -22,7 +22,7 @@ export function getMoodWeight(mood) {
   return MOOD_WEIGHTS[mood] ?? 0;
 }
 
-/** `{ score, kind }`: how much `text` would matter to a friend, and "hardship", "milestone" or null. */
+/** `{ score, kind }`: how much `text` matters, and "hardship", "milestone" or null. */
 export function assessPassage(text) {
   const foldedText = foldText(text);
   const phrases = findEventPhrases(foldedText);

@@ -1,4 +1,4 @@
-// Phrases for createPhraseMatcher. Each list has English first, then a line each of Spanish, French,
+// Phrases for createPhraseMatcher. Each list has English first, then Spanish, French,
 // German, Italian, Portuguese, Japanese, Korean and Chinese. Elsewhere only the mood counts.
 
 export const LIFE_EVENTS = {
