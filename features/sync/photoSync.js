@@ -5,17 +5,21 @@ import { invalidatePhotoIndex, writePhotoIndex } from "./remotePhotoIndex";
 
 const MAX_CONSECUTIVE_FAILURES = 3;
 
-/** One photo that fails does not hold back the rest. Resolves to the errors. */
-async function runTask({ task, fileNames, transferPhoto }, onProgress) {
+/** A photo that has failed before goes last, so it cannot hold back the rest. Resolves to the errors. */
+async function runTask({ task, fileNames, transferPhoto }, { failedPhotoNames, onProgress }) {
   const errors = [];
   let failureCount = 0;
-  for (const [completedCount, fileName] of fileNames.entries()) {
+  const orderedNames = [...fileNames].sort(
+    (left, right) => failedPhotoNames.has(left) - failedPhotoNames.has(right)
+  );
+  for (const [completedCount, fileName] of orderedNames.entries()) {
     onProgress({ task, completedCount, totalCount: fileNames.length });
     try {
       await transferPhoto(fileName);
       failureCount = 0;
     } catch (error) {
       errors.push(error);
+      failedPhotoNames.add(fileName);
       failureCount += 1;
       if (failureCount === MAX_CONSECUTIVE_FAILURES) break;
     }
@@ -44,7 +48,7 @@ async function countAbsentFiles(files, fileNames) {
 export async function syncPhotos(
   { store, clock, files, photoStorage, photoCleaner },
   remote,
-  onProgress
+  options
 ) {
   if (store.listRecords("photos").length === 0) {
     return { incomingPhotoCount: 0, refusedPhotoCount: 0 };
@@ -63,7 +67,7 @@ export async function syncPhotos(
   // An interrupted run thus leaves no index, and the next one resumes from what the store has.
   if (tasks.length > 0) await invalidatePhotoIndex(files);
   const errors = [];
-  for (const task of tasks) errors.push(...(await runTask(task, onProgress)));
+  for (const task of tasks) errors.push(...(await runTask(task, options)));
   if (errors.length > 0) throw errors[0];
   if (tasks.length > 0 || plan.isCheck) await writePhotoIndex(files, index);
 

@@ -73,7 +73,7 @@ export function createPhotoTransfers({ store, files, photoStorage, photoCleaner 
 
   async function deleteRemotePhoto(fileName) {
     if (isNeeded(fileName)) return;
-    await remote.pushFile({ fileName, bytes: null });
+    await remote.deleteFile(fileName);
     index.byteCounts.delete(fileName);
   }
 

@@ -68,12 +68,14 @@ async function pushRecords({ store, syncStore }, pulledToken) {
  * state, so an interrupted run resumes.
  */
 export function createSyncRunner({ store, syncStore, clock, files, photoStorage, photoCleaner }) {
+  const failedPhotoNames = new Set();
+
   return async function runSync({ checksPhotos, onProgress }) {
     if (checksPhotos) await invalidatePhotoIndex(files);
     await store.loadAllRecords();
     const pulled = await pullRecords({ store, syncStore, files }, onProgress);
 
-    // A store that refuses the records, such as a full one, can still deliver photos.
+    // A store that refuses the records, such as a full one, can still deliver and delete photos.
     const [push] = await Promise.allSettled([pushRecords({ store, syncStore }, pulled.token)]);
     if (push.reason?.isTransient) throw push.reason;
     async function pushFile(file) {
@@ -84,9 +86,10 @@ export function createSyncRunner({ store, syncStore, clock, files, photoStorage,
     const photoCounts = await syncPhotos(
       { store, clock, files, photoStorage, photoCleaner },
       { ...pulled.files, pushFile },
-      onProgress
+      { failedPhotoNames, onProgress }
     );
-    if (push.reason) throw push.reason;
+    // The deletions may have made room.
+    if (push.reason) await pushRecords({ store, syncStore }, pulled.token);
     return { ...photoCounts, unreadableCount: pulled.unreadableCount };
   };
 }

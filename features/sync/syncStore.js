@@ -7,11 +7,12 @@
  *   `records` is a record set with everything added since `sinceToken`, possibly in several
  *   versions. When `sinceToken` is null, or the store has lost data that the token covers,
  *   `isSnapshot` is true and `records` holds everything in the store. `files` has
- *   `readFile(fileName)`, which resolves to the whole file or to null, and
- *   `listByteCounts(fileNames)`, which resolves to a map with the size of each stored file.
+ *   `readFile(fileName)`, which resolves to the whole file or to null,
+ *   `listByteCounts(fileNames)`, which resolves to a map with the size of each stored file, and
+ *   `deleteFile(fileName)`, which works even when a full store refuses every push.
  *
  * push(records, files, token): stores the record set `records` and `files`, each
- *   `{ fileName, bytes }`; null `bytes` remove the file. `token` is that of the last pull or push,
+ *   `{ fileName, bytes }`. `token` is that of the last pull or push,
  *   whose records the caller has merged, and `records` must hold all that the store still lacks.
  *   Resolves to `token` extended by what was pushed. Every pull is followed by a push, even an
  *   empty one, because only then may the store delete what has been superseded.

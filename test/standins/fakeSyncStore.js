@@ -11,7 +11,7 @@ const PRESET_KEY_STATE = { diaryKey: DIARY_KEY, generation: 1, isCreatedHere: tr
  * A drive in the directory `prefix` of `files`. Each request reads `flags.cloudDelays`,
  * `flags.cloudFails` and `flags.cloudRefuses`, counts down `flags.requestsUntilOutage`, and awaits
  * `flags.onCloudRequest({ method, path, bytes })`, which may throw. An upload is limited to
- * `flags.cloudMaxUploadBytes`.
+ * `flags.cloudMaxUploadBytes`. A path in `flags.cloudLostPaths` is listed but cannot be read.
  */
 function createFolderDrive(files, flags, prefix) {
   /** Resolves to false for the request during which the connection breaks. */
@@ -49,12 +49,15 @@ function createFolderDrive(files, flags, prefix) {
     const isWhole = await startRequest({ method: "PUT", path, bytes });
     if (bytes.length > flags.cloudMaxUploadBytes) throw new SyncError("tooLarge");
     await files.writeBytes(prefix + path, isWhole ? bytes : bytes.slice(0, bytes.length / 2));
+    flags.cloudLostPaths?.delete(prefix + path);
     if (!isWhole) throw new SyncError("unreachable");
   }
 
   return {
     listFiles: defineRequest("PROPFIND", listFiles),
-    readFile: defineRequest("GET", readIfPresent),
+    readFile: defineRequest("GET", (path) =>
+      flags.cloudLostPaths?.has(path) ? null : readIfPresent(path)
+    ),
     writeFile,
     deleteFile: defineRequest("DELETE", files.deleteFile),
     deleteDirectory: defineRequest("DELETE", files.deleteDirectory),

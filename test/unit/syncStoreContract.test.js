@@ -123,7 +123,7 @@ describe.each(CLOUDS)("the SyncStore contract on %s", (_name, startCloud) => {
     const { files, token } = await pushChange(sender);
     const [{ fileName }] = files;
 
-    await sender.push(NO_RECORDS, [{ fileName, bytes: null }], token);
+    await (await sender.pull(token)).files.deleteFile(fileName);
 
     expect(await (await receiver.pull(null)).files.readFile(fileName)).toBeNull();
   });

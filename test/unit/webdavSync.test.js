@@ -82,7 +82,7 @@ describe.each(createRange(4))("when response %i of a first sync", (responseIndex
     let responseCount = 0;
     jest.spyOn(global, "fetch").mockImplementation(async (url, init) => {
       const response = await systemFetch(url, init);
-      if (responseCount++ !== responseIndex) return response;
+      if (init.method === "DELETE" || responseCount++ !== responseIndex) return response;
       return buildResponse(await response.arrayBuffer(), response.status);
     });
   }

@@ -10,9 +10,11 @@ export function buildBatchName(copy, { id, deviceId, byteCount }) {
 /** Resolves to the batches written, as `{ name, records, replaces }`. */
 export async function writeBatches(copy, recordSet, replaces = []) {
   const batches = [];
-  for (const records of splitIntoBatches(recordSet)) {
-    const bytes = encodeBatch({ records, replaces });
-    const fields = { id: copy.createFileId(), deviceId: copy.deviceId, byteCount: bytes.length };
+  const recordSets = splitIntoBatches(recordSet);
+  const siblingIds = recordSets.map(() => copy.createFileId());
+  for (const [index, records] of recordSets.entries()) {
+    const bytes = encodeBatch({ records, replaces, siblingIds });
+    const fields = { id: siblingIds[index], deviceId: copy.deviceId, byteCount: bytes.length };
     const name = buildBatchName(copy, fields);
     await copy.writeFile(getBatchPath(name), bytes);
     batches.push({ name, records, replaces });
@@ -29,6 +31,7 @@ export async function readBatches(copy, names) {
   const damagedNames = [];
   for (const name of names) {
     const file = await copy.readFile(getBatchPath(name));
+    if (!file && (await copy.isListed(getBatchPath(name)))) damagedNames.push(name);
     if (file?.byteCount !== parseSealedName(name).expectedByteCount) continue;
     const batch = file.plaintext && decodeBatch(file.plaintext);
     if (batch) batches.push({ ...batch, name });

@@ -6,8 +6,8 @@ import { SyncError } from "../syncStore";
 
 // The format is specified in docs/formats.md.
 
-// With the list of replaced batches, this stays under 1 MB, which is nginx's default upload limit.
-const MAX_BATCH_RECORD_BYTES = 985 * 1000;
+// With the lists of batch ids, this stays under 1 MB, which is nginx's default upload limit.
+const MAX_BATCH_RECORD_BYTES = 980 * 1000;
 
 /** Splits `recordSet` into record sets that each fit one batch, keeping the order of tables. */
 export function splitIntoBatches(recordSet) {
@@ -25,9 +25,11 @@ export function splitIntoBatches(recordSet) {
   return recordSets;
 }
 
-/** `replaces` has the ids of the batches whose records this one took over. */
-export function encodeBatch({ records, replaces }) {
-  return encodeText(JSON.stringify({ formatVersion: FORMAT_VERSION, replaces, records }));
+/** The batches `siblingIds`, this one included, together took over the records of `replaces`. */
+export function encodeBatch({ records, replaces, siblingIds }) {
+  return encodeText(
+    JSON.stringify({ formatVersion: FORMAT_VERSION, replaces, siblingIds, records })
+  );
 }
 
 function parseJson(bytes) {
@@ -40,12 +42,12 @@ function parseJson(bytes) {
 
 /** Returns the validated batch, or null when it is invalid. Throws on a newer format. */
 export function decodeBatch(bytes) {
-  const { formatVersion, replaces, records } = parseJson(bytes) ?? {};
+  const { formatVersion, replaces, siblingIds = [], records } = parseJson(bytes) ?? {};
   if (formatVersion > FORMAT_VERSION) throw new SyncError("newerFormat");
   if (!Number.isInteger(formatVersion) || formatVersion < 1 || !Array.isArray(replaces))
     return null;
   try {
-    return { replaces, records: parseRecordSet(records, formatVersion) };
+    return { replaces, siblingIds, records: parseRecordSet(records, formatVersion) };
   } catch (error) {
     if (error instanceof InvalidRecordError) return null;
     throw error;

@@ -57,7 +57,7 @@ export function listSupersededFiles(copy, listing, { formerCopyId, isFirstPull }
   // This device may have added photos to its former copy after another device deleted it.
   if (formerCopyId && isFirstPull) copyIds.add(formerCopyId);
   const directories = [...copyIds].filter(isSuperseded);
-  if (plainFiles.length > 0) directories.push(PLAIN_PHOTO_DIRECTORY);
+  if (plainFiles.length > 0 || isFirstPull) directories.push(PLAIN_PHOTO_DIRECTORY);
   return { directories, names: [...plainFiles, ...sealedFiles].map((file) => file.name) };
 }
 

@@ -7,6 +7,8 @@ export function getSealedPhotoPath(copy, fileId) {
 
 /** The photos of `copy`. `reportedIds` are the file ids that have a damage report. */
 export function createPhotoFiles({ copy, drive }, reportedIds) {
+  const listedIds = new Set();
+
   async function deleteReport(fileId) {
     if (!reportedIds.includes(fileId)) return;
     await drive.deleteFile(copy.getFlagPath("photo-report", fileId));
@@ -15,10 +17,10 @@ export function createPhotoFiles({ copy, drive }, reportedIds) {
   async function readFile(fileName) {
     const fileId = await copy.deriveFileId(fileName);
     const file = await copy.readFile(getSealedPhotoPath(copy, fileId));
-    if (!file) return null;
-    if (file.plaintext) await deleteReport(fileId);
+    if (!file && !listedIds.has(fileId)) return null;
+    if (file?.plaintext) await deleteReport(fileId);
     else if (!reportedIds.includes(fileId)) await copy.writeDamageReport("photo-report", fileId);
-    return file.plaintext;
+    return file?.plaintext ?? null;
   }
 
   /** A reported file counts as empty, so its size differs from that of any good copy. */
@@ -29,6 +31,7 @@ export function createPhotoFiles({ copy, drive }, reportedIds) {
     for (const fileName of fileNames) {
       const fileId = await copy.deriveFileId(fileName);
       if (!sealedByteCounts.has(fileId)) continue;
+      listedIds.add(fileId);
       const byteCount = Math.max(0, sealedByteCounts.get(fileId) - SEAL_OVERHEAD_BYTES);
       byteCounts.set(fileName, reportedIds.includes(fileId) ? 0 : byteCount);
     }
@@ -37,11 +40,15 @@ export function createPhotoFiles({ copy, drive }, reportedIds) {
 
   async function pushFile({ fileName, bytes }) {
     const fileId = await copy.deriveFileId(fileName);
-    const path = getSealedPhotoPath(copy, fileId);
-    if (bytes) await copy.writeFile(path, bytes);
-    else await drive.deleteFile(path);
+    await copy.writeFile(getSealedPhotoPath(copy, fileId), bytes);
     await deleteReport(fileId);
   }
 
-  return { readFile, listByteCounts, pushFile };
+  async function deleteFile(fileName) {
+    const fileId = await copy.deriveFileId(fileName);
+    await drive.deleteFile(getSealedPhotoPath(copy, fileId));
+    await deleteReport(fileId);
+  }
+
+  return { readFile, listByteCounts, pushFile, deleteFile };
 }

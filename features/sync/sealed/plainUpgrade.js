@@ -40,6 +40,8 @@ async function listSealedByteCounts({ copy, drive }, listing) {
 
 async function sealFile({ copy, drive }, { plainPath, sealedPath, byteCount }) {
   const plaintext = await drive.readFile(plainPath);
+  // The server has lost the content, so a device that holds it must send it again.
+  if (!plaintext && (await copy.isListed(plainPath))) return;
   // The file was compacted or upgraded after it was listed, so the listing is out of date.
   if (!plaintext) throw new SyncError("busy");
   // A plain file cannot prove that it is whole, so it must have the listed size.

@@ -2,6 +2,21 @@ import { readBatches } from "./batchFiles";
 import { filterCopyFiles, parseSealedName } from "./cloudLayout";
 import { addMergedBatches, removeMergedBatches } from "./syncToken";
 
+/** The ids that `addedBatches` replace. A compaction counts only if all its batches are intact. */
+function collectReplacedIds(addedBatches, mergedNames) {
+  const intactIds = new Set([
+    ...[...mergedNames, ...addedBatches.map((batch) => batch.name)].map(
+      (name) => parseSealedName(name).id
+    ),
+    ...addedBatches.flatMap((batch) => batch.replaces)
+  ]);
+  return new Set(
+    addedBatches
+      .filter((batch) => batch.siblingIds.every((id) => intactIds.has(id)))
+      .flatMap((batch) => batch.replaces)
+  );
+}
+
 /**
  * Reads the batches of `copy` that `token` does not cover, or all of them when one that it covers
  * is lost or damaged. Resolves to `{ batches, damagedNames, unreadableCount, hasLostData, token }`.
@@ -18,7 +33,7 @@ export async function pullBatches(copy, listing, token) {
     copy,
     wholeNames.filter((name) => !isMerged(name))
   );
-  const replacedIds = new Set(added.batches.flatMap((batch) => batch.replaces));
+  const replacedIds = collectReplacedIds(added.batches, wholeNames.filter(isMerged));
   const mergedNames = Object.keys(token.mergedBatches);
   const missingNames = mergedNames.filter((name) => !wholeNames.includes(name));
   const hasLostData =

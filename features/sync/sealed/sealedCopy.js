@@ -40,6 +40,12 @@ export async function createSealedCopy({ crypto, drive, secrets }, { diaryKey, g
     return { plaintext, byteCount: sealedBytes.length };
   }
 
+  /** A server's index can outlive a file, which is then listed although it cannot be read. */
+  async function isListed(path) {
+    const [directory, name] = path.split("/");
+    return (await drive.listFiles(directory)).some((file) => file.name === name);
+  }
+
   const getFlagPath = (kind, id) => getBatchPath(buildSealedName({ copyId, kind, id }));
   const writeFlag = (kind, id) => writeFile(getFlagPath(kind, id), FLAG_CONTENT);
 
@@ -62,6 +68,7 @@ export async function createSealedCopy({ crypto, drive, secrets }, { diaryKey, g
       (await crypto.computeSha256(`${namingKeyHex}/${name}`)).slice(0, FILE_ID_LENGTH),
     writeFile,
     readFile,
+    isListed,
     isAuthentic: async (path) => Boolean((await readFile(path))?.plaintext),
     getFlagPath,
     writeFlag,

@@ -51,10 +51,13 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
       isFirstPull: !isSameCopy
     });
     const reportedPhotoIds = filterCopyFiles(listing, copy.id, "photo-report").map(({ id }) => id);
-    const { readFile, listByteCounts } = createPhotoFiles({ copy, drive }, reportedPhotoIds);
+    const { readFile, listByteCounts, deleteFile } = createPhotoFiles(
+      { copy, drive },
+      reportedPhotoIds
+    );
     return {
       records: joinBatchRecords(pulled.batches),
-      files: { readFile, listByteCounts },
+      files: { readFile, listByteCounts, deleteFile },
       token: {
         ...pulled.token,
         damagedBatches: damage.damagedBatches,

@@ -67,8 +67,16 @@ export function listOverlappingNames(mergedBatches) {
   );
 }
 
+function listPurgedKeys(mergedBatches) {
+  return Object.values(mergedBatches).flatMap((batch) => splitKeys(batch.purgedKeys));
+}
+
+function countPurgedRecords(mergedBatches) {
+  return new Set(listPurgedKeys(mergedBatches)).size;
+}
+
 function hasSharedTombstone(mergedBatches) {
-  const purgedKeys = Object.values(mergedBatches).flatMap((batch) => splitKeys(batch.purgedKeys));
+  const purgedKeys = listPurgedKeys(mergedBatches);
   if (purgedKeys.length === 0) return false;
   const sharedKeys = collectSharedKeys(mergedBatches);
   return purgedKeys.some((key) => sharedKeys.has(key));
@@ -79,9 +87,12 @@ export function addMergedBatches(token, batches) {
   if (batches.length === 0) return token;
   const mergedBatches = { ...token.mergedBatches, ...summarizeBatches(batches) };
   // The purged words can also be in an old version of another record, as with a conflict copy.
-  const hasNewTombstone = batches.some(
-    ({ name, replaces }) => replaces.length === 0 && mergedBatches[name].purgedKeys !== ""
-  );
+  // A tombstone that arrives compacted counts too: this device may have sent such a version since.
+  const hasNewTombstone =
+    countPurgedRecords(mergedBatches) > countPurgedRecords(token.mergedBatches) ||
+    batches.some(
+      ({ name, replaces }) => replaces.length === 0 && mergedBatches[name].purgedKeys !== ""
+    );
   const hasPendingPurge =
     token.hasPendingPurge || hasNewTombstone || hasSharedTombstone(mergedBatches);
   return { ...token, mergedBatches, hasPendingPurge };
