@@ -71,6 +71,7 @@ module.exports = {
     // Plugins change the native files in reverse order, so these come first in order to run last.
     "./plugins/withAndroidBackupRules",
     "./plugins/withAndroidCamera",
+    "./plugins/withAndroidConfigChanges",
     "./plugins/withIosDatabaseBackup",
     "./plugins/withoutPushNotifications",
     "./plugins/withoutUrlCache",

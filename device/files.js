@@ -1,8 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { TEMP_DIRECTORY } from "../constants/paths";
+import { concatBytes } from "../utils/bytes";
 
 // Every `path` is relative to the document directory, whose location changes between iOS updates.
+
+// Android allocates each read and write on the Java heap, which can be as small as 128 MB.
+const MAX_TRANSFER_BYTES = 4 * 1024 * 1024;
 
 function getFile(path) {
   return new File(Paths.document, path);
@@ -34,7 +38,11 @@ async function openWriter(path) {
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
   return {
-    appendBytes: async (bytes) => handle.writeBytes(bytes),
+    async appendBytes(bytes) {
+      for (let start = 0; start < bytes.length; start += MAX_TRANSFER_BYTES) {
+        handle.writeBytes(bytes.subarray(start, start + MAX_TRANSFER_BYTES));
+      }
+    },
     closeFile: async () => handle.close()
   };
 }
@@ -45,7 +53,11 @@ async function openReader(path) {
     byteCount: handle.size,
     async readRange(offset, length) {
       handle.offset = offset;
-      return handle.readBytes(length);
+      const chunks = [];
+      for (let start = 0; start < length; start += MAX_TRANSFER_BYTES) {
+        chunks.push(handle.readBytes(Math.min(MAX_TRANSFER_BYTES, length - start)));
+      }
+      return concatBytes(chunks);
     },
     closeFile: async () => handle.close()
   };

@@ -10,7 +10,11 @@ const CHANNEL_ID = "reminders";
 const armedIds = new Set();
 
 async function hasPermission() {
-  return (await Notifications.getPermissionsAsync()).status === "granted";
+  if ((await Notifications.getPermissionsAsync()).status !== "granted") return false;
+  if (Platform.OS !== "android") return true;
+  // The permission covers only the app's main switch, and the channel has one of its own.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance !== AndroidImportance.NONE;
 }
 
 /** Shows the system's prompt if the system still allows one. */

@@ -22,7 +22,7 @@ export default function LockGate({ children }) {
     return () => {
       subscription.remove();
       // Nothing watches the app state while an error screen replaces this gate.
-      appLock.handleAppState("background");
+      appLock.handleUnmount();
     };
   }, [appLock]);
 

@@ -17,7 +17,7 @@ export function createAppLock({ store, clock, crypto, secrets, errorReporter }) 
     recoveryCode: null,
     confirmation: null
   });
-  let systemUiCount = 0;
+  const systemUiCalls = new Set();
   let gracePeriodStartMs = null;
 
   function settleConfirmation(isConfirmed) {
@@ -64,7 +64,7 @@ export function createAppLock({ store, clock, crypto, secrets, errorReporter }) 
   function handleAppState(appState) {
     const nowMs = clock.getNow().getTime();
     if (appState === "background") {
-      if (systemUiCount > 0) gracePeriodStartMs ??= nowMs;
+      if (systemUiCalls.size > 0) gracePeriodStartMs ??= nowMs;
       else lockDiary();
     }
     if (appState === "active" && gracePeriodStartMs !== null) {
@@ -77,12 +77,20 @@ export function createAppLock({ store, clock, crypto, secrets, errorReporter }) 
 
   /** Runs `task`, which opens a picker, prompt or share sheet that may background the app. */
   async function runWithSystemUi(task) {
-    systemUiCount += 1;
+    const call = Symbol();
+    systemUiCalls.add(call);
     try {
       return await task();
     } finally {
-      systemUiCount -= 1;
+      systemUiCalls.delete(call);
     }
+  }
+
+  /** A picker that was open when Android destroyed the activity never settles. */
+  function handleUnmount() {
+    systemUiCalls.clear();
+    gracePeriodStartMs = null;
+    handleAppState("background");
   }
 
   /** Sets or replaces the passcode. The hash is stored before the setting that depends on it. */
@@ -112,6 +120,7 @@ export function createAppLock({ store, clock, crypto, secrets, errorReporter }) 
     verifyPasscode: passcodes.verifyPasscode,
     verifyRecoveryCode: passcodes.verifyRecoveryCode,
     handleAppState,
+    handleUnmount,
     runWithSystemUi,
     unlockDiary,
     waitForUnlock,

@@ -27,7 +27,7 @@ export function buildKey(namespace, id) {
   return `${namespace}/${id}`;
 }
 
-function parseKey(key) {
+export function parseKey(key) {
   const separatorIndex = key.indexOf("/");
   return { namespace: key.slice(0, separatorIndex), id: key.slice(separatorIndex + 1) };
 }

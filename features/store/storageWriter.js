@@ -33,26 +33,50 @@ export function createStorageWriter({ storage, errorReporter }) {
     for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) await storage.removeMany(chunk);
   }
 
-  async function applyUndoRecord(undoKey) {
-    const pairs = JSON.parse(await storage.getItem(undoKey)) ?? [];
-    await removeKeys(pairs.filter(([, text]) => text === null).map(([key]) => key));
-    await storage.setMany(Object.fromEntries(pairs.filter(([, text]) => text !== null)));
+  /** Resolves to the keys of the log, and the `pendingKeys` of the records still to roll back. */
+  async function readUndoLog() {
+    const state = JSON.parse(await storage.getItem(UNDO_STATE_KEY));
+    if (!state) return { logKeys: [], pendingKeys: [] };
+    const undoKeys = createRange(state.recordCount).map((index) => buildKey(UNDO_NAMESPACE, index));
+    return {
+      logKeys: [...undoKeys, UNDO_STATE_KEY],
+      pendingKeys: state.isCommitted ? [] : undoKeys
+    };
+  }
+
+  async function readUndoRecord(undoKey) {
+    return JSON.parse(await storage.getItem(undoKey)) ?? [];
   }
 
   /** Rolls back a batch that was interrupted, and deletes its log. Safe to interrupt and repeat. */
   async function resolveUndoLog() {
     if (!mayHaveUndoLog) return;
-    const state = JSON.parse(await storage.getItem(UNDO_STATE_KEY));
-    if (state) {
-      const undoKeys = createRange(state.recordCount).map((index) =>
-        buildKey(UNDO_NAMESPACE, index)
-      );
-      if (!state.isCommitted) {
-        for (const undoKey of undoKeys) await applyUndoRecord(undoKey);
-      }
-      await removeKeys([...undoKeys, UNDO_STATE_KEY]);
+    const { logKeys, pendingKeys } = await readUndoLog();
+    for (const undoKey of pendingKeys) {
+      const pairs = await readUndoRecord(undoKey);
+      await removeKeys(pairs.filter(([, text]) => text === null).map(([key]) => key));
+      await storage.setMany(Object.fromEntries(pairs.filter(([, text]) => text !== null)));
     }
+    await removeKeys(logKeys);
     mayHaveUndoLog = false;
+  }
+
+  /** The read calls of `storage` as of the last commit, even if a full disk refuses the rollback. */
+  async function openReader() {
+    await resolveUndoLog().catch(errorReporter.createHandler("resolveUndoLog"));
+    if (!mayHaveUndoLog) return storage;
+    const { pendingKeys } = await readUndoLog();
+    const previousTexts = new Map((await Promise.all(pendingKeys.map(readUndoRecord))).flat());
+    async function getMany(keys) {
+      const texts = await storage.getMany(keys);
+      const getText = (key) => (previousTexts.has(key) ? previousTexts.get(key) : texts[key]);
+      return Object.fromEntries(keys.map((key) => [key, getText(key)]));
+    }
+    return {
+      getAllKeys: storage.getAllKeys,
+      getMany,
+      getItem: async (key) => (await getMany([key]))[key]
+    };
   }
 
   async function writeInChunks(batch) {
@@ -86,5 +110,5 @@ export function createStorageWriter({ storage, errorReporter }) {
     }
   }
 
-  return { resolveUndoLog, writeBatch, removeKeys };
+  return { openReader, writeBatch, removeKeys };
 }

@@ -27,12 +27,13 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
   const emitter = createEmitter();
   const enqueueWrite = createTaskQueue();
   const storageWriter = createStorageWriter({ storage, errorReporter });
-  const quarantine = createQuarantine({ storageWriter, getRecord: cache.queries.getRecord });
+  const quarantine = createQuarantine({ storageWriter, cache });
   let loadStatus = "loading";
   let corruptRowCount = 0;
   let unloadedEntryCount = 0;
   // Cached by the full load, and stored with the next commit.
   let upgradeRows = [];
+  let reader = null;
   let launchLoad = null;
   let fullLoad = null;
 
@@ -56,9 +57,9 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
   async function runLaunchLoad() {
     // The first read refuses a newer store before any write; a rollback can lower the version.
     await readFormatVersion(storage);
-    await enqueueWrite(storageWriter.resolveUndoLog);
-    upgradeRows = listUpgradeRows(await readFormatVersion(storage));
-    const launch = await readLaunchRows(storage);
+    reader = await enqueueWrite(storageWriter.openReader);
+    upgradeRows = listUpgradeRows(await readFormatVersion(reader));
+    const launch = await readLaunchRows(reader);
     if (!launch) return false;
     cacheLoadedRows(launch.rows);
     unloadedEntryCount = launch.liveEntryCount - cache.queries.getTimeline().length;
@@ -80,7 +81,7 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
   }
 
   async function runFullLoad() {
-    const { keys, rows, corruptTexts } = await readAllRows(storage, waitForLoadTurn);
+    const { keys, rows, corruptTexts } = await readAllRows(reader, waitForLoadTurn);
     if (loadStatus === "partial" && !keys.includes(FORMAT_VERSION_KEY)) {
       throw new Error(`getAllKeys omitted stored keys: keyCount=${keys.length}`);
     }
@@ -131,7 +132,7 @@ export function createStore({ storage, clock, scheduler, errorReporter }) {
     change.rows.forEach((row) => queries.getRecord(row.namespace, row.id));
     const isAnswered =
       change.rows.length <= MAX_PARTIAL_ROW_COUNT &&
-      (await areKeysAbsent(storage, [...assumedAbsentKeys]));
+      (await areKeysAbsent(reader, [...assumedAbsentKeys]));
     if (!isAnswered) throw new IncompleteStoreError("getRecord");
     return change;
   }

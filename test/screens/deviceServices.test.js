@@ -2,6 +2,7 @@ import { expoModules } from "../support/nativeModuleMocks";
 import { Directory, Paths } from "expo-file-system";
 import { SecurityLevel } from "expo-local-authentication";
 import { getCalendars } from "expo-localization";
+import { AndroidImportance } from "expo-notifications";
 import { Platform } from "react-native";
 import { biometrics } from "../../device/biometrics";
 import { clock } from "../../device/clock";
@@ -117,6 +118,17 @@ describe("notifications", () => {
 
     expect(await notifications.hasPermission()).toBe(true);
   });
+
+  if (isAndroid) {
+    test("a blocked channel counts as no permission", async () => {
+      await notifications.requestPermission();
+      expoModules.ExpoNotificationChannelManager.getNotificationChannelAsync.mockResolvedValueOnce({
+        importance: AndroidImportance.NONE
+      });
+
+      expect(await notifications.hasPermission()).toBe(false);
+    });
+  }
 
   test("the trigger is a wall-clock time on iOS and an instant on Android", async () => {
     await replaceSchedule([REMINDER]);

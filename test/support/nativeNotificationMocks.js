@@ -25,7 +25,10 @@ export const notificationSystem = {
 };
 
 export const notificationModules = {
-  ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+  ExpoNotificationChannelManager: {
+    getNotificationChannelAsync: jest.fn(async () => null),
+    setNotificationChannelAsync: jest.fn()
+  },
   ExpoNotificationPermissionsModule: {
     getPermissionsAsync: async () => PERMISSIONS[notificationSystem.permission],
     async requestPermissionsAsync() {

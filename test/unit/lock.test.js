@@ -228,6 +228,16 @@ describe("locking", () => {
 
     expect(appLock.getState().isUnlocked).toBe(expected);
   });
+
+  test("a picker that never settles gives no grace period after the screens remount", async () => {
+    appLock.runWithSystemUi(() => new Promise(() => {}));
+    appLock.handleUnmount();
+    await appLock.unlockDiary();
+
+    leaveApp("background", 1000);
+
+    expect(appLock.getState().isUnlocked).toBe(false);
+  });
 });
 
 test("a fresh install clears the secrets that an earlier one left", async () => {

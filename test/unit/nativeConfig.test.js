@@ -37,6 +37,12 @@ describe("Android", () => {
     }
   );
 
+  test("keeps the activity when the text or display size changes", () => {
+    const changes = application.activity[0].$["android:configChanges"].split("|");
+
+    expect(changes).toEqual(expect.arrayContaining(["orientation", "fontScale", "density"]));
+  });
+
   test("does not start Firebase", () => {
     expect(application.provider).toContainEqual({
       $: {

@@ -47,7 +47,7 @@ test("a crash at any write leaves the old batch or the new one", async () => {
     hasCrashed = await runUntilCrash(services, writeCount, (writer) =>
       writer.writeBatch(NEW_BATCH)
     );
-    await createStorageWriter(services).resolveUndoLog();
+    await createStorageWriter(services).openReader();
     outcomes.add(JSON.stringify(readStoredBatch(services)));
   }
 
@@ -57,9 +57,9 @@ test("a crash at any write leaves the old batch or the new one", async () => {
 test.each(createRange(5))("a rollback that crashes after %i writes is resumed", async (count) => {
   const services = createServices(OLD_BATCH);
   await runUntilCrash(services, 3, (writer) => writer.writeBatch(NEW_BATCH));
-  await runUntilCrash(services, count, (writer) => writer.resolveUndoLog());
+  await runUntilCrash(services, count, (writer) => writer.openReader());
 
-  await createStorageWriter(services).resolveUndoLog();
+  await createStorageWriter(services).openReader();
 
   expect(readStoredBatch(services)).toEqual(OLD_BATCH);
 });
@@ -72,9 +72,22 @@ test("a write after a failed rollback is not undone by the next launch", async (
   services.scheduleCrash(Infinity);
 
   await writer.writeBatch({ "entries/0": "later" });
-  await createStorageWriter(services).resolveUndoLog();
+  await createStorageWriter(services).openReader();
 
   expect(readStoredBatch(services)).toEqual({ ...OLD_BATCH, "entries/0": "later" });
+});
+
+test("the old batch is readable while the rollback keeps failing", async () => {
+  const services = createCrashableServices(createServices(OLD_BATCH));
+  services.scheduleCrash(2);
+  await createStorageWriter(services).writeBatch(NEW_BATCH).catch(ignoreError);
+
+  const reader = await createStorageWriter(services).openReader();
+
+  expect(await reader.getMany(["entries/0", "entries/800"])).toEqual({
+    "entries/0": "old",
+    "entries/800": null
+  });
 });
 
 test("undo records of long texts stay below the row limit", async () => {

@@ -168,6 +168,16 @@ describe("a corrupt row", () => {
     expect([...storage.values.values()].join()).not.toContain("half a sen");
   });
 
+  test.each(["letters", "local/draft"])("in %s is erased with its entry", async (prefix) => {
+    const { runtime, key } = await launchWithCorruptRow((entry) => `${prefix}/${entry.id}`);
+    const entryId = key.split("/").pop();
+
+    await deleteEntry(runtime.store, entryId);
+    await purgeEntries(runtime.store, [entryId]);
+
+    expect([...runtime.storage.values.values()]).not.toContain(CORRUPT_TEXT);
+  });
+
   test("of a photo keeps its file", async () => {
     const { runtime } = await launchWithCorruptRow((entry) => `photos/${entry.coverPhotoId}`);
 
