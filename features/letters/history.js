@@ -1,8 +1,7 @@
 import { findExchange, listExchanges } from "./exchanges";
-import { isSourceIntact } from "./letterSource";
 import { getClosing, getClosingQuestion } from "./letterText";
 import { readSummary, selectMemoryNotes } from "./memory";
-import { ABOUT_ME_ID, isEndingQuotable, readAboutMe } from "./quoting";
+import { ABOUT_ME_ID, describeSource, isEndingQuotable, readSourceText } from "./quoting";
 import { recallExcerpts } from "./recall";
 
 /** The question that `entry` answers, or else the end of the pal's last letter, or neither. */
@@ -18,7 +17,7 @@ function quoteEarlierLetter(reader, entry, exchanges) {
       exchange.letter.deliveredAt > latest.letter.deliveredAt ? exchange : latest,
     exchanges[0]
   );
-  if (!last || !isSourceIntact(last) || !isEndingQuotable(reader, last)) return {};
+  if (!last || !isEndingQuotable(reader, last)) return {};
   return { lastClosing: getClosing(last.letter.body), quotedLetter: last.letter };
 }
 
@@ -30,12 +29,18 @@ export function collectHistory(reader, penPalId, entry) {
   const exchanges = listExchanges(reader, penPalId);
   const notes = selectMemoryNotes(exchanges);
   const excerpts = recallExcerpts(entry, exchanges);
-  const aboutMe = readAboutMe(reader);
+  const aboutMe = readSourceText(reader, ABOUT_ME_ID);
+  const quotation = quoteEarlierLetter(reader, entry, exchanges);
+  const wholeSources = [ABOUT_ME_ID, quotation.quotedLetter?.id]
+    .filter(Boolean)
+    .map((id) => ({ id, text: readSourceText(reader, id) }));
   return {
     aboutMe,
     memory: readSummary(reader, penPalId),
     excerpts: excerpts.map(({ line }) => line).join("\n"),
-    sources: [{ id: ABOUT_ME_ID, text: aboutMe }, ...notes, ...excerpts],
-    ...quoteEarlierLetter(reader, entry, exchanges)
+    sources: [...wholeSources, ...notes, ...excerpts].map((source) =>
+      describeSource(reader, source)
+    ),
+    ...quotation
   };
 }

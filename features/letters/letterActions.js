@@ -16,10 +16,8 @@ export function setLettersEnabled(store, isEnabled) {
     transaction.putSetting("lettersEnabled", isEnabled);
     if (isEnabled) return;
     for (const { id } of transaction.committed.listRecords("letters").filter(isWaiting)) {
-      transitionLetter(transaction, id, "cancel");
-      // Otherwise deleting and restoring the entry would order the letter again.
-      const entry = transaction.getRecord("entries", id);
-      if (isLiveRecord(entry)) transaction.putRecord("entries", { ...entry, wantsReply: false });
+      // The entry is left alone: a write would revive it where another device has erased it.
+      transitionLetter(transaction, id, "cancel", { isDeclined: true });
     }
   });
 }

@@ -4,13 +4,13 @@ import { prepareRecall } from "./entrySubjects";
 import { findExchange } from "./exchanges";
 import { collectHistory } from "./history";
 import { detectLanguageName } from "./language";
-import { describeSource, isSourceIntact } from "./letterSource";
+import { digestText, getEntryText, isSourceIntact } from "./letterSource";
 import { isWaiting, transitionLetter } from "./letterState";
 import { formatLetterBody, formatNote } from "./letterText";
 import { refreshMemory } from "./memory";
 import { resolvePenPal } from "./penPals";
 import { buildLetterPrompt, buildNotePrompt } from "./prompts";
-import { collectBorrowedTerms } from "./quoting";
+import { collectBorrowings } from "./quoting";
 
 /** Applies `eventName`, or cancels the letter if sync has removed the reason for it. */
 function transitionIfRequested(transaction, entryId, eventName, changes) {
@@ -45,7 +45,10 @@ function startAttempt(transaction, entryId, deviceLanguageCode) {
 }
 
 function storeLetter(transaction, { penPal, entry, history }, body) {
-  const source = describeSource(entry, collectBorrowedTerms(body, entry, history));
+  const source = {
+    ...digestText(getEntryText(entry)),
+    borrowings: collectBorrowings(body, entry, history)
+  };
   const changes = { body, source, deliveredAt: transaction.timestamp };
   const letter = transitionIfRequested(transaction, entry.id, "deliver", changes);
   refreshMemory(transaction, penPal.id);

@@ -16,14 +16,17 @@ function hashText(text) {
   return hash >>> 0;
 }
 
-export function describeSource(entry, borrowedTerms) {
-  const text = getEntryText(entry);
-  return { textLength: text.length, textHash: hashText(text), borrowedTerms };
+export function digestText(text) {
+  return { textLength: text.length, textHash: hashText(text) };
 }
 
-/** True while the entry still begins with all of the text that its letter answered. */
+/** True when `text` begins with all of the text that `digest` was made from. */
+export function matchesDigest(text, digest) {
+  return hashText(text.slice(0, digest.textLength)) === digest.textHash;
+}
+
+/** True until the text that the letter answered is changed other than by adding to its end. */
 export function isSourceIntact({ entry, letter: { source } }) {
   // A letter from format 1 has no source, so only an entry that was never edited can be trusted.
-  if (!source) return entry.revisionIds.length === 1;
-  return hashText(getEntryText(entry).slice(0, source.textLength)) === source.textHash;
+  return source ? matchesDigest(getEntryText(entry), source) : entry.revisionIds.length === 1;
 }

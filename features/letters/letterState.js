@@ -70,8 +70,12 @@ function selectDueDate(transaction, entryId) {
   return isUpcoming ? [dueDate, getDueDate(letter, timeZone)].sort()[0] : dueDate;
 }
 
-/** Makes the active pal's letter for `entryId` pending, unless it is on its way or delivered. */
-export function requestLetter(transaction, entryId) {
+/**
+ * Makes the active pal's letter for `entryId` pending, unless it is on its way or delivered. One
+ * that was cancelled by switching letters off (`isDeclined`) takes a new choice, not a restore.
+ */
+export function requestLetter(transaction, entryId, { isNewChoice = false } = {}) {
+  if (transaction.getRecord("letters", entryId)?.isDeclined && !isNewChoice) return;
   if (!transaction.getSetting("lettersEnabled")) return;
   const penPal = resolvePenPal(transaction, transaction.getSetting("activePenPalId"));
   transitionLetter(transaction, entryId, "request", {
@@ -84,7 +88,8 @@ export function requestLetter(transaction, entryId) {
     ...buildDueFields(selectDueDate(transaction, entryId), transaction.timeZone),
     deliveredAt: null,
     readAt: null,
-    attempts: 0
+    attempts: 0,
+    isDeclined: undefined
   });
 }
 
@@ -105,6 +110,6 @@ export function capDueDate(transaction, entry) {
 export function applyReplyChoice(transaction, entry, { isNewChoice }) {
   if (!entry.wantsReply) transitionLetter(transaction, entry.id, "cancel");
   else if (isReplyRequested(transaction, entry)) capDueDate(transaction, entry);
-  else if (isNewChoice) requestLetter(transaction, entry.id);
+  else if (isNewChoice) requestLetter(transaction, entry.id, { isNewChoice });
   refreshMemoryOfEntry(transaction, entry.id);
 }

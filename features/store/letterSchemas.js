@@ -17,6 +17,8 @@ export const PEN_PAL_SCHEMA = defineRecord({
   createdAt: timestamp
 });
 
+const DIGEST_FIELDS = { textLength: count, textHash: count };
+
 export const LETTER_SCHEMA = defineRecord({
   entryId: uuid,
   penPalId: uuid,
@@ -30,11 +32,14 @@ export const LETTER_SCHEMA = defineRecord({
   attempts: count,
   // Format 1 has none of the fields below.
   dueDate: v.optional(v.pipe(v.string(), v.check(isValidDateKey))),
+  isDeclined: v.optional(v.boolean()),
   source: v.optional(
     v.object({
-      textLength: count,
-      textHash: count,
-      borrowedTerms: v.record(v.union([uuid, v.literal("aboutMe")]), v.array(v.string()))
+      ...DIGEST_FIELDS,
+      borrowings: v.record(
+        v.union([uuid, v.literal("aboutMe")]),
+        v.object({ ...DIGEST_FIELDS, terms: v.array(v.string()) })
+      )
     })
   ),
   noteMark: v.nullish(v.picklist(["kept", "forgotten"])),

@@ -1,10 +1,11 @@
-import { deleteEntry, restoreEntry } from "../../features/diary/trash";
+import { deleteEntry, purgeEntries, restoreEntry } from "../../features/diary/trash";
 import { createEditorSession } from "../../features/editor/editorSession";
 import { setLettersEnabled, setWantsReply } from "../../features/letters/letterActions";
 import { transitionLetter } from "../../features/letters/letterState";
 import { FIXED_LETTER } from "../standins/fakeLetterWriter";
 import { createFakeServices } from "../support/fakeServices";
-import { launchRuntime, skipToNextMorning, writeEntry } from "../support/testRuntime";
+import { connectBatchStore, syncDevices } from "../support/syncDevices";
+import { launchRuntime, listBodies, skipToNextMorning, writeEntry } from "../support/testRuntime";
 
 const DUE_AT = "2027-01-08T08:00:00.000Z";
 
@@ -147,12 +148,37 @@ describe("after letters are switched off and on", () => {
     expect(getLetter().state).toBe("cancelled");
   });
 
+  test("a reply that is requested again survives deleting and restoring the entry", async () => {
+    await setWantsReply(runtime.store, entry.id, true);
+
+    await deleteEntry(runtime.store, entry.id);
+    await restoreEntry(runtime, entry.id);
+
+    expect(getLetter().state).toBe("pending");
+  });
+
   test("deleting and restoring the entry orders no letter", async () => {
     await deleteEntry(runtime.store, entry.id);
     await restoreEntry(runtime, entry.id);
 
     expect(getLetter().state).toBe("cancelled");
   });
+});
+
+test("switching letters off does not revive a page that another device has erased", async () => {
+  const cloud = new Map();
+  const launchDevice = () => launchRuntime(connectBatchStore(createFakeServices(), cloud));
+  const [phone, tablet] = [await launchDevice(), await launchDevice()];
+  const { id } = await writeEntry(phone, { body: "text" });
+  await syncDevices(phone, tablet);
+  await deleteEntry(phone.store, id);
+  await purgeEntries(phone.store, [id]);
+  tablet.clock.advanceTime(60000);
+
+  await setLettersEnabled(tablet.store, false);
+  await syncDevices(phone, tablet, phone);
+
+  expect([phone, tablet].map(listBodies)).toEqual([[], []]);
 });
 
 describe("for a format 1 entry that still wants a reply that was cancelled", () => {

@@ -52,7 +52,7 @@ describe("after a letter with a question", () => {
     jest
       .spyOn(runtime.letterWriter, "write")
       .mockResolvedValueOnce("One. Two. Three. Will you mend the teapot?");
-    letterId = (await completeExchange(runtime, { body: "Teh teapot cracked." })).entry.id;
+    letterId = (await completeExchange(runtime, { body: "The teapot cracked." })).entry.id;
   });
 
   async function getAnsweredQuestion() {
@@ -78,8 +78,8 @@ describe("after a letter with a question", () => {
     expect(await getAnsweredQuestion()).toBe("Will you mend the teapot?");
   });
 
-  test("writing back still names it after a typo is fixed", async () => {
-    await completeExchange(runtime, { entryId: letterId, body: "The teapot cracked." });
+  test("writing back still names it after text is added to its entry", async () => {
+    await completeExchange(runtime, { entryId: letterId, body: "The teapot cracked. Alas." });
 
     expect(await getAnsweredQuestion()).toBe("Will you mend the teapot?");
   });
