@@ -27,7 +27,8 @@ export default function EditorHeader() {
   return (
     <View>
       <View className="min-h-[60px] flex-row items-center py-1 pl-3 pr-5">
-        <View className="w-[76px] min-w-11 shrink">
+        {/* As wide as Save when the date leaves room, which centers the date. */}
+        <View className="w-11 max-w-[76px] grow-[100]">
           <IconAction icon="close" label="Close" onPress={goBack} />
         </View>
         <Touchable

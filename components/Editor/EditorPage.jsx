@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { useAppearance } from "../../contexts/AppearanceContext";
@@ -34,13 +34,22 @@ export default function EditorPage({ keyboardHeight, toolbarHeight, footer }) {
   const photoDrag = usePhotoDrag(pageViewport);
   const { setScrollView, setContentView, handleScroll } = pageViewport;
   const bodyRef = useRef(null);
-  const hasLaidOutRef = useRef(false);
+  const isTouchedRef = useRef(false);
+  const [openedFields] = useState(session.getFields);
   const focusBody = () => bodyRef.current.focus();
 
   function handleLayout(event) {
     pageViewport.handleLayout(event);
-    if (!hasLaidOutRef.current) pageViewport.revealBottomEdge(bodyRef.current, 2 * linePitch);
-    hasLaidOutRef.current = true;
+    // The tools and the keyboard resize the sheet after it opens, while the caret is at the end.
+    const isAsOpened =
+      !isTouchedRef.current &&
+      !session.getState().selectedPhotoId &&
+      session.getFields() === openedFields;
+    if (isAsOpened) pageViewport.revealBottomEdge(bodyRef.current, 2 * linePitch);
+  }
+
+  function handleTouchStart() {
+    isTouchedRef.current = true;
   }
 
   const header = (
@@ -80,6 +89,7 @@ export default function EditorPage({ keyboardHeight, toolbarHeight, footer }) {
         contentContainerStyle={CONTENT_STYLE}
         onLayout={handleLayout}
         onScroll={handleScroll}
+        onTouchStart={handleTouchStart}
       >
         <PageLayout ref={setContentView} header={header} footer={photosBelow}>
           <BodyInput ref={bodyRef} fillsSheet={!hasPhotosBelow} />
