@@ -3,11 +3,6 @@ import { collapseWhitespace, getFirstLine, sliceText, truncateText } from "../..
 
 const MAX_EXCERPT_LENGTH = 180;
 
-/** The title or, for an untitled entry, its date. `dates` comes from useDates. */
-export function getDisplayTitle(entry, dates) {
-  return entry.title || dates.formatShortDate(entry.entryDate);
-}
-
 export function getOpeningWords(text) {
   const opening = collapseWhitespace(sliceText(text.trimStart(), 0, MAX_EXCERPT_LENGTH * 2));
   return truncateText(opening, MAX_EXCERPT_LENGTH);

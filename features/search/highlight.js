@@ -5,7 +5,8 @@ import { foldText, mapFoldedIndex, mapFoldedRange } from "./foldText";
 // `marks` is `{ terms, isWholeWord }`. With `isWholeWord`, a term inside a longer word is skipped.
 
 // Short enough that the match is still visible in one line of a narrow row.
-const ROW_SNIPPET = { leadLength: 12, totalLength: 110 };
+const LEAD_LENGTH = 12;
+const SNIPPET_LENGTH = 110;
 // A match that starts this soon after another is visible in the same snippet.
 const SHARED_SNIPPET_DISTANCE = 12;
 // Mapping a range folds the text before it, so one letter on a long page would take seconds.
@@ -61,19 +62,13 @@ function listFirstMatchIndexes(text, marks) {
     .sort((left, right) => left - right);
 }
 
-function sliceSnippet(text, matchIndex, { leadLength, totalLength }) {
-  if (matchIndex <= leadLength) return collapseWhitespace(sliceText(text, 0, totalLength));
+function sliceSnippet(text, matchIndex) {
+  if (matchIndex <= LEAD_LENGTH) return collapseWhitespace(sliceText(text, 0, SNIPPET_LENGTH));
 
-  const spaceIndex = text.slice(matchIndex - leadLength, matchIndex).search(/\s/);
+  const spaceIndex = text.slice(matchIndex - LEAD_LENGTH, matchIndex).search(/\s/);
   // A script without spaces has wide characters, so it gets half the lead.
-  const start = matchIndex - leadLength + (spaceIndex === -1 ? leadLength / 2 : spaceIndex);
-  return `…${collapseWhitespace(sliceText(text, start, start + totalLength))}`;
-}
-
-/** The words of `text` around its first match of `terms`, or null when none matches. */
-export function buildSnippet(text, terms, snippetSize = ROW_SNIPPET) {
-  const [matchIndex] = listFirstMatchIndexes(text, { terms, isWholeWord: false });
-  return matchIndex === undefined ? null : sliceSnippet(text, matchIndex, snippetSize);
+  const start = matchIndex - LEAD_LENGTH + (spaceIndex === -1 ? LEAD_LENGTH / 2 : spaceIndex);
+  return `…${collapseWhitespace(sliceText(text, start, start + SNIPPET_LENGTH))}`;
 }
 
 /** Snippets for a row that together show every term that `text` holds, each near a start. */
@@ -83,5 +78,5 @@ export function listRowSnippets(text, marks) {
     const isShown = matchIndex - startIndexes.at(-1) <= SHARED_SNIPPET_DISTANCE;
     if (!isShown) startIndexes.push(matchIndex);
   }
-  return startIndexes.map((matchIndex) => sliceSnippet(text, matchIndex, ROW_SNIPPET));
+  return startIndexes.map((matchIndex) => sliceSnippet(text, matchIndex));
 }

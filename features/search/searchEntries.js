@@ -12,7 +12,7 @@ const PREVIEW_INTERVAL_MS = 200;
 const foldedTexts = new WeakMap();
 
 /** The searchable text of an entry or a letter. */
-export function getFoldedText(record) {
+function getFoldedText(record) {
   let foldedText = foldedTexts.get(record);
   if (foldedText === undefined) {
     foldedText = foldText(`${record.title ?? ""}\n${record.body}`);

@@ -120,3 +120,14 @@ test("Index offers to add to today's page only on its day", async () => {
 
   expect(queryButton("Add to today's page")).toBeNull();
 });
+
+test.each([
+  ["Cover", /^day 0(January 7,|7 January) 2027Thursday$/],
+  ["Gallery", /^day 0(January 7|7 January)Thursday$/]
+])("%s titles an untitled page by its date and shows its words once", async (tabName, pattern) => {
+  await renderApp(await launchWithEntries(1));
+
+  await pressControl(tabName, "tab");
+
+  expect(queryButton(/^day 0,/)).toHaveTextContent(pattern);
+});

@@ -1,6 +1,5 @@
 import fc from "fast-check";
-import { foldText } from "../../features/search/foldText";
-import { buildSnippet, splitAtMatches } from "../../features/search/highlight";
+import { listRowSnippets, splitAtMatches } from "../../features/search/highlight";
 import { parseQuery } from "../../features/search/parseQuery";
 import { searchEntries } from "../../features/search/searchEntries";
 
@@ -156,6 +155,6 @@ describe("highlighting", () => {
   test("a snippet starts at a word shortly before the match", () => {
     const body = `${"Großes Wetter. ".repeat(200)}We found the little café by the bridge.`;
 
-    expect(buildSnippet(body, [foldText("café")])).toBe("…the little café by the bridge.");
+    expect(listRowSnippets(body, { terms: ["cafe"] })).toEqual(["…the little café by the bridge."]);
   });
 });
