@@ -1,7 +1,8 @@
 import { BACKUP_SETTING_NAMES, DEFAULT_SETTINGS } from "../../constants/settings";
 import { hasSameText, markRevisionsAsSeen } from "../diary/revisions";
+import { buildRemovedEntry } from "../diary/trash";
 import { buildTrashCopy, UNWRITTEN_VERSION } from "../diary/trashCopies";
-import { getPartVersion, isPartEqual, PART_NAMES, setPartVersions } from "../store/entryParts";
+import { isPartEqual, PART_NAMES } from "../store/entryParts";
 import { buildRecordSet, hasContent, hasSameFields } from "../store/records";
 import { parseRecord } from "../store/schema";
 import { rankAbove } from "../store/versions";
@@ -17,12 +18,6 @@ function collectIds(records) {
 function buildRemoval(tableName, stored, fields) {
   const version = rankAbove(UNWRITTEN_VERSION, stored);
   return parseRecord(tableName, { ...stored, ...fields, ...version });
-}
-
-function buildTrashedEntry(entry, deletedAt) {
-  const trash = rankAbove(UNWRITTEN_VERSION, getPartVersion(entry, "trash"));
-  const fields = { ...entry, deleted: true, deletedAt, trashReason: "replaced" };
-  return parseRecord("entries", setPartVersions(fields, { trash }));
 }
 
 function rankEntryAbove(entry, stored, crypto) {
@@ -64,7 +59,12 @@ function listOverwrittenContent(transaction, recordSet, crypto) {
     const id = crypto.createUuid();
     const options = { id, trashReason: "replaced", deletedAt: transaction.timestamp };
     const photos = extraPhotos.map((photo) => buildRemoval("photos", photo, { entryId: id }));
-    return [{ copy: buildTrashCopy(stored, options), photos }];
+    // They outlast the copy's expiry, and tell a later Merge that no user overwrote that text.
+    const displacedIds = stored.revisionIds.filter(
+      (revisionId) => !entry.revisionIds.includes(revisionId)
+    );
+    const copy = { ...buildTrashCopy(stored, options), revisionIds: [...displacedIds, id] };
+    return [{ copy, photos }];
   });
 }
 
@@ -81,7 +81,7 @@ function listRemovals(transaction, recordSet, crypto) {
   return {
     entries: [
       ...listAbsentRecords("entries").map((entry) =>
-        buildTrashedEntry(entry, transaction.timestamp)
+        buildRemovedEntry(entry, { deletedAt: transaction.timestamp, trashReason: "replaced" })
       ),
       ...overwritten.map(({ copy }) => copy)
     ],

@@ -1,10 +1,8 @@
-import { listAttachments } from "../diary/attachments";
 import { mergeRecords } from "../diary/merge";
-import { hasSameText, hasText } from "../diary/revisions";
-import { withdrawEntry } from "../diary/trash";
 import { transitionLetter } from "../letters/letterState";
 import { hasContent, isInTrash } from "../store/records";
 import { getPhotoId } from "../store/schema";
+import { updateEarlierCopies } from "./earlierCopies";
 import { extractArchive, getStagingPath, STAGING_DIRECTORY } from "./extractArchive";
 import { omitLostFiles } from "./lostFiles";
 import { isLocalPhotoDamaged } from "./photoRepair";
@@ -39,23 +37,11 @@ export async function stageBackup({ files, errorReporter }, sourceUri, options) 
   }
 }
 
-/** True for an earlier copy in the trash whose text and photos are back in the original entry. */
-function isRedundantCopy(transaction, copy) {
-  if (!isInTrash(copy) || !copy.copiedFromId || copy.trashReason === "conflict") return false;
-  const original = transaction.getRecord("entries", copy.copiedFromId);
-  return (
-    transaction.getRecord("entries", copy.id) === copy &&
-    hasContent(original) &&
-    (hasSameText(copy, original) || !hasText(copy)) &&
-    listAttachments(transaction, copy.id).length === 0
-  );
-}
-
 function restoreRecords(transaction, backup, { mode, crypto }) {
   const recordSet = omitLostFiles(transaction, backup);
   mergeRecords(transaction, RANKING_FUNCTIONS[mode](transaction, recordSet, crypto));
-  for (const entry of transaction.committed.listRecords("entries")) {
-    if (mode === "merge" && isRedundantCopy(transaction, entry)) withdrawEntry(transaction, entry);
+  if (mode === "merge") updateEarlierCopies(transaction, recordSet.entries);
+  for (const entry of transaction.committed.getTimeline()) {
     if (isInTrash(transaction.getRecord("entries", entry.id))) {
       transitionLetter(transaction, entry.id, "cancel");
     }

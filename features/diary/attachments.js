@@ -14,8 +14,10 @@ export function listAttachments(transaction, entryId) {
 }
 
 /** It keeps the version of `attachment`, so it wins over no change to it. */
-export function buildAttachmentTombstone({ id, updatedAt, rank, entryId }) {
-  return { id, updatedAt, rank, deleted: true, purged: true, entryId };
+export function buildAttachmentTombstone(attachment) {
+  const { id, updatedAt, rank, entryId } = attachment;
+  const noteMark = attachment.noteMark === "forgotten" ? "forgotten" : undefined;
+  return { id, updatedAt, rank, deleted: true, purged: true, entryId, noteMark };
 }
 
 /**

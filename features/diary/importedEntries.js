@@ -1,43 +1,77 @@
-import { isErased, isLiveRecord } from "../store/records";
+import { getPartVersion, setPartVersions } from "../store/entryParts";
+import { isLiveRecord } from "../store/records";
+import { rankAbove } from "../store/versions";
 import { getDraftName } from "./draftStorage";
-import { LIVE_FIELDS, putEntryInTrash, withdrawEntry } from "./trash";
+import {
+  buildRemovedEntry,
+  completeDeletion,
+  LIVE_FIELDS,
+  putTombstones,
+  withdrawEntry
+} from "./trash";
+import { UNWRITTEN_VERSION } from "./trashCopies";
 
 // The same on every device, so importing a file twice creates equal versions, and below every
 // change that a user makes. It is above UNWRITTEN_VERSION, so a Merge can undo a Replace all.
-const IMPORT_TIMESTAMP = new Date(1).toISOString();
+const IMPORT_VERSION = { updatedAt: new Date(1).toISOString() };
 
-/** Stores an entry from another diary. Neither its `id` nor those of its `photos` may be in use. */
+function getImportVersion(tombstoneVersion) {
+  return tombstoneVersion ? rankAbove(IMPORT_VERSION, tombstoneVersion) : IMPORT_VERSION;
+}
+
+/** True if `entryId` is unused, or was removed by an Undo or a Replace all and not by a Delete. */
+export function canImportEntry(reader, entryId) {
+  const entry = reader.getRecord("entries", entryId);
+  if (!entry?.purged) return !entry;
+  const removal = getPartVersion(entry, entry.isExpired ? "trash" : "existence");
+  return removal.updatedAt <= IMPORT_VERSION.updatedAt;
+}
+
+/** Stores an entry from another diary, for whose `id` canImportEntry is true. */
 export function putImportedEntry(transaction, { revisionId, photos, ...fields }) {
-  photos.forEach((photo, order) =>
-    transaction.importRecord("photos", {
-      ...photo,
-      updatedAt: IMPORT_TIMESTAMP,
-      entryId: fields.id,
-      order
-    })
-  );
-  return transaction.importRecord("entries", {
+  photos.forEach((photo, order) => {
+    const version = getImportVersion(transaction.getRecord("photos", photo.id));
+    transaction.importRecord("photos", { ...photo, ...version, entryId: fields.id, order });
+  });
+  const entry = {
     ...fields,
     ...LIVE_FIELDS,
-    updatedAt: IMPORT_TIMESTAMP,
+    ...IMPORT_VERSION,
     wantsReply: false,
     revisionIds: [revisionId]
-  });
+  };
+  const tombstone = transaction.getRecord("entries", entry.id);
+  if (!tombstone) return transaction.importRecord("entries", entry);
+
+  const trash = getImportVersion(getPartVersion(tombstone, "trash"));
+  const existence = getImportVersion(getPartVersion(tombstone, "existence"));
+  return transaction.importRecord("entries", setPartVersions(entry, { trash, existence }));
 }
 
 /** Undoes an import. Returns "erased", "trashed" for an entry changed since, or null. */
 export function eraseImportedEntry(transaction, entryId) {
   const entry = transaction.getRecord("entries", entryId);
   if (!isLiveRecord(entry)) return null;
-  if (entry.updatedAt !== IMPORT_TIMESTAMP || transaction.getLocalValue(getDraftName(entryId))) {
-    putEntryInTrash(transaction, entry);
+  const hasDraft = transaction.getLocalValue(getDraftName(entryId)) !== null;
+  if (hasDraft || entry.updatedAt !== IMPORT_VERSION.updatedAt) {
+    const removed = buildRemovedEntry(entry, {
+      deletedAt: transaction.timestamp,
+      trashReason: null
+    });
+    completeDeletion(transaction, transaction.importRecord("entries", removed));
     return "trashed";
   }
-  withdrawEntry(transaction, entry);
+
+  // Any other copy of an entry that never left this device is from another import, and must win.
+  if (transaction.committed.isUnsent("entries", entryId) && !entry.partVersions) {
+    const unwrittenEntry = setPartVersions(entry, { trash: UNWRITTEN_VERSION });
+    putTombstones(transaction, unwrittenEntry, UNWRITTEN_VERSION);
+  } else {
+    withdrawEntry(transaction, entry);
+  }
   return "erased";
 }
 
-/** Tells the tombstone of eraseImportedEntry from that of "Delete for good". */
 export function isUndoneImport(record) {
-  return isErased(record) && record.updatedAt === IMPORT_TIMESTAMP;
+  return canImportEntry({ getRecord: () => record });
 }

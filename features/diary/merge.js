@@ -4,11 +4,13 @@ import { parseRecord } from "../store/schema";
 import { rankAbove } from "../store/versions";
 import { buildAttachmentTombstone, listAttachments, reviveAttachments } from "./attachments";
 import {
+  applyForgottenMark,
   groupVersionsById,
   listUnseenTexts,
   mergeEntryVersions,
   mergeVersions
 } from "./mergeVersions";
+import { deleteObsoleteDraft } from "./obsoleteDraft";
 import { startRetention } from "./retention";
 import { getRevisionId, hasSameText } from "./revisions";
 import { buildRecoveredPhotoHolder, buildRecoveredText, putConflictCopy } from "./trashCopies";
@@ -37,6 +39,7 @@ function mergeEntry(transaction, id, incomingVersions) {
   // Each device counts the days in the trash itself, so another's wrong clock erases nothing here.
   const merged = mergeEntryVersions(versions, { ignoresExpiry: hasContent(stored) });
   importIfChanged(transaction, "entries", merged);
+  if (merged.purged) deleteObsoleteDraft(transaction, id);
 
   for (const unseenEntry of listUnseenTexts(versions, merged)) {
     if (!isErased(merged)) {
@@ -72,7 +75,8 @@ function mergeAttachmentVersions(transaction, tableName, versions) {
   const contents = versions.filter(hasContent);
   if (contents.length === 0) return merged;
   const { updatedAt, rank, entryId } = merged;
-  const kept = { ...mergeVersions(tableName, contents), updatedAt, rank, entryId };
+  const content = applyForgottenMark(mergeVersions(tableName, contents), versions);
+  const kept = { ...content, updatedAt, rank, entryId };
   // In the trash it must not outrank the tombstone, or an expired device would erase it again.
   return entry.deleted ? kept : rankAbove(kept, merged);
 }

@@ -117,18 +117,25 @@ function compareRecords(left, right) {
   );
 }
 
+/** Forgetting a letter's note is final, so it carries over from any version, tombstones included. */
+export function applyForgottenMark(letter, versions) {
+  const isForgotten = versions.some((version) => version.noteMark === "forgotten");
+  return isForgotten ? { ...letter, note: "", noteMark: "forgotten" } : letter;
+}
+
 /** Merges the versions of one record of `tableName`. */
 export function mergeVersions(tableName, versions) {
   if (tableName === "entries") return mergeEntryVersions(versions);
   const winner = selectGreatest(versions, compareRecords);
-  if (tableName !== "letters" || winner.purged || versions.length === 1) return winner;
+  if (tableName !== "letters" || versions.length === 1) return winner;
+  if (winner.purged) return parseRecord("letters", applyForgottenMark(winner, versions));
 
   const letter = versions
     .filter(hasContent)
     .map((version) => ({ ...version, rank: undefined }))
     .reduce(mergeLetters);
   const rank = getRank(winner) > letter.updatedAt ? getRank(winner) : undefined;
-  return parseRecord("letters", { ...letter, rank });
+  return parseRecord("letters", applyForgottenMark({ ...letter, rank }, versions));
 }
 
 /** Maps each id among `records` to its distinct versions. */

@@ -3,9 +3,11 @@ import { transitionLetter } from "../letters/letterState";
 import { refreshMemories, refreshMemoryOfEntry } from "../letters/memory";
 import { getPartVersion, setPartVersions } from "../store/entryParts";
 import { isInTrash, isLiveRecord } from "../store/records";
+import { parseRecord } from "../store/schema";
 import { rankAbove } from "../store/versions";
 import { buildAttachmentTombstone, listAttachments, reviveAttachments } from "./attachments";
 import { getDraftName } from "./draftStorage";
+import { deleteObsoleteDraft } from "./obsoleteDraft";
 import {
   countDaysLeft,
   getRetentionStart,
@@ -13,6 +15,7 @@ import {
   startRetention,
   updateRetention
 } from "./retention";
+import { UNWRITTEN_VERSION } from "./trashCopies";
 
 /** The "trash" part of an entry that is not deleted. */
 export const LIVE_FIELDS = {
@@ -33,10 +36,16 @@ export function listTrashedEntries(entries) {
     );
 }
 
-export function putEntryInTrash(transaction, entry) {
-  const deletedAt = transaction.getNextTimestamp("entries", entry.id);
-  const trashedEntry = transaction.putRecord("entries", { ...entry, deleted: true, deletedAt });
-  startRetention(transaction, [trashedEntry]);
+/** A move to the trash that no user made for this entry. It loses to any change unseen here. */
+export function buildRemovedEntry(entry, { deletedAt, trashReason }) {
+  const trash = rankAbove(UNWRITTEN_VERSION, getPartVersion(entry, "trash"));
+  const fields = { ...entry, deleted: true, deletedAt, trashReason };
+  return parseRecord("entries", setPartVersions(fields, { trash }));
+}
+
+/** What follows when `entry` has just been stored as trashed. */
+export function completeDeletion(transaction, entry) {
+  startRetention(transaction, [entry]);
   transitionLetter(transaction, entry.id, "cancel");
   refreshMemoryOfEntry(transaction, entry.id);
 }
@@ -44,7 +53,10 @@ export function putEntryInTrash(transaction, entry) {
 export function deleteEntry(store, entryId) {
   return store.runTransaction((transaction) => {
     const entry = transaction.getRecord("entries", entryId);
-    if (isLiveRecord(entry)) putEntryInTrash(transaction, entry);
+    if (!isLiveRecord(entry)) return;
+    const deletedAt = transaction.getNextTimestamp("entries", entryId);
+    const trashedEntry = transaction.putRecord("entries", { ...entry, deleted: true, deletedAt });
+    completeDeletion(transaction, trashedEntry);
   });
 }
 
@@ -76,7 +88,7 @@ export function restoreEntry({ store }, entryId) {
  * Replaces `entry` and its attachments with tombstones. That of the entry lists the revisions and
  * photos that this device has seen. Without `erasureVersion` the entry has only expired.
  */
-function putTombstones(transaction, entry, erasureVersion) {
+export function putTombstones(transaction, entry, erasureVersion) {
   const photos = transaction.committed.getEntryPhotos(entry.id);
   transaction.importRecord("entries", {
     ...setPartVersions(entry, { existence: erasureVersion }),
@@ -89,6 +101,7 @@ function putTombstones(transaction, entry, erasureVersion) {
   for (const { tableName, record } of listAttachments(transaction, entry.id)) {
     transaction.importRecord(tableName, buildAttachmentTombstone(record));
   }
+  deleteObsoleteDraft(transaction, entry.id);
 }
 
 /** "Delete for good", for those of `entryIds` that are in the trash. */
@@ -100,6 +113,8 @@ export function purgeEntries(store, entryIds) {
       const draftName = getDraftName(entry.id);
       if (transaction.getLocalValue(draftName)) transaction.setLocalValue(draftName, null);
     }
+    // The deletion could not find the Memory if the letter was corrupt at the time.
+    refreshMemories(transaction);
   });
 }
 

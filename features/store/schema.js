@@ -40,7 +40,7 @@ const TOMBSTONE_SCHEMAS = {
   }),
   // With `entryId` the photo was erased with its entry. Without it, the user removed the photo.
   photos: defineTombstone({ entryId: v.optional(uuid) }),
-  letters: defineTombstone({ entryId: uuid }),
+  letters: defineTombstone({ entryId: uuid, noteMark: v.optional(v.literal("forgotten")) }),
   penPals: defineTombstone(),
   memories: defineTombstone()
 };
