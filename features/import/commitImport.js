@@ -1,5 +1,5 @@
 import { processFiles } from "../backup/processFiles";
-import { putImportedEntry } from "../diary/importedEntries";
+import { canImportEntry, putImportedEntry } from "../diary/importedEntries";
 import { getPhotoFileName } from "../store/schema";
 import { importPhotoFile } from "./importPhotoFile";
 import { createOmissionTally } from "./omissions";
@@ -71,7 +71,7 @@ export async function commitImport(
     const recordImport = await prepareUndo({ store, files, crypto }, entryIds);
     return store.runTransaction((transaction) => {
       // Sync may have brought the same pages from another device since the plan was made.
-      const newPages = pages.filter((page) => !transaction.getRecord("entries", page.id));
+      const newPages = pages.filter((page) => canImportEntry(transaction, page.id));
       newPages.forEach((page) => putPage(transaction, page, photoFiles));
       const pageCount = newPages.length;
       if (pageCount > 0) recordImport(transaction, { format: plan.format, pageCount });

@@ -1,5 +1,5 @@
 import { processFiles } from "../backup/processFiles";
-import { isUndoneImport } from "../diary/importedEntries";
+import { canImportEntry } from "../diary/importedEntries";
 import { isLiveRecord } from "../store/records";
 import { createPageBuilder } from "./buildPages";
 import { createOmissionTally } from "./omissions";
@@ -21,27 +21,24 @@ async function assignPhotoIds(crypto, entryId, photos) {
 
 /**
  * What the diary lacks of `page`, under the first unused id in the chain that its key starts.
- * An undone import leaves all of it to come. An earlier import without the photo files leaves
- * those, which come on a further page so that the first is not touched.
+ * An earlier import without the photo files leaves those, which come on a further page so that
+ * the first is not touched.
  */
 async function findMissingPart({ store, crypto }, page) {
   if (isLiveRecord(store.getRecord("entries", page.exportedEntryId))) return { status: "present" };
   let missingPart = page;
   let id = await deriveId(crypto, page.key);
   for (;;) {
-    const storedEntry = store.getRecord("entries", id);
     const photos = await assignPhotoIds(crypto, id, missingPart.photos);
-    if (!storedEntry) {
+    if (canImportEntry(store, id)) {
       const revisionId = await deriveId(crypto, [id, page.title, missingPart.body].join("\n"));
       return { status: "new", page: { ...missingPart, id, revisionId, photos } };
     }
-    if (!isUndoneImport(storedEntry)) {
-      if (!isLiveRecord(storedEntry)) return { status: "deleted" };
-      const newPhotos = photos.filter((photo) => !store.getRecord("photos", photo.id));
-      if (newPhotos.length === 0) return { status: "present" };
-      const createdAt = new Date(Date.parse(missingPart.createdAt) + 1).toISOString();
-      missingPart = { ...page, createdAt, body: "", photos: newPhotos, isContinuation: true };
-    }
+    if (!isLiveRecord(store.getRecord("entries", id))) return { status: "deleted" };
+    const newPhotos = photos.filter((photo) => !store.getRecord("photos", photo.id));
+    if (newPhotos.length === 0) return { status: "present" };
+    const createdAt = new Date(Date.parse(missingPart.createdAt) + 1).toISOString();
+    missingPart = { ...page, createdAt, body: "", photos: newPhotos, isContinuation: true };
     id = await deriveId(crypto, id);
   }
 }
