@@ -71,7 +71,3 @@ export function eraseImportedEntry(transaction, entryId) {
   }
   return "erased";
 }
-
-export function isUndoneImport(record) {
-  return canImportEntry({ getRecord: () => record });
-}
