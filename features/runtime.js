@@ -23,32 +23,70 @@ const SYNC_WAIT_TIMEOUT_MS = 3000;
 /** The composition root: `services` from an entry point, plus the features built on them. */
 export function createRuntime(services) {
   assertRequiredServices(services);
-  const { errorReporter, files, photoPicker, printer } = services;
-  const store = createStore(services);
-  const photoStorage = createPhotoStorage(services);
+  const { appState, clock, crypto, errorReporter, files, fontLoader, imageProcessor } = services;
+  const { letterWriter, locale, notifications, photoPicker, printer } = services;
+  const { scheduler, secrets, storage, syncStore } = services;
+  const { createHandler } = errorReporter;
+
+  const store = createStore({ storage, clock, scheduler, errorReporter });
+  const photoStorage = createPhotoStorage({ files, imageProcessor, crypto, errorReporter });
   const photoCleaner = createPhotoCleaner({ store, photoStorage, files, errorReporter });
-  const core = { ...services, store, photoStorage, photoCleaner };
-  const customFont = createCustomFont(core);
-  const letterDelivery = createLetterDelivery(core);
-  const notificationScheduler = createNotificationScheduler({ ...core, letterDelivery });
-  const syncEngine = createSyncEngine(core);
+  const customFont = createCustomFont({ store, files, fontLoader, crypto, errorReporter });
+  const appLock = createAppLock({ store, clock, crypto, secrets, errorReporter });
+  const letterDelivery = createLetterDelivery({
+    store,
+    clock,
+    letterWriter,
+    appState,
+    locale,
+    errorReporter
+  });
+  const notificationScheduler = createNotificationScheduler({
+    store,
+    clock,
+    notifications,
+    letterDelivery,
+    errorReporter
+  });
+  const syncEngine = createSyncEngine({
+    store,
+    syncStore,
+    clock,
+    files,
+    photoStorage,
+    photoCleaner,
+    errorReporter
+  });
+  const bookPrinter = createBookPrinter({
+    files,
+    fontLoader,
+    imageProcessor,
+    photoStorage,
+    printer,
+    errorReporter
+  });
   const resumeEvents = createEmitter();
+
+  function openEditorSession(target) {
+    return createEditorSession(
+      { store, clock, crypto, photoStorage, photoCleaner, letterDelivery, errorReporter },
+      target
+    );
+  }
 
   /** Loads what the first screen needs. A failure is reported by `store.getLoadStatus()`. */
   async function prepareFirstScreen() {
-    await files
-      .deleteDirectory(TEMP_DIRECTORY)
-      .catch(errorReporter.createHandler("deleteTempFiles"));
+    await files.deleteDirectory(TEMP_DIRECTORY).catch(createHandler("deleteTempFiles"));
     const hasLaunchIndex = await store.loadLaunchRecords();
     if (!hasLaunchIndex) await store.loadAllRecords();
     await customFont.loadStoredFont();
-    await clearSecretsOnFreshInstall(core).catch(errorReporter.createHandler("clearSecrets"));
+    await clearSecretsOnFreshInstall({ store, secrets }).catch(createHandler("clearSecrets"));
     await recoverPickedPhotos({
       store,
       files,
       photoPicker,
-      createSession: (target) => createEditorSession({ ...core, letterDelivery }, target)
-    }).catch(errorReporter.createHandler("recoverPickedPhotos"));
+      createSession: openEditorSession
+    }).catch(createHandler("recoverPickedPhotos"));
   }
 
   async function deliverLetters() {
@@ -65,32 +103,31 @@ export function createRuntime(services) {
       syncRun,
       // A change of time zone must not wait for sync or a letter.
       notificationScheduler.updateSchedule(),
-      syncWait.then(deliverLetters).catch(errorReporter.createHandler("deliverLetters")),
-      syncWait
-        .then(() => purgeExpiredEntries(store))
-        .catch(errorReporter.createHandler("purgeExpiredEntries"))
+      syncWait.then(deliverLetters).catch(createHandler("deliverLetters")),
+      syncWait.then(() => purgeExpiredEntries(store)).catch(createHandler("purgeExpiredEntries"))
     ]);
   }
 
   /** Loads the remaining records. A failed load rejects before any cleanup can start. */
   async function completeLaunch() {
-    printer.deleteOutputFiles().catch(errorReporter.createHandler("deletePrintOutput"));
+    printer.deleteOutputFiles().catch(createHandler("deletePrintOutput"));
     await letterDelivery.refreshSupport();
     await store.loadAllRecords();
-    await photoCleaner
-      .deleteOrphanedFiles()
-      .catch(errorReporter.createHandler("deleteOrphanedFiles"));
+    await photoCleaner.deleteOrphanedFiles().catch(createHandler("deleteOrphanedFiles"));
     await runDueTasks();
   }
 
   return {
-    ...core,
-    bookPrinter: createBookPrinter(core),
+    ...services,
+    store,
+    photoStorage,
+    photoCleaner,
+    bookPrinter,
     customFont,
     letterDelivery,
     mailbox: createMailbox({ store }),
     syncEngine,
-    appLock: createAppLock(core),
+    appLock,
     subscribeToResume: resumeEvents.subscribe,
     prepareFirstScreen,
     completeLaunch,

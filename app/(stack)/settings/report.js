@@ -8,6 +8,7 @@ import InlineMessage from "../../../components/common/InlineMessage";
 import LoadingIndicator from "../../../components/common/LoadingIndicator";
 import ScrollScreen from "../../../components/common/ScrollScreen";
 import { showErrorToast } from "../../../components/common/toast";
+import Sheet from "../../../components/Paper/Sheet";
 import { useRuntime } from "../../../contexts/RuntimeContext";
 import { shareErrorLog } from "../../../features/errors/shareErrorLog";
 
@@ -33,12 +34,15 @@ export default function ErrorLogScreen() {
     <ScrollScreen title="Problem report">
       {!lines && <LoadingIndicator />}
       {lines?.length === 0 && (
-        <InlineMessage
-          icon="check"
-          tint="mint"
-          title="Nothing has gone wrong."
-          message={EXPLANATION}
-        />
+        <Sheet texture="laid">
+          <InlineMessage
+            className="py-6"
+            icon="check"
+            tint="mint"
+            title="Nothing has gone wrong."
+            message={EXPLANATION}
+          />
+        </Sheet>
       )}
       {lines?.length > 0 && (
         <>
