@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useDraftField, useEditorState } from "../../contexts/EditorContext";
+import AppText from "../common/AppText";
 import MoodSeal from "../Mood/MoodSeal";
 import { SEAL_COLUMN_WIDTH, useTitleStyle } from "../Page/useTitleStyle";
 import DraftTextInput from "./DraftTextInput";
@@ -13,15 +14,28 @@ export default function TitleInput({ onSubmit }) {
   const isEmpty = useEditorState((state) => state.draft.fields.title === "");
   return (
     <View className="flex-row">
+      {/* A placeholder takes the input's font, which iOS does not restyle during a composition. */}
+      {isEmpty && (
+        <View aria-hidden className="pointer-events-none absolute inset-0">
+          <AppText
+            isDiaryText
+            face="italic"
+            color="inkSoft"
+            numberOfLines={1}
+            style={{ fontSize: fontSize * PLACEHOLDER_SCALE, lineHeight }}
+          >
+            Title, if you like
+          </AppText>
+        </View>
+      )}
       <DraftTextInput
         fieldName="title"
         aria-label="Title"
-        placeholder="Title, if you like"
-        face={isEmpty ? "italic" : "semibold"}
+        face="semibold"
         // The padding makes a 44-point target, and the margin takes it out of the layout again.
         className="-my-[5px] flex-1"
         style={{
-          fontSize: isEmpty ? fontSize * PLACEHOLDER_SCALE : fontSize,
+          fontSize,
           lineHeight,
           minHeight: lineHeight + 10,
           paddingVertical: 5

@@ -1,12 +1,16 @@
-import { listOfferedDrafts } from "../diary/draftStorage";
+import { listOfferedDrafts, listStoredDrafts } from "../diary/draftStorage";
 
 // Where expo-image-picker and expo-image-manipulator put their files.
 const PICKER_CACHE_NAME = "ImagePicker";
 const MANIPULATOR_CACHE_NAME = "ImageManipulator";
 
 async function importPendingPhotos({ store, photoPicker, createSession }, cachedUris) {
-  const draft = listOfferedDrafts(store).find(({ isAwaitingPicker }) => isAwaitingPicker);
+  const draft = listStoredDrafts(store).find(({ isAwaitingPicker }) => isAwaitingPicker);
   if (!draft) return;
+  // Only its entry says whether the draft can be opened, and an old entry is not a launch row.
+  if (!draft.isNew && !store.isEntryLoaded(draft.entryId)) await store.loadAllRecords();
+  if (!listOfferedDrafts(store).some(({ entryId }) => entryId === draft.entryId)) return;
+
   const session = createSession({ entryId: draft.entryId });
   await session.setAwaitingPicker(false);
   // A result is pending only if the process outlived its activity. The camera's file outlives both.

@@ -79,6 +79,15 @@ test("the native input is given the typed text, without which iOS does not grow 
   expect(screen.getByLabelText("Entry text")).toHaveProp("value", "typed");
 });
 
+test("the title keeps its style at the first character, which iOS may be composing", async () => {
+  await openNewEntry();
+  const emptyStyle = screen.getByLabelText("Title").props.style;
+
+  enterText("Title", "ㅎ");
+
+  expect(screen.getByLabelText("Title")).toHaveProp("style", emptyStyle);
+});
+
 test("a tapped notification does not cover an open Editor", async () => {
   const runtime = await launchRuntime();
   const { id } = await writeEntry(runtime, { body: "answered" });

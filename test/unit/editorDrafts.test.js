@@ -6,6 +6,7 @@ import { recoverPickedPhotos } from "../../features/editor/recoverPickedPhotos";
 import { createRuntime } from "../../features/runtime";
 import V1_STORAGE from "../fixtures/v1/storage.json";
 import { createFakeServices } from "../support/fakeServices";
+import { seedEntries } from "../support/seedEntries";
 import {
   addPhotos,
   createCachedFile,
@@ -209,6 +210,19 @@ describe("after the system ends the app behind the camera", () => {
       ["other", 0],
       ["target", 1]
     ]);
+  });
+
+  test("the photo joins an old page that the launch rows do not hold", async () => {
+    const { id } = await writeEntry(runtime, { entryDate: "2020-01-01", body: "old" });
+    await seedEntries(runtime, Array(30).fill({ entryDate: "2026-01-01", body: "newer" }));
+    await createEditorSession(runtime, { entryId: id }).setAwaitingPicker(true);
+    runtime = createRuntime(runtime);
+    await runtime.store.loadLaunchRecords();
+
+    await relaunchWithResult(["a"]);
+
+    await runtime.store.loadAllRecords();
+    expect(listOfferedDrafts(runtime.store)[0].fields.photos).toHaveLength(1);
   });
 
   test("the camera's cached file is used when the result was lost", async () => {
