@@ -1,6 +1,5 @@
 import { createContext, useContext, useEffect, useState } from "react";
 import { DRAFT_AUTOSAVE_INTERVAL_MS } from "../constants/limits";
-import { createEditorSession } from "../features/editor/editorSession";
 import { useObservable, useRuntime } from "./RuntimeContext";
 import { useAppStateChange } from "./useAppStateChange";
 
@@ -10,8 +9,8 @@ const EditorContext = createContext(null);
 
 /** Owns one editor session and stores its draft: after a pause, on an interval and on leaving. */
 export function EditorProvider({ target, children }) {
-  const runtime = useRuntime();
-  const [session] = useState(() => createEditorSession(runtime, target));
+  const { openEditorSession } = useRuntime();
+  const [session] = useState(() => openEditorSession(target));
 
   useEffect(() => {
     const intervalId = setInterval(session.storeDraft, DRAFT_AUTOSAVE_INTERVAL_MS);

@@ -128,6 +128,7 @@ export function createRuntime(services) {
     mailbox: createMailbox({ store }),
     syncEngine,
     appLock,
+    openEditorSession,
     subscribeToResume: resumeEvents.subscribe,
     prepareFirstScreen,
     completeLaunch,
