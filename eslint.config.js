@@ -8,7 +8,22 @@ const globals = require("globals");
 const LAYERS = ["app", "components", "contexts", "features", "utils", "constants"];
 const RELEASE_PATHS = [...LAYERS, "device", "adapters", "index.js", "launch.js"];
 
+// Within these layers too, a folder may import only the folders after it.
+const FOLDER_ORDERS = {
+  components: `App Home Cover Gallery Search Import TextExport Detail Book Editor Calendar Trash Entry
+    MonthList Year PenPal Settings Backup Sync Notifications Lock Support Letter Photo Page Mood
+    common Paper`,
+  features: `import textExport backup book browsing editor notifications sync photos diary letters
+    support search fonts lock store errors`
+};
+
+function listFolderZones([layer, folderOrder]) {
+  const paths = folderOrder.split(/\s+/).map((folder) => `${layer}/${folder}`);
+  return paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
+}
+
 const IMPORT_ZONES = [
+  ...Object.entries(FOLDER_ORDERS).flatMap(listFolderZones),
   ...LAYERS.map((layer, index) => ({
     target: layer,
     from: [...LAYERS.slice(0, index), "device", "adapters"]
@@ -78,6 +93,7 @@ module.exports = [
     rules: {
       // Diary text must never reach a log.
       "no-console": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "no-restricted-syntax": ["error", CLASSES_WITH_STYLE_ARRAY],
       "no-restricted-properties": ["error", ...UNSUPPORTED_PROPERTIES]
     }

@@ -1,8 +1,8 @@
+import InfoRow from "../../components/common/InfoRow";
 import ScrollScreen from "../../components/common/ScrollScreen";
+import SettingsRow from "../../components/common/SettingsRow";
+import SettingsSection from "../../components/common/SettingsSection";
 import { useWriteErrorHandler } from "../../components/common/useWriteErrorHandler";
-import InfoRow from "../../components/Settings/InfoRow";
-import SettingsRow from "../../components/Settings/SettingsRow";
-import SettingsSection from "../../components/Settings/SettingsSection";
 import CrisisLineSheet from "../../components/Support/CrisisLineSheet";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useDates } from "../../contexts/DateContext";
+import SettingsRow from "../common/SettingsRow";
 import DatePicker from "../Editor/DatePicker";
-import SettingsRow from "../Settings/SettingsRow";
 
 export default function DateRow({ icon, label, dateKey, onChange }) {
   const { formatDateWithYear } = useDates();

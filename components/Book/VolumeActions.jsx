@@ -3,8 +3,8 @@ import { describeRange } from "../../features/book/dateRange";
 import { MAX_VOLUME_ENTRY_COUNT } from "../../features/book/volumes";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import SettingsRow from "../Settings/SettingsRow";
-import SettingsSection from "../Settings/SettingsSection";
+import SettingsRow from "../common/SettingsRow";
+import SettingsSection from "../common/SettingsSection";
 import { usePdfSharing } from "./usePdfSharing";
 
 const CAPACITY_NOTE = `An A5 PDF to print or keep. One book holds up to ${MAX_VOLUME_ENTRY_COUNT} pages of your diary or about 60 large photos; more comes in\u00A0volumes.`;

@@ -1,7 +1,7 @@
+import InfoRow from "../common/InfoRow";
 import InlineMessage from "../common/InlineMessage";
+import SettingsSection from "../common/SettingsSection";
 import Sheet from "../Paper/Sheet";
-import InfoRow from "../Settings/InfoRow";
-import SettingsSection from "../Settings/SettingsSection";
 import { SOURCES } from "./sources";
 import UndoSection from "./UndoSection";
 

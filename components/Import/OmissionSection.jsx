@@ -1,6 +1,6 @@
 import { useDates } from "../../contexts/DateContext";
-import InfoRow from "../Settings/InfoRow";
-import SettingsSection from "../Settings/SettingsSection";
+import InfoRow from "../common/InfoRow";
+import SettingsSection from "../common/SettingsSection";
 import { describeOmissions } from "./omissionMessages";
 
 export default function OmissionSection({ title, omissions }) {

@@ -4,8 +4,8 @@ import { useStoreValue } from "../../contexts/RuntimeContext";
 import { getLastImport, getUndoDeadline } from "../../features/import/undoImport";
 import { formatCount } from "../../utils/text";
 import Dialog from "../common/Dialog";
-import SettingsRow from "../Settings/SettingsRow";
-import SettingsSection from "../Settings/SettingsSection";
+import SettingsRow from "../common/SettingsRow";
+import SettingsSection from "../common/SettingsSection";
 import { SOURCES } from "./sources";
 
 export default function UndoSection({ onUndo }) {

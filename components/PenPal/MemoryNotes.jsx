@@ -3,8 +3,8 @@ import { isKept } from "../../features/letters/memory";
 import { getPenPalStamp } from "../../features/letters/penPals";
 import AppText from "../common/AppText";
 import InlineMessage from "../common/InlineMessage";
+import SettingsSection from "../common/SettingsSection";
 import Sheet from "../Paper/Sheet";
-import SettingsSection from "../Settings/SettingsSection";
 import MemoryNoteRow from "./MemoryNoteRow";
 
 function NoteSection({ title, notes, penPalName }) {

@@ -8,8 +8,8 @@ import {
 } from "../../contexts/useLetters";
 import { getPenPalStamp, listSenders } from "../../features/letters/penPals";
 import { formatCount } from "../../utils/text";
-import SettingsRow from "../Settings/SettingsRow";
-import SettingsSection from "../Settings/SettingsSection";
+import SettingsRow from "../common/SettingsRow";
+import SettingsSection from "../common/SettingsSection";
 
 /** The Memory of each pal who has one, and the letters of each who has written, deleted or not. */
 export default function SenderSections() {

@@ -5,9 +5,9 @@ import { useAreLettersSupported, useWritingPenPal } from "../../contexts/useLett
 import { setLettersEnabled } from "../../features/letters/letterActions";
 import { formatCount } from "../../utils/text";
 import Dialog from "../common/Dialog";
+import SettingsRow from "../common/SettingsRow";
+import SettingsSection from "../common/SettingsSection";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
-import SettingsRow from "./SettingsRow";
-import SettingsSection from "./SettingsSection";
 
 export default function LettersSection() {
   const handleWriteError = useWriteErrorHandler("setLettersEnabled");

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useSetting } from "../../contexts/RuntimeContext";
-import SettingsRow from "./SettingsRow";
+import SettingsRow from "../common/SettingsRow";
 
 export default function LockRows() {
   const isEnabled = useSetting("lockEnabled");

@@ -1,6 +1,6 @@
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import SettingsRow from "../common/SettingsRow";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
-import SettingsRow from "./SettingsRow";
 
 export default function PastPagesRow() {
   const handleWriteError = useWriteErrorHandler("togglePastPages");

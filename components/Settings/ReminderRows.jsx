@@ -4,10 +4,10 @@ import { useDates } from "../../contexts/DateContext";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
+import SettingsRow from "../common/SettingsRow";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import ReminderTimeChooser from "../Notifications/ReminderTimeChooser";
 import { useNotificationPermission } from "../Notifications/useNotificationPermission";
-import SettingsRow from "./SettingsRow";
 
 const SUGGESTED_TIME = "21:00";
 

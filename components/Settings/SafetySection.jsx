@@ -3,11 +3,11 @@ import { useDates } from "../../contexts/DateContext";
 import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import { useTrashedEntries } from "../../contexts/useTrashedEntries";
 import { formatNumber } from "../../utils/text";
+import SettingsRow from "../common/SettingsRow";
+import SettingsSection from "../common/SettingsSection";
 import { PHASE_LABELS } from "../Sync/syncMessages";
 import { useSyncPhase } from "../Sync/useSyncPhase";
 import LockRows from "./LockRows";
-import SettingsRow from "./SettingsRow";
-import SettingsSection from "./SettingsSection";
 
 const SINGLE_COPY_NOTE =
   "Your diary exists only on this device, and the device's own backup may leave it out.";

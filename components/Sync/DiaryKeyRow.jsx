@@ -3,9 +3,9 @@ import { useRuntime } from "../../contexts/RuntimeContext";
 import { getRecoveryAdvice } from "../../features/errors/failures";
 import Button from "../common/Button";
 import Popup from "../common/Popup";
+import SettingsRow from "../common/SettingsRow";
 import { showErrorToast } from "../common/toast";
 import { useOwnerConfirmation } from "../Lock/useOwnerConfirmation";
-import SettingsRow from "../Settings/SettingsRow";
 import DiaryKeyPanel from "./DiaryKeyPanel";
 
 export default function DiaryKeyRow() {

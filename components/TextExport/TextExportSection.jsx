@@ -2,12 +2,12 @@ import { useRuntime } from "../../contexts/RuntimeContext";
 import { getRecoveryAdvice } from "../../features/errors/failures";
 import { exportText } from "../../features/textExport/exportText";
 import { formatCount } from "../../utils/text";
+import SettingsRow from "../common/SettingsRow";
+import SettingsSection from "../common/SettingsSection";
 import { showErrorToast } from "../common/toast";
 import { useFileSharing } from "../common/useFileSharing";
 import { useProgressTask } from "../common/useProgressTask";
 import { useOwnerConfirmation } from "../Lock/useOwnerConfirmation";
-import SettingsRow from "../Settings/SettingsRow";
-import SettingsSection from "../Settings/SettingsSection";
 
 const LABEL = "Export as text";
 

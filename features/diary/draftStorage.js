@@ -36,17 +36,3 @@ export function listOfferedDrafts(store) {
     .filter((draft) => isDraftOffered(store, draft))
     .sort((left, right) => compareStrings(right.fields.entryDate, left.fields.entryDate));
 }
-
-/** Upgrades a local row if it is a draft. */
-export function migrateDraftRow({ id, value }, fromVersion) {
-  if (fromVersion > 1 || !id.startsWith(DRAFT_NAME_PREFIX) || !value) return { id, value };
-  const addedFields = { answeredLetterId: null };
-  return {
-    id,
-    value: {
-      ...value,
-      initialFields: { ...addedFields, ...value.initialFields },
-      fields: { ...addedFields, ...value.fields }
-    }
-  };
-}

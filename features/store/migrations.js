@@ -37,3 +37,13 @@ export function migrateRecord(tableName, record, fromVersion) {
     record ?? {}
   );
 }
+
+/** Converts the store's local value `name`. Only drafts have changed: they gained a field. */
+export function migrateLocalValue(name, value, fromVersion) {
+  if (fromVersion > 1 || !name.startsWith("draft/") || !value) return value;
+  return {
+    ...value,
+    initialFields: { answeredLetterId: null, ...value.initialFields },
+    fields: { answeredLetterId: null, ...value.fields }
+  };
+}

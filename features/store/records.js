@@ -1,5 +1,7 @@
 import { SYNCED_SETTING_NAMES } from "../../constants/settings";
-import { TABLE_NAMES } from "./schema";
+
+// Sync sends tables in this order: entries before what refers to them, and text before photos.
+export const TABLE_NAMES = ["entries", "penPals", "letters", "memories", "settings", "photos"];
 
 /** False for a missing record and for a tombstone. */
 export function hasContent(record) {

@@ -1,7 +1,6 @@
 import { DEFAULT_SETTINGS } from "../../constants/settings";
 import { compareStrings } from "../../utils/collections";
-import { buildRecordSet, hasContent, isInTrash } from "./records";
-import { TABLE_NAMES } from "./schema";
+import { buildRecordSet, hasContent, isInTrash, TABLE_NAMES } from "./records";
 import { LOCAL_NAMESPACE, ROW_NAMESPACES } from "./storageFormat";
 import { updateTimeline } from "./timeline";
 

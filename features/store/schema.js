@@ -6,6 +6,7 @@ import { PART_NAMES } from "./entryParts";
 import { count, defineRecord, defineText, timestamp, uuid, VERSION_FIELDS } from "./fieldSchemas";
 import { LETTER_SCHEMA, MEMORY_SCHEMA, PEN_PAL_SCHEMA } from "./letterSchemas";
 import { FORMAT_VERSION, migrateRecord } from "./migrations";
+import { TABLE_NAMES } from "./records";
 import { SETTING_SCHEMA } from "./settingSchema";
 
 const pixelSize = v.pipe(count, v.minValue(1));
@@ -80,9 +81,6 @@ const RECORD_SCHEMAS = {
   memories: MEMORY_SCHEMA,
   settings: SETTING_SCHEMA
 };
-
-// Sync sends tables in this order: entries before what refers to them, and text before photos.
-export const TABLE_NAMES = ["entries", "penPals", "letters", "memories", "settings", "photos"];
 
 export function isTimestamp(value) {
   return v.is(timestamp, value);

@@ -1,7 +1,7 @@
 import { EPOCH_TIMESTAMP } from "../../utils/dates";
-import { migrateDraftRow } from "../diary/draftStorage";
-import { FORMAT_VERSION, migrateRecord } from "./migrations";
-import { parseRecord, TABLE_NAMES } from "./schema";
+import { FORMAT_VERSION, migrateLocalValue, migrateRecord } from "./migrations";
+import { TABLE_NAMES } from "./records";
+import { parseRecord } from "./schema";
 
 // The key and value layout is specified in docs/formats.md.
 export const FORMAT_VERSION_KEY = "meta/formatVersion";
@@ -63,7 +63,7 @@ export function decodeRow(key, text) {
     id,
     value:
       namespace === LOCAL_NAMESPACE
-        ? migrateDraftRow({ id, value }, formatVersion).value
+        ? migrateLocalValue(id, value, formatVersion)
         : parseRecord(namespace, migrateRecord(namespace, value, formatVersion)),
     isUnsent: isUnsent === true
   };

@@ -45,7 +45,10 @@ const STEPS = {
   deleteFile: defineDamageStep((cloud, path) => cloud.delete(path)),
   truncateFile: defineDamageStep((cloud, path, bytes) => cloud.set(path, bytes.slice(0, -1))),
   flipBit: defineDamageStep((cloud, path, bytes) =>
-    cloud.set(path, bytes.map((byte, index) => (index === 0 ? byte ^ 1 : byte)))
+    cloud.set(
+      path,
+      bytes.map((byte, index) => (index === 0 ? byte ^ 1 : byte))
+    )
   )
 };
 
@@ -72,11 +75,19 @@ async function checkHistory(steps) {
   await addDevice();
   for (let round = 0; round < SETTLING_ROUND_COUNT; round += 1) await checkDevices(...devices);
 
-  const expectedDiary = [...model.liveBodies].map((body) => ({ body, deleted: false, photos: [`photo of ${body}`] }));
+  const expectedDiary = [...model.liveBodies].map((body) => ({
+    body,
+    deleted: false,
+    photos: [`photo of ${body}`]
+  }));
   for (const device of devices) {
     const requests = recordRequests(device);
     await syncDevices(device);
-    expect([getSyncPhase(device), requests.length, snapshotDiary(device)]).toEqual(["upToDate", 1, expectedDiary]);
+    expect([getSyncPhase(device), requests.length, snapshotDiary(device)]).toEqual([
+      "upToDate",
+      1,
+      expectedDiary
+    ]);
   }
   const cloudText = await readCloudText(cloud);
   expect([...model.purgedBodies].filter((body) => cloudText.includes(body))).toEqual([]);

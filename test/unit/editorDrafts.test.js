@@ -1,9 +1,10 @@
-import { listOfferedDrafts, migrateDraftRow } from "../../features/diary/draftStorage";
+import { listOfferedDrafts } from "../../features/diary/draftStorage";
 import { deleteEntry, purgeEntries, restoreEntry } from "../../features/diary/trash";
 import { createEditorSession } from "../../features/editor/editorSession";
 import { canOpenDraft } from "../../features/editor/openDraft";
 import { recoverPickedPhotos } from "../../features/editor/recoverPickedPhotos";
 import { createRuntime } from "../../features/runtime";
+import { migrateLocalValue } from "../../features/store/migrations";
 import V1_STORAGE from "../fixtures/v1/storage.json";
 import { createFakeServices } from "../support/fakeServices";
 import { seedEntries } from "../support/seedEntries";
@@ -256,7 +257,7 @@ describe("a version 1 draft", () => {
   test("gains the fields of the current format", () => {
     const { value } = JSON.parse(V1_STORAGE["local/draft/new"]);
 
-    const migrated = migrateDraftRow({ id: "draft/new", value }, 1).value;
+    const migrated = migrateLocalValue("draft/new", value, 1);
 
     expect(migrated.fields).toEqual({ ...value.fields, answeredLetterId: null });
   });

@@ -38,14 +38,12 @@ const waitingFields = fc.record({
 });
 const version = fc.oneof(
   waitingFields.map((fields) => ({ ...WAITING, ...fields })),
-  fc
-    .tuple(deliveryFields, noteMarkFields)
-    .map(([fields, mark]) => ({
-      ...DELIVERED,
-      ...fields,
-      ...mark,
-      ...(mark.noteMark === "forgotten" && { note: "" })
-    }))
+  fc.tuple(deliveryFields, noteMarkFields).map(([fields, mark]) => ({
+    ...DELIVERED,
+    ...fields,
+    ...mark,
+    ...(mark.noteMark === "forgotten" && { note: "" })
+  }))
 );
 
 function mergeAll(versions) {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
+import { buildRowText } from "../../features/browsing/rowText";
 import { parseQuery } from "../../features/search/parseQuery";
-import { buildRowText } from "../../features/search/rowText";
 import { searchEntries } from "../../features/search/searchEntries";
 import { createRange } from "../../utils/collections";
 

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
+import InfoRow from "../../../components/common/InfoRow";
 import InlineMessage from "../../../components/common/InlineMessage";
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import SettingsRow from "../../../components/common/SettingsRow";
+import SettingsSection from "../../../components/common/SettingsSection";
 import Sheet from "../../../components/Paper/Sheet";
-import SenderSections from "../../../components/PenPal/SenderSections";
 import PenPalChooser from "../../../components/PenPal/PenPalChooser";
-import InfoRow from "../../../components/Settings/InfoRow";
-import SettingsRow from "../../../components/Settings/SettingsRow";
-import SettingsSection from "../../../components/Settings/SettingsSection";
+import SenderSections from "../../../components/PenPal/SenderSections";
 import { useAreLettersSupported } from "../../../contexts/useLetters";
 
 export default function PenPalsScreen() {

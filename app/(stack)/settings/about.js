@@ -2,12 +2,12 @@ import Constants from "expo-constants";
 import { router } from "expo-router";
 import { View } from "react-native";
 import AppText from "../../../components/common/AppText";
+import InfoRow from "../../../components/common/InfoRow";
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import SettingsRow from "../../../components/common/SettingsRow";
+import SettingsSection from "../../../components/common/SettingsSection";
 import Stamp from "../../../components/common/Stamp";
 import Wordmark from "../../../components/common/Wordmark";
-import InfoRow from "../../../components/Settings/InfoRow";
-import SettingsRow from "../../../components/Settings/SettingsRow";
-import SettingsSection from "../../../components/Settings/SettingsSection";
 
 const PRIVACY_STATEMENTS = [
   {

@@ -2,13 +2,13 @@ import RestoreDialog from "../../../components/Backup/RestoreDialog";
 import { useBackupExport } from "../../../components/Backup/useBackupExport";
 import { useBackupRestore } from "../../../components/Backup/useBackupRestore";
 import Dialog from "../../../components/common/Dialog";
+import InfoRow from "../../../components/common/InfoRow";
 import InlineMessage from "../../../components/common/InlineMessage";
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import SettingsRow from "../../../components/common/SettingsRow";
+import SettingsSection from "../../../components/common/SettingsSection";
 import { useProgressTask } from "../../../components/common/useProgressTask";
 import Sheet from "../../../components/Paper/Sheet";
-import InfoRow from "../../../components/Settings/InfoRow";
-import SettingsRow from "../../../components/Settings/SettingsRow";
-import SettingsSection from "../../../components/Settings/SettingsSection";
 import { useDates } from "../../../contexts/DateContext";
 import { useSetting } from "../../../contexts/RuntimeContext";
 

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import ScrollScreen from "../../../components/common/ScrollScreen";
+import SettingsRow from "../../../components/common/SettingsRow";
+import SettingsSection from "../../../components/common/SettingsSection";
 import LettersSection from "../../../components/Settings/LettersSection";
 import LookSection from "../../../components/Settings/LookSection";
 import PastPagesRow from "../../../components/Settings/PastPagesRow";
 import ReminderRows from "../../../components/Settings/ReminderRows";
 import SafetySection from "../../../components/Settings/SafetySection";
-import SettingsRow from "../../../components/Settings/SettingsRow";
-import SettingsSection from "../../../components/Settings/SettingsSection";
 
 export default function SettingsScreen() {
   return (

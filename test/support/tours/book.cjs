@@ -1,7 +1,7 @@
 async function tourBook(app, visitScreen) {
   await app.tapButtons(/^The long way home/, "More", "Share this page");
   await visitScreen("share-page");
-  await app.tapButtons("Close", "Back");
+  await app.relaunchApp();
   await app.tapButtons("Settings", "Make a book");
   await visitScreen("book");
   await Promise.all([app.page.waitForEvent("download"), app.tapControl("Make the book")]);

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import AppText from "../common/AppText";
-import Card from "../common/Card";
+import AppText from "./AppText";
+import Card from "./Card";
 
 /** A titled card of rows. Each row draws a top border; the card clips the first one. */
 export default function SettingsSection({ title, footnote, children }) {

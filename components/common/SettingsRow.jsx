@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import AppText from "../common/AppText";
-import Icon from "../common/Icon";
-import SwitchRow from "../common/SwitchRow";
-import Touchable from "../common/Touchable";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import SwitchRow from "./SwitchRow";
+import Touchable from "./Touchable";
 
 const ROW_CLASSES = "min-h-[52px] border-t border-line py-2";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import AppText from "../common/AppText";
-import Icon from "../common/Icon";
+import AppText from "./AppText";
+import Icon from "./Icon";
 
 /** A row of a SettingsSection that only explains. */
 export default function InfoRow({ icon, title, text }) {

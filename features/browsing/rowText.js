@@ -1,8 +1,8 @@
 import { getExcerpt } from "../diary/entrySummary";
-import { findTerm } from "./findTerm";
-import { foldText } from "./foldText";
-import { listRowSnippets } from "./highlight";
-import { matchEntry } from "./searchEntries";
+import { findTerm } from "../search/findTerm";
+import { foldText } from "../search/foldText";
+import { listRowSnippets } from "../search/highlight";
+import { matchEntry } from "../search/searchEntries";
 
 const MAX_SNIPPET_COUNT = 3;
 // The characters of a title that a narrow row is sure to show.
