@@ -2,7 +2,7 @@ const { version } = require("./package.json");
 
 const APP_ID = "app.dearmorrow.diary";
 // Raise this for every upload to a store.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 // From the Cream and Lamplight themes in constants/themes.js.
 const LIGHT_BACKGROUND = "#F9F3E8";

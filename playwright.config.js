@@ -5,7 +5,7 @@ module.exports = defineConfig({
   testDir: "test/e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: "100%",
   timeout: 90000,
   expect: { timeout: 15000 },
   reporter: "list",

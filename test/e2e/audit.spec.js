@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import axe from "axe-core";
 import { expect, test } from "../support/e2eFixtures";
 import { runScreenTour, SCREEN_TOURS } from "../support/screenTours.cjs";
 
@@ -8,7 +8,11 @@ const CONTROL_SELECTOR = ["button", "tab", "radio", "switch", "checkbox"]
   .join();
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().include("#root").analyze();
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => {
+    const results = await window.axe.run("#root", { resultTypes: ["violations"] });
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => ["serious", "critical"].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);

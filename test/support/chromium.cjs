@@ -3,6 +3,18 @@ const path = require("node:path");
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
+const DISABLED_FEATURES = [
+  "AimEnabled",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup"
+];
+
 const TOUCH_CONTEXT = { hasTouch: true, locale: "en-GB", timezoneId: "Europe/London" };
 const PHONE_CONTEXT = { ...TOUCH_CONTEXT, viewport: { width: 390, height: 800 } };
 const TABLET_CONTEXT = { ...TOUCH_CONTEXT, viewport: { width: 1180, height: 820 } };
@@ -22,6 +34,8 @@ function getLaunchOptions() {
     args: [
       "--disable-background-networking",
       "--disable-component-update",
+      // The omnibox popups start a renderer for each window. The flag replaces Playwright's own list.
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--disable-quic",
       "--disable-sync",
       // Phones do not hint glyphs, so text takes the same width as it does there.
