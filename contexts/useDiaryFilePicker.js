@@ -6,18 +6,18 @@ import { useRuntime } from "./RuntimeContext";
 /**
  * The picker of the two settings screens that read a diary, `screenName` "backup" or "import".
  * Returns a function that resolves to `{ uri, name }`, or to null when the user cancels or the file
- * is handed over to the other screen. That screen's `onHandOver` is called, and its next pick
+ * is handed over to the other screen. That screen's `onFileForwarded` is called, and its next pick
  * resolves to the same file.
  */
-export function useDiaryFilePicker(screenName, onHandOver) {
+export function useDiaryFilePicker(screenName, onFileForwarded) {
   const { files, appLock, documentPicker } = useRuntime();
   // Only the name is a route parameter: a link must not be able to point the app at a file.
   const { pickedName } = useLocalSearchParams();
-  const handedNameRef = useRef(pickedName);
-  const handleHandOver = useEffectEvent(onHandOver);
+  const forwardedNameRef = useRef(pickedName);
+  const handleHandOver = useEffectEvent(onFileForwarded);
 
   useEffect(() => {
-    if (handedNameRef.current) handleHandOver();
+    if (forwardedNameRef.current) handleHandOver();
   }, []);
 
   async function pickFileName() {
@@ -31,8 +31,8 @@ export function useDiaryFilePicker(screenName, onHandOver) {
   }
 
   return async function pickDiaryFile() {
-    const handedName = handedNameRef.current;
-    handedNameRef.current = null;
+    const handedName = forwardedNameRef.current;
+    forwardedNameRef.current = null;
     const name = handedName ?? (await pickFileName());
     const uri = name && (await files.resolveUri(PICKED_FILE_PATH));
     return uri ? { uri, name } : null;

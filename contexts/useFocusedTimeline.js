@@ -5,10 +5,10 @@ import { useStoreValue } from "./RuntimeContext";
 /** The timeline, held still while the screen is hidden, so that Save does not render every list. */
 export function useFocusedTimeline() {
   const isFocused = useIsFocused();
-  const [heldTimeline, setHeldTimeline] = useState(null);
+  const [cachedTimeline, setCachedTimeline] = useState(null);
   const timeline = useStoreValue((store) =>
-    isFocused || heldTimeline === null ? store.getTimeline() : heldTimeline
+    isFocused || cachedTimeline === null ? store.getTimeline() : cachedTimeline
   );
-  if (timeline !== heldTimeline) setHeldTimeline(timeline);
+  if (timeline !== cachedTimeline) setCachedTimeline(timeline);
   return timeline;
 }

@@ -6,3 +6,7 @@ export function scaleToFit(size, bounds) {
     height: Math.max(1, Math.round(size.height * scale))
   };
 }
+
+export function formatPercent(fraction) {
+  return `${(fraction * 100).toFixed(3)}%`;
+}

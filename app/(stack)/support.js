@@ -2,13 +2,12 @@ import InfoRow from "../../components/common/InfoRow";
 import ScrollScreen from "../../components/common/ScrollScreen";
 import SettingsRow from "../../components/common/SettingsRow";
 import SettingsSection from "../../components/common/SettingsSection";
-import { useWriteErrorHandler } from "../../components/common/useWriteErrorHandler";
+import { useSettingsWriter } from "../../components/common/useSettingsWriter";
 import CrisisLineSheet from "../../components/Support/CrisisLineSheet";
-import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { useSetting } from "../../contexts/RuntimeContext";
 
 export default function SupportScreen() {
-  const handleWriteError = useWriteErrorHandler("updateSettings");
-  const { store } = useRuntime();
+  const writeSettings = useSettingsWriter();
   const showsSupportNote = useSetting("showsSupportNote");
 
   return (
@@ -31,9 +30,7 @@ export default function SupportScreen() {
           icon="hand-heart-outline"
           label="A note on hard nights"
           isOn={showsSupportNote}
-          onToggle={(value) =>
-            store.updateSettings({ showsSupportNote: value }).catch(handleWriteError)
-          }
+          onToggle={(value) => writeSettings({ showsSupportNote: value })}
         />
       </SettingsSection>
     </ScrollScreen>

@@ -2,14 +2,14 @@ import { useState } from "react";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { exportBackup } from "../../features/backup/exportBackup";
 import { useFileSharing } from "../common/useFileSharing";
-import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 import { useOwnerConfirmation } from "../Lock/useOwnerConfirmation";
 import { showExportError, showIncompleteExport } from "./backupMessages";
 
 /** Exports a backup to the share sheet. `runTask` comes from useProgressTask. */
 export function useBackupExport(runTask) {
   const { store, clock, files, photoCleaner, errorReporter } = useRuntime();
-  const handleWriteError = useWriteErrorHandler("confirmExport");
+  const writeSettings = useSettingsWriter();
   const shareFile = useFileSharing();
   const confirmOwner = useOwnerConfirmation();
   // The share sheet does not tell a save from a cancel, so the user is asked.
@@ -41,8 +41,7 @@ export function useBackupExport(runTask) {
   return {
     startExport,
     isUnconfirmed: unconfirmedExportAt !== null,
-    confirmExport: () =>
-      store.updateSettings({ lastBackupAt: unconfirmedExportAt }).catch(handleWriteError),
+    confirmExport: () => writeSettings({ lastBackupAt: unconfirmedExportAt }),
     dismissExport: () => setUnconfirmedExportAt(null)
   };
 }

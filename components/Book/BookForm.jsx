@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useTypeface } from "../../contexts/AppearanceContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { useReadableLetters } from "../../contexts/useLetters";
 import { countPhotos, createBookEntry, omitLetter } from "../../features/book/bookEntries";
 import { getMonthRange, getYearRange } from "../../features/book/dateRange";
 import { planVolumes } from "../../features/book/volumes";
@@ -44,6 +45,7 @@ function describeContents(bookEntries) {
 export default function BookForm({ timeline }) {
   const { store } = useRuntime();
   const typeface = useTypeface({ isDiaryText: true });
+  const lettersById = new Map(useReadableLetters().map((letter) => [letter.id, letter]));
   const [periodName, setPeriodName] = useState("year");
   const [monthKey, setMonthKey] = useState(toMonthKey(timeline[0].entryDate));
   const [customRange, setCustomRange] = useState({
@@ -55,7 +57,7 @@ export default function BookForm({ timeline }) {
   const period = CALENDAR_PERIODS[periodName];
   const range = period ? period.getRange(`${monthKey}-01`) : customRange;
   const entriesWithLetters = listEntriesInRange(timeline, range.firstDateKey, range.lastDateKey)
-    .map((entry) => createBookEntry(store, entry))
+    .map((entry) => ({ ...createBookEntry(store, entry), letter: lettersById.get(entry.id) }))
     .reverse();
   const hasLetters = entriesWithLetters.some(({ letter }) => letter);
   const bookEntries = includesLetters ? entriesWithLetters : entriesWithLetters.map(omitLetter);

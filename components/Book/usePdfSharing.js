@@ -10,15 +10,14 @@ import { useOwnerConfirmation } from "../Lock/useOwnerConfirmation";
 
 /** Prints a volume or one entry and opens the share sheet. `dialog` shows the progress. */
 export function usePdfSharing() {
-  const { bookPrinter, errorReporter } = useRuntime();
+  const { bookPrinter, errorReporter, photoCleaner } = useRuntime();
   const shareFile = useFileSharing();
   const confirmOwner = useOwnerConfirmation();
   const { runTask, dialog } = useProgressTask();
   const typeface = useTypeface({ isDiaryText: true });
   const dateFormatter = useDates();
 
-  async function sharePdf({ actionTitle, progressTitle }, printPdf) {
-    if (!(await confirmOwner(actionTitle))) return;
+  async function printAndShare(progressTitle, printPdf) {
     const pdf = await runTask(progressTitle, (task) =>
       printPdf({ ...task, typeface, dateFormatter })
     );
@@ -31,6 +30,11 @@ export function usePdfSharing() {
         "A photo can't be printed if it is damaged or hasn't reached this device yet."
       );
     }
+  }
+
+  async function sharePdf({ actionTitle, progressTitle }, printPdf) {
+    if (!(await confirmOwner(actionTitle))) return;
+    await photoCleaner.runWithoutCleanup(() => printAndShare(progressTitle, printPdf));
   }
 
   function createErrorHandler(title) {

@@ -35,16 +35,14 @@ export default function CoverPager({ entries, savedEntryId, savedAt }) {
 
   return (
     <>
-      <View testID="cover-viewport" className="flex-1 overflow-hidden" onLayout={handleLayout}>
-        {viewport && (
-          <CoverCarousel
-            pageIndex={pageIndex}
-            pageCount={pageCount}
-            viewport={viewport}
-            getEntry={getEntry}
-            onPageChange={selectPage}
-          />
-        )}
+      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
+        <CoverCarousel
+          pageIndex={pageIndex}
+          pageCount={pageCount}
+          viewport={viewport}
+          getEntry={getEntry}
+          onPageChange={selectPage}
+        />
         {hasSupportNote && (
           <View className="absolute inset-x-5 bottom-2 max-h-full items-center">
             <SupportNote entry={entries[index]} className="max-w-[460px] border border-line" />

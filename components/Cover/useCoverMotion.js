@@ -7,12 +7,11 @@ import {
   withTiming
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { MOTION_DURATION_MS } from "../../constants/layout";
+import { MOTION_TIMING } from "../../constants/layout";
 
 const DRAG_ACTIVATION_DISTANCE = 10;
 const PAGE_TURN_FRACTION = 0.4;
-const TIMING = { duration: MOTION_DURATION_MS };
-const ANIMATION = { type: "timing", ...TIMING };
+const ANIMATION = { type: "timing", ...MOTION_TIMING };
 
 /** The Carousel props that turn covers like a book and keep the carousel at `index`. */
 export function useCoverMotion({ index, count, width, leftMargin, onIndexChange }) {
@@ -63,7 +62,7 @@ export function useCoverMotion({ index, count, width, leftMargin, onIndexChange 
         if (isFlick || Math.abs(event.translationX) < width * PAGE_TURN_FRACTION) return;
         const nextIndex = clamp(index + step, 0, count - 1);
         scrollOffset.set(
-          withTiming(-nextIndex * width, TIMING, (isFinished) => {
+          withTiming(-nextIndex * width, MOTION_TIMING, (isFinished) => {
             if (isFinished) scheduleOnRN(onIndexChange, nextIndex);
           })
         );

@@ -1,13 +1,12 @@
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { MOTION_DURATION_MS } from "../../constants/layout";
+import { MOTION_TIMING } from "../../constants/layout";
 
 const HOLD_DURATION_MS = 250;
 // A held print shrinks, so that the one under it can be seen.
 const HELD_SCALE = 0.8;
 const HELD_ROTATION_DEGREES = -3;
-const TIMING = { duration: MOTION_DURATION_MS };
 
 /** Follows the finger after a hold, and reports to `photoDrag`, from usePhotoDrag. */
 export default function DraggablePrint({ photoId, photoDrag, style, children }) {
@@ -20,7 +19,7 @@ export default function DraggablePrint({ photoId, photoDrag, style, children }) 
     .enabled(!activeDrag || isDragged)
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart(({ x, y }) => {
-      holdProgress.set(withTiming(1, TIMING));
+      holdProgress.set(withTiming(1, MOTION_TIMING));
       scheduleOnRN(startDrag, photoId, x, y);
     })
     .onUpdate(({ translationX, translationY }) => {
@@ -29,7 +28,7 @@ export default function DraggablePrint({ photoId, photoDrag, style, children }) 
     })
     .onEnd((_event, isDropped) => {
       offset.set({ x: 0, y: 0 });
-      holdProgress.set(withTiming(0, TIMING));
+      holdProgress.set(withTiming(0, MOTION_TIMING));
       scheduleOnRN(endDrag, isDropped);
     });
 

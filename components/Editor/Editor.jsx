@@ -1,6 +1,7 @@
 import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTER_WIDTH } from "../../constants/layout";
 import { useEditorState } from "../../contexts/EditorContext";
 import { useMeasuredSize } from "../../contexts/useMeasuredSize";
 import { usePageWidth } from "../../contexts/usePageWidth";
@@ -14,7 +15,6 @@ import PermissionDialog from "./PermissionDialog";
 import PhotoBar from "./PhotoBar";
 import { usePhotoSources } from "./usePhotoSources";
 
-const GUTTER_WIDTH = 20;
 const SIDEBAR_WIDTH = 384;
 const TOOLS_HEIGHT = 180;
 

@@ -8,7 +8,7 @@ import Card from "../common/Card";
 import Stamp from "../common/Stamp";
 import SwitchRow from "../common/SwitchRow";
 import Touchable from "../common/Touchable";
-import { useArrival } from "../Letter/useArrival";
+import { useDueTimeText } from "../Letter/useDueTimeText";
 import PenPalPopup from "../PenPal/PenPalPopup";
 
 const LABEL = "Receive a reply";
@@ -18,7 +18,7 @@ export default function ReplySwitch() {
   const wantsReply = useDraftField("wantsReply");
   const letter = useLetter(useEditorState((state) => state.draft.entryId));
   const penPal = useWritingPenPal(letter);
-  const arrival = useArrival(letter, useDraftField("entryDate"));
+  const arrival = useDueTimeText(letter, useDraftField("entryDate"));
   const [isChoosing, setIsChoosing] = useState(false);
   if (!useOffersReply(letter)) return null;
 

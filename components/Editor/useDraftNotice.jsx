@@ -19,6 +19,7 @@ export function useDraftNotice() {
   const draftCount = useStoreValue((source) => listDrafts(source).length);
   const latestDraft = useStoreValue((source) => listDrafts(source)[0]);
   const [chooserDrafts, setChooserDrafts] = useState(null);
+  if (chooserDrafts && draftCount < 2) setChooserDrafts(null);
   if (!latestDraft) return null;
 
   const latestTitle = `“${getDraftTitle(latestDraft, dates)}”`;

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { DETAIL_PANE_PADDING, LIST_PANE_WIDTH } from "../../constants/layout";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import MessageSheet from "../common/MessageSheet";
 import EntryDetail from "../Detail/EntryDetail";
@@ -9,11 +10,11 @@ export default function SplitTabScreen({ emptyPaneText, children, ...detailProps
   const { hasTwoPanes } = useWindowLayout();
   return (
     <View className="flex-1 flex-row justify-center">
-      <View className={hasTwoPanes ? "w-[390px]" : "w-full max-w-page"}>
+      <View className="max-w-page" style={{ width: hasTwoPanes ? LIST_PANE_WIDTH : "100%" }}>
         <TabScreen>{children}</TabScreen>
       </View>
       {hasTwoPanes && (
-        <View className="flex-1 overflow-hidden pr-3 pt-3">
+        <View className="flex-1 overflow-hidden pt-3" style={{ paddingRight: DETAIL_PANE_PADDING }}>
           {detailProps.entryId ? (
             <EntryDetail {...detailProps} />
           ) : (

@@ -12,6 +12,7 @@ import { getYear } from "../../utils/dates";
 import { truncateText } from "../../utils/text";
 import { openEntry } from "../common/navigation";
 import { showToast } from "../common/toast";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import AirmailEdge from "../Letter/AirmailEdge";
 
@@ -21,6 +22,7 @@ const MAX_MESSAGE_LENGTH = 52;
 /** The envelope of the pages that earlier years hold for today. It opens at the oldest. */
 export function usePastPagesNotice() {
   const handleWriteError = useWriteErrorHandler("dismissPastPages");
+  const writeSettings = useSettingsWriter();
   const { store } = useRuntime();
   const { formatFullDate, todayKey } = useDates();
   const timeline = useTimeline();
@@ -33,7 +35,7 @@ export function usePastPagesNotice() {
   if (!entry) return null;
 
   function offerSwitchOff() {
-    const switchOff = () => store.updateSettings({ showsPastPages: false }).catch(handleWriteError);
+    const switchOff = () => writeSettings({ showsPastPages: false });
     showToast({ title: "Put away for today", action: { label: "Switch off", onPress: switchOff } });
   }
 

@@ -8,7 +8,7 @@ import { getPenPalStamp } from "../../features/letters/penPals";
 import Button from "../common/Button";
 import StampedText from "../common/StampedText";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
-import { useArrival } from "./useArrival";
+import { useDueTimeText } from "./useDueTimeText";
 
 function describeLetter(letter, penPalName, arrival) {
   if (letter.state === "generating") {
@@ -34,7 +34,7 @@ export default function WaitingLetter({ letter }) {
   const { store } = useRuntime();
   const { colors } = useAppearance();
   const penPal = useWritingPenPal(letter);
-  const arrival = useArrival(letter);
+  const arrival = useDueTimeText(letter);
   return (
     <View className="gap-3 rounded-sheet border border-dashed border-inkSoft px-5 py-4">
       <View className="flex-row items-center gap-3">

@@ -7,7 +7,7 @@ const CHOOSE_PROMPT = `Choose a passcode of ${MIN_PASSCODE_LENGTH} to ${MAX_PASS
 
 /** Takes a new passcode twice, then turns the lock on with it and unlocks the diary. */
 export default function PasscodeSetup({ onSaved }) {
-  const { appLock } = useRuntime();
+  const { appLock, errorReporter } = useRuntime();
   const [firstPasscode, setFirstPasscode] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -21,9 +21,10 @@ export default function PasscodeSetup({ onSaved }) {
       restartWithError("Those didn't match. Choose it again");
       return;
     }
-    appLock
-      .enableLock(passcode)
-      .then(onSaved, () => restartWithError("It couldn't be saved. Try again"));
+    appLock.enableLock(passcode).then(onSaved, (error) => {
+      errorReporter.reportError("enableLock", error);
+      restartWithError("It couldn't be saved. Try again");
+    });
   }
 
   if (firstPasscode) {

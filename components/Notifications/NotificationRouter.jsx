@@ -5,16 +5,17 @@ import { useLockState } from "../../contexts/useLockState";
 import { openEditor, openLetter } from "../common/navigation";
 
 // A form that is covered by another screen would ask "Discard?" about text that is out of sight.
-const FORM_PATHS = ["/write", "/pals/edit", "/pals/about-me", "/settings/sync"];
+const FORM_PATHS = ["/write", "/pals/edit", "/pals/about-me"];
 
 /** Opens the letter or the Editor for a tapped notification. It mounts with the navigator. */
 export default function NotificationRouter() {
-  const { notifications } = useRuntime();
+  const { notifications, syncEngine } = useRuntime();
   const { isLocked } = useLockState();
   const pathname = usePathname();
 
   const handleOpen = useEffectEvent((entryId) => {
-    if (FORM_PATHS.includes(pathname)) return;
+    const showsSyncForm = pathname === "/settings/sync" && syncEngine.getState().phase === "off";
+    if (showsSyncForm || FORM_PATHS.includes(pathname)) return;
     if (entryId) openLetter(entryId);
     else openEditor({ continuesToday: true });
   });

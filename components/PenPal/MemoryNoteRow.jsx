@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { isKept } from "../../features/letters/memory";
-import { forgetNote, keepNote, releaseNote } from "../../features/letters/memoryActions";
+import { forgetNote, keepNote, clearNoteMark } from "../../features/letters/memoryActions";
 import ActionMenu from "../common/ActionMenu";
 import AppText from "../common/AppText";
 import Dialog from "../common/Dialog";
@@ -30,7 +30,7 @@ export default function MemoryNoteRow({ note, penPalName }) {
       ? {
           icon: "pin-off-outline",
           label: "Stop keeping",
-          onPress: () => releaseNote(store, note.id).catch(handleWriteError)
+          onPress: () => clearNoteMark(store, note.id).catch(handleWriteError)
         }
       : {
           icon: "pin-outline",

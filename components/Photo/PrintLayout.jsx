@@ -2,13 +2,10 @@ import { View } from "react-native";
 import { PRINT_SHADOW } from "../../constants/papers";
 import { FIXED_COLORS } from "../../constants/themes";
 import { computePhotoLayout, PRINT_EDGE } from "../../features/photos/photoLayout";
+import { formatPercent } from "../../utils/geometry";
 import PhotoImage from "./PhotoImage";
 
 const PRINT_STYLE = { backgroundColor: FIXED_COLORS.highlight, boxShadow: PRINT_SHADOW };
-
-function formatPercent(fraction) {
-  return `${(fraction * 100).toFixed(3)}%`;
-}
 
 function Print({ photo, width, height }) {
   const edgeX = formatPercent(PRINT_EDGE / width);

@@ -1,7 +1,7 @@
 import { Gesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { MOTION_DURATION_MS } from "../../constants/layout";
+import { MOTION_TIMING } from "../../constants/layout";
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -9,7 +9,6 @@ const CLOSE_DISTANCE = 120;
 const PAGE_TURN_FRACTION = 0.25;
 // A release counts as if the finger had kept its velocity for this long.
 const VELOCITY_PROJECTION_S = 0.15;
-const TIMING = { duration: MOTION_DURATION_MS };
 
 /**
  * The viewer's gestures. At scale 1 a drag turns the page or, downwards, closes the viewer;
@@ -43,7 +42,7 @@ export function useZoomGestures({ viewport, photoSize, index, count, onIndexChan
     scale.set(1);
     offsetX.set(0);
     offsetY.set(0);
-    pagePosition.set(withTiming(nextIndex, TIMING));
+    pagePosition.set(withTiming(nextIndex, MOTION_TIMING));
     scheduleOnRN(onIndexChange, nextIndex);
   }
 
@@ -51,8 +50,8 @@ export function useZoomGestures({ viewport, photoSize, index, count, onIndexChan
     .onStart(() => {
       // The first finger may have started a drag before the second one landed.
       dragMode.set("pan");
-      pagePosition.set(withTiming(index, TIMING));
-      dismissOffset.set(withTiming(0, TIMING));
+      pagePosition.set(withTiming(index, MOTION_TIMING));
+      dismissOffset.set(withTiming(0, MOTION_TIMING));
     })
     .onChange((event) => {
       const nextScale = clamp(scale.get() * event.scaleChange, 1, MAX_SCALE);
@@ -66,9 +65,13 @@ export function useZoomGestures({ viewport, photoSize, index, count, onIndexChan
     .maxDistance(24)
     .onStart((event) => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      offsetX.set(withTiming(getZoomedOffset(offsetX.get(), "width", event.x, nextScale), TIMING));
-      offsetY.set(withTiming(getZoomedOffset(offsetY.get(), "height", event.y, nextScale), TIMING));
-      scale.set(withTiming(nextScale, TIMING));
+      offsetX.set(
+        withTiming(getZoomedOffset(offsetX.get(), "width", event.x, nextScale), MOTION_TIMING)
+      );
+      offsetY.set(
+        withTiming(getZoomedOffset(offsetY.get(), "height", event.y, nextScale), MOTION_TIMING)
+      );
+      scale.set(withTiming(nextScale, MOTION_TIMING));
     });
 
   const drag = Gesture.Pan()
@@ -98,7 +101,7 @@ export function useZoomGestures({ viewport, photoSize, index, count, onIndexChan
       }
       if (dragMode.get() === "dismiss") {
         if (projectedY > CLOSE_DISTANCE) scheduleOnRN(onClose);
-        else dismissOffset.set(withTiming(0, TIMING));
+        else dismissOffset.set(withTiming(0, MOTION_TIMING));
       }
     });
 

@@ -1,17 +1,16 @@
 import { View } from "react-native";
 import { THEMES } from "../../constants/themes";
 import { useIsDarkOverride } from "../../contexts/AppearanceContext";
-import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { useSetting } from "../../contexts/RuntimeContext";
 import AppText from "../common/AppText";
 import SwitchRow from "../common/SwitchRow";
-import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 
 const LABEL = "Lamplight when the device is dark";
 
 /** The switch, and why choosing a light theme changes nothing while it is in effect. */
 export default function DarkModeRow() {
-  const handleWriteError = useWriteErrorHandler("changeDarkMode");
-  const { store } = useRuntime();
+  const writeSettings = useSettingsWriter();
   const followsDarkMode = useSetting("followsDarkMode");
   const chosenTheme = THEMES[useSetting("theme")];
   const isThemeReplaced = useIsDarkOverride() && !chosenTheme.isDark;
@@ -21,7 +20,7 @@ export default function DarkModeRow() {
         label={LABEL}
         value={followsDarkMode}
         className="min-h-11"
-        onChange={(isOn) => store.updateSettings({ followsDarkMode: isOn }).catch(handleWriteError)}
+        onChange={(isOn) => writeSettings({ followsDarkMode: isOn })}
       >
         <AppText variant="secondary" color="ink" className="flex-1">
           {LABEL.replace("is dark", "is\u00A0dark")}

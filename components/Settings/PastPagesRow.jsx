@@ -1,18 +1,15 @@
-import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { useSetting } from "../../contexts/RuntimeContext";
 import SettingsRow from "../common/SettingsRow";
-import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 
 export default function PastPagesRow() {
-  const handleWriteError = useWriteErrorHandler("togglePastPages");
-  const { store } = useRuntime();
+  const writeSettings = useSettingsWriter();
   return (
     <SettingsRow
       icon="timer-sand"
       label="From you, years ago"
       isOn={useSetting("showsPastPages")}
-      onToggle={(showsPastPages) =>
-        store.updateSettings({ showsPastPages }).catch(handleWriteError)
-      }
+      onToggle={(showsPastPages) => writeSettings({ showsPastPages })}
     />
   );
 }

@@ -5,22 +5,22 @@ import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import SettingsRow from "../common/SettingsRow";
-import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 import ReminderTimeChooser from "../Notifications/ReminderTimeChooser";
 import { useNotificationPermission } from "../Notifications/useNotificationPermission";
 
 const SUGGESTED_TIME = "21:00";
 
 export default function ReminderRows() {
-  const handleWriteError = useWriteErrorHandler("setReminderTime");
-  const { errorReporter, store, systemSettings } = useRuntime();
+  const writeSettings = useSettingsWriter();
+  const { errorReporter, systemSettings } = useRuntime();
   const { formatTimeOfDay } = useDates();
   const { isDenied, requestPermission } = useNotificationPermission();
   const reminderTime = useSetting("reminderTime");
   const [isChoosing, setIsChoosing] = useState(false);
   const isOn = reminderTime !== null;
 
-  const saveTime = (time) => store.updateSettings({ reminderTime: time }).catch(handleWriteError);
+  const saveTime = (time) => writeSettings({ reminderTime: time });
 
   async function turnReminderOn(time) {
     setIsChoosing(false);

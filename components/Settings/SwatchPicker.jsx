@@ -1,14 +1,13 @@
-import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { useSetting } from "../../contexts/RuntimeContext";
 import AppText from "../common/AppText";
 import BalancedRow from "../common/BalancedRow";
 import SelectionRing from "../common/SelectionRing";
-import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 import Touchable from "../common/Touchable";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 
 /** Sets `settingName` to one key of `options`, whose values each have a `label`. */
 export default function SwatchPicker({ label, settingName, options, ringRadius, renderSwatch }) {
-  const handleWriteError = useWriteErrorHandler("selectSwatch");
-  const { store } = useRuntime();
+  const writeSettings = useSettingsWriter();
   const selectedName = useSetting(settingName);
   return (
     <BalancedRow role="radiogroup" aria-label={label} className="-mx-2.5 gap-y-2">
@@ -18,7 +17,7 @@ export default function SwatchPicker({ label, settingName, options, ringRadius, 
           role="radio"
           aria-checked={name === selectedName}
           className="grow items-center"
-          onPress={() => store.updateSettings({ [settingName]: name }).catch(handleWriteError)}
+          onPress={() => writeSettings({ [settingName]: name })}
         >
           <SelectionRing isSelected={name === selectedName} borderRadius={ringRadius}>
             {renderSwatch(option)}

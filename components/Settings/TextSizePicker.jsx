@@ -1,7 +1,7 @@
 import { TEXT_SCALES } from "../../constants/settings";
-import { useRuntime, useSetting } from "../../contexts/RuntimeContext";
+import { useSetting } from "../../contexts/RuntimeContext";
 import SegmentedControl from "../common/SegmentedControl";
-import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 
 const SIZE_NAMES = ["Smaller", "Standard", "Large", "Larger", "Largest"];
 const SAMPLE_FONT_SIZE = 15;
@@ -14,14 +14,13 @@ const OPTIONS = TEXT_SCALES.map((textScale, index) => ({
 }));
 
 export default function TextSizePicker() {
-  const handleWriteError = useWriteErrorHandler("changeTextSize");
-  const { store } = useRuntime();
+  const writeSettings = useSettingsWriter();
   return (
     <SegmentedControl
       label="Size of page text"
       options={OPTIONS}
       value={useSetting("textScale")}
-      onChange={(textScale) => store.updateSettings({ textScale }).catch(handleWriteError)}
+      onChange={(textScale) => writeSettings({ textScale })}
     />
   );
 }

@@ -6,6 +6,7 @@ import { getRecoveryAdvice } from "../../features/errors/failures";
 import Button from "../common/Button";
 import SegmentedControl from "../common/SegmentedControl";
 import { showErrorToast } from "../common/toast";
+import { useSettingsWriter } from "../common/useSettingsWriter";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
 const REJECTION_MESSAGES = {
@@ -35,7 +36,8 @@ function listOptions(selectedKind, hasImportedFont) {
 
 export default function TypefacePicker() {
   const handleWriteError = useWriteErrorHandler("changeTypeface");
-  const { store, appLock, customFont, documentPicker, errorReporter } = useRuntime();
+  const writeSettings = useSettingsWriter();
+  const { appLock, customFont, documentPicker, errorReporter } = useRuntime();
   const { loadedFont } = useObservable(customFont);
   const fontKind = useSetting("fontKind");
   const [isImporting, setIsImporting] = useState(false);
@@ -60,7 +62,7 @@ export default function TypefacePicker() {
         label="Typeface"
         options={listOptions(selectedKind, Boolean(loadedFont))}
         value={selectedKind}
-        onChange={(value) => store.updateSettings({ fontKind: value }).catch(handleWriteError)}
+        onChange={(value) => writeSettings({ fontKind: value })}
       />
       <View className="flex-row flex-wrap justify-evenly pt-1">
         <Button

@@ -82,7 +82,10 @@ export default function ConnectForm() {
           error={errors[name]}
           autoCapitalize="none"
           autoCorrect={false}
-          onChangeText={(text) => setLogin((current) => ({ ...current, [name]: text }))}
+          onChangeText={(text) => {
+            setLogin((current) => ({ ...current, [name]: text }));
+            setEmptyFieldErrors({});
+          }}
         />
       ))}
       <Button label="Connect" className="mt-2" isBusy={isBusy} onPress={handleConnect} />

@@ -69,7 +69,7 @@ export default function SyncStatusSheet() {
           label="Sync now"
           variant={needsPassword(state) ? "secondary" : "primary"}
           isBusy={state.phase === "syncing"}
-          onPress={syncEngine.checkNow}
+          onPress={syncEngine.runFullSync}
         />
       </View>
     </Sheet>

@@ -42,7 +42,7 @@ export default function TextExportSection() {
         <SettingsRow
           icon="file-document-multiple-outline"
           label={LABEL}
-          onPress={() => exportAndShare().catch(handleError)}
+          onPress={() => photoCleaner.runWithoutCleanup(exportAndShare).catch(handleError)}
         />
       </SettingsSection>
       {dialog}

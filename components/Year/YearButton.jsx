@@ -4,13 +4,7 @@ import Touchable from "../common/Touchable";
 import YearView from "./YearView";
 
 /** Makes `children` a control that opens the year. The other props are YearView's. */
-export default function YearButton({
-  "aria-label": label,
-  className = "",
-  onChoose,
-  children,
-  ...viewProps
-}) {
+export default function YearButton({ onChoose, children, ...viewProps }) {
   const [isOpen, setIsOpen] = useState(false);
   const closeView = () => setIsOpen(false);
 
@@ -22,9 +16,8 @@ export default function YearButton({
   return (
     <>
       <Touchable
-        aria-label={label}
         accessibilityHint="Opens the year"
-        className={`min-h-11 shrink flex-row items-center gap-1 ${className}`}
+        className="min-h-11 shrink flex-row items-center gap-1"
         onPress={() => setIsOpen(true)}
       >
         {children}

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { MOTION_DURATION_MS } from "../../constants/layout";
 
 /** Fades in from an offset on mount. Reanimated skips the animation under "reduce motion". */
-export default function FadeInView({ offsetX = 0, offsetY = 0, style, children }) {
+export default function FadeInView({ offsetY = 0, style, children }) {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
@@ -13,7 +13,7 @@ export default function FadeInView({ offsetX = 0, offsetY = 0, style, children }
     const remaining = 1 - progress.get();
     return {
       opacity: progress.get(),
-      transform: [{ translateX: offsetX * remaining }, { translateY: offsetY * remaining }]
+      transform: [{ translateY: offsetY * remaining }]
     };
   });
   return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;

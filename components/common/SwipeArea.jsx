@@ -8,7 +8,7 @@ import Animated, {
   withTiming
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { MOTION_DURATION_MS } from "../../constants/layout";
+import { MOTION_TIMING } from "../../constants/layout";
 
 const ACTIVATION_DISTANCE = 14;
 const SWIPE_DISTANCE = 48;
@@ -20,7 +20,6 @@ const BACK_GESTURE_WIDTH = 24;
 const RESISTANCE_FACTOR = 0.2;
 // If a step brings no new content within this time, the old content returns.
 const STEP_TIMEOUT_MS = 800;
-const TIMING = { duration: MOTION_DURATION_MS };
 
 /**
  * Follows a horizontal drag, and calls `onStep` with -1 (earlier) or 1 (later) when it ends as a
@@ -41,7 +40,9 @@ export default function SwipeArea({
     if (contentKey === previousKeyRef.current) return;
     const startOffset = contentKey > previousKeyRef.current ? ENTRY_DISTANCE : -ENTRY_DISTANCE;
     previousKeyRef.current = contentKey;
-    offset.set(withSequence(withTiming(startOffset, { duration: 0 }), withTiming(0, TIMING)));
+    offset.set(
+      withSequence(withTiming(startOffset, { duration: 0 }), withTiming(0, MOTION_TIMING))
+    );
   }, [contentKey, offset]);
 
   const swipe = Gesture.Pan()
@@ -55,11 +56,11 @@ export default function SwipeArea({
     .onEnd(({ translationX }, isSuccessful) => {
       const canStep = translationX < 0 ? hasLater : hasEarlier;
       if (!isSuccessful || !canStep || Math.abs(translationX) < SWIPE_DISTANCE) {
-        offset.set(withTiming(0, TIMING));
+        offset.set(withTiming(0, MOTION_TIMING));
         return;
       }
-      const fadeOut = withTiming(Math.sign(translationX) * FADE_DISTANCE, TIMING);
-      offset.set(withSequence(fadeOut, withDelay(STEP_TIMEOUT_MS, withTiming(0, TIMING))));
+      const fadeOut = withTiming(Math.sign(translationX) * FADE_DISTANCE, MOTION_TIMING);
+      offset.set(withSequence(fadeOut, withDelay(STEP_TIMEOUT_MS, withTiming(0, MOTION_TIMING))));
       scheduleOnRN(onStep, -Math.sign(translationX));
     });
 

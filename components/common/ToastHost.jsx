@@ -1,7 +1,9 @@
-import { View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { SHADOWS } from "../../constants/themes";
+import { useLockState } from "../../contexts/useLockState";
 import AppText from "./AppText";
 import Button from "./Button";
 import Card from "./Card";
@@ -14,6 +16,15 @@ const HEADER_CLEARANCE = 58;
 // Leaves the tab bar and the "New entry" button uncovered.
 const FOOTER_CLEARANCE = 146;
 
+/** A toast can name a page, so a screen reader must not speak it over the lock screen. */
+function Announcement({ text }) {
+  const { isLocked } = useLockState();
+  useEffect(() => {
+    if (!isLocked) AccessibilityInfo.announceForAccessibility(text);
+  }, [isLocked, text]);
+  return null;
+}
+
 function renderNotice({ isVisible, hide, props: { title, message, action, isError } }) {
   // The library keeps a hidden toast mounted, where screen readers would still find it.
   if (!isVisible) return null;
@@ -25,6 +36,7 @@ function renderNotice({ isVisible, hide, props: { title, message, action, isErro
 
   return (
     <ThemedView className="w-[92%] max-w-[460px]">
+      <Announcement text={message ? `${title}. ${message}` : title} />
       <Card
         role="alert"
         className="flex-row items-center gap-3 py-2 pl-4 pr-1"

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
 const SHORT_DURATION_MS = 3500;
@@ -6,7 +5,6 @@ const LONG_DURATION_MS = 8000;
 
 /** `action` is `{ label, onPress }`. */
 export function showToast({ title, message, action, isError = false }) {
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
   Toast.show({
     type: "notice",
     // An action belongs within reach of the thumb; other toasts stay clear of the keyboard.

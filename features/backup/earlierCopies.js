@@ -1,6 +1,6 @@
 import { listAttachments } from "../diary/attachments";
 import { getRevisionId, hasSameText, hasText } from "../diary/revisions";
-import { withdrawEntry } from "../diary/trash";
+import { eraseGeneratedEntry } from "../diary/trash";
 import { putConflictCopy } from "../diary/trashCopies";
 import { hasContent, isErased } from "../store/records";
 
@@ -38,6 +38,6 @@ export function updateEarlierCopies(transaction, backupEntries) {
       hasContent(copy) &&
       (hasSameText(copy, textHolder) || !hasText(copy)) &&
       listAttachments(transaction, copy.id).length === 0;
-    if (isRedundant) withdrawEntry(transaction, copy);
+    if (isRedundant) eraseGeneratedEntry(transaction, copy);
   }
 }

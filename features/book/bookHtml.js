@@ -1,8 +1,9 @@
 import { toMonthKey } from "../../utils/dates";
+import { formatPercent } from "../../utils/geometry";
 import { computePhotoLayout } from "../photos/photoLayout";
 import { renderAirmailEdge, renderSeal, renderStamp } from "./bookArtwork";
 import { groupByDate } from "./bookEntries";
-import { buildStyleSheet, formatPercent } from "./bookStyles";
+import { buildStyleSheet } from "./bookStyles";
 import { describeRange, isWithinOneYear } from "./dateRange";
 import { html, trustHtml } from "./html";
 

@@ -15,8 +15,8 @@ async function readResizedImage({ files, imageProcessor }, uri, maxEdge) {
 
 /** Resolves to the base64 of the sharpest copy for `printSize` that stays within `maxBytes`. */
 async function encodePhoto({ files, imageProcessor }, uri, printSize, maxBytes) {
-  const affordableDpi = Math.sqrt(maxBytes / BYTES_PER_PIXEL / computeArea(printSize));
-  let edge = Math.max(printSize.width, printSize.height) * Math.min(affordableDpi, MAX_PHOTO_DPI);
+  const maxDpiForBudget = Math.sqrt(maxBytes / BYTES_PER_PIXEL / computeArea(printSize));
+  let edge = Math.max(printSize.width, printSize.height) * Math.min(maxDpiForBudget, MAX_PHOTO_DPI);
   for (;;) {
     const maxEdge = Math.max(MIN_PHOTO_EDGE_PX, Math.round(edge));
     const base64 = await readResizedImage({ files, imageProcessor }, uri, maxEdge);

@@ -1,4 +1,4 @@
-import { TEMP_DIRECTORY } from "../../constants/paths";
+import { EXPORT_DIRECTORY } from "../../constants/paths";
 import { sumBy } from "../../utils/collections";
 import { countPhotos } from "./bookEntries";
 import { loadBookFonts } from "./bookFonts";
@@ -8,7 +8,7 @@ import { computeCapacity, estimateTextBytes } from "./bookSize";
 import { buildFileName } from "./dateRange";
 import { PAGE_MARGINS, PAGE_SIZE } from "./pageGeometry";
 
-const BOOK_DIRECTORY = `${TEMP_DIRECTORY}/book`;
+const BOOK_DIRECTORY = `${EXPORT_DIRECTORY}/book`;
 
 function waitForAbort(signal) {
   return new Promise((resolve) => signal.addEventListener("abort", () => resolve(null)));

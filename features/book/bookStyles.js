@@ -1,4 +1,5 @@
 import { FIXED_COLORS, THEMES } from "../../constants/themes";
+import { formatPercent } from "../../utils/geometry";
 import { PRINT_EDGE, PRINT_GAP } from "../photos/photoLayout";
 import { PAGE_MARGINS, PAGE_SIZE, TEXT_HEIGHT, TEXT_WIDTH } from "./pageGeometry";
 
@@ -8,14 +9,11 @@ export const BOOK_THEME = THEMES.cream;
 const { colors, tints } = BOOK_THEME;
 const LINE_HEIGHT = 19;
 // With two orphans and two widows, a paragraph of three lines cannot be split.
-const KEPT_HEIGHT = 3 * LINE_HEIGHT + 1;
+const UNBREAKABLE_HEIGHT = 3 * LINE_HEIGHT + 1;
 // A cover as tall as the text area could be rounded onto a second page.
 const COVER_HEIGHT = TEXT_HEIGHT - 4;
 
-/** Lengths across the page are percentages, because iOS prints a CSS point larger than Android. */
-export function formatPercent(fraction) {
-  return `${(fraction * 100).toFixed(3)}%`;
-}
+// Lengths across the page are percentages, because iOS prints a CSS point larger than Android.
 
 const { top, right, bottom, left } = PAGE_MARGINS;
 
@@ -56,7 +54,7 @@ function buildEntryRules({ formatFont }) {
 .month h2 { padding: 26pt 0 8pt; color: ${colors.accent}; text-align: center; ${formatFont("handwriting", 42)} line-height: 52pt; }
 .month article { margin-top: 18pt; }
 .opening { break-inside: avoid; }
-.opening.before-text { padding-bottom: ${KEPT_HEIGHT}pt; margin-bottom: -${KEPT_HEIGHT}pt; }
+.opening.before-text { padding-bottom: ${UNBREAKABLE_HEIGHT}pt; margin-bottom: -${UNBREAKABLE_HEIGHT}pt; }
 header { display: flex; align-items: center; padding-bottom: 4pt; }
 header div { flex: 1; min-width: 0; }
 .date { color: ${colors.inkSoft}; ${formatFont("handwriting", 18)} line-height: 24pt; }

@@ -24,7 +24,7 @@ export function buildAttachmentTombstone(attachment) {
  * For an `entry` that has outlived a deletion. Its attachments may have been erased elsewhere, so
  * they are ranked above those tombstones. A letter that the deletion cancelled is requested again.
  */
-export function reviveAttachments(transaction, entry) {
+export function restoreAttachments(transaction, entry) {
   for (const { tableName, record } of listAttachments(transaction, entry.id)) {
     transaction.importRecord(tableName, rankAbove(record, record));
   }

@@ -7,7 +7,7 @@ import {
   completeDeletion,
   LIVE_FIELDS,
   putTombstones,
-  withdrawEntry
+  eraseGeneratedEntry
 } from "./trash";
 import { UNWRITTEN_VERSION } from "./trashCopies";
 
@@ -67,7 +67,7 @@ export function eraseImportedEntry(transaction, entryId) {
     const unwrittenEntry = setPartVersions(entry, { trash: UNWRITTEN_VERSION });
     putTombstones(transaction, unwrittenEntry, UNWRITTEN_VERSION);
   } else {
-    withdrawEntry(transaction, entry);
+    eraseGeneratedEntry(transaction, entry);
   }
   return "erased";
 }

@@ -2,7 +2,7 @@ import { refreshMemories } from "../letters/memory";
 import { areRecordsEqual, hasContent, isErased, isInTrash, isLiveRecord } from "../store/records";
 import { parseRecord } from "../store/schema";
 import { rankAbove } from "../store/versions";
-import { buildAttachmentTombstone, listAttachments, reviveAttachments } from "./attachments";
+import { buildAttachmentTombstone, listAttachments, restoreAttachments } from "./attachments";
 import {
   applyForgottenMark,
   groupVersionsById,
@@ -13,7 +13,7 @@ import {
 import { deleteObsoleteDraft } from "./obsoleteDraft";
 import { startRetention } from "./retention";
 import { getRevisionId, hasSameText } from "./revisions";
-import { buildRecoveredPhotoHolder, buildRecoveredText, putConflictCopy } from "./trashCopies";
+import { buildPlaceholderEntry, buildRecoveredText, putConflictCopy } from "./trashCopies";
 
 /** The stored version, when there is one, and those of `incomingVersions` that differ from it. */
 function listVersions(stored, incomingVersions) {
@@ -56,9 +56,13 @@ function resolveOrphanedPhoto(transaction, photo) {
   const entry = transaction.getRecord("entries", photo.entryId);
   if (!entry.purged) return photo;
   if (entry.photoIds.includes(photo.id)) return buildAttachmentTombstone(photo);
-  const holder = buildRecoveredPhotoHolder(photo, entry);
-  if (!transaction.getRecord("entries", holder.id)) transaction.importRecord("entries", holder);
-  return resolveOrphanedPhoto(transaction, rankAbove({ ...photo, entryId: holder.id }, photo));
+  const placeholderEntry = buildPlaceholderEntry(photo, entry);
+  if (!transaction.getRecord("entries", placeholderEntry.id))
+    transaction.importRecord("entries", placeholderEntry);
+  return resolveOrphanedPhoto(
+    transaction,
+    rankAbove({ ...photo, entryId: placeholderEntry.id }, photo)
+  );
 }
 
 /** Merges the `versions` of a photo or letter. Its entry decides whether it is erased. */
@@ -146,7 +150,7 @@ export function mergeRecords(transaction, recordSet) {
 
   for (const [id, versions] of entryVersions) {
     if (hasOutlivedDeletion(transaction, id, versions)) {
-      reviveAttachments(transaction, transaction.getRecord("entries", id));
+      restoreAttachments(transaction, transaction.getRecord("entries", id));
     }
   }
   startRetention(transaction, listTrashArrivals(transaction, changes, recordSet.photos));

@@ -85,15 +85,15 @@ export function mergeEntryVersions(versions, { ignoresExpiry = false } = {}) {
     // A tombstone is always in the trash, so that part must not come from a live version.
     return mergeIntoTombstone([tombstone, mergeParts(content, [tombstone], ["trash"])]);
   }
-  const survivor = mergeParts(content, [content, tombstone], STATE_PART_NAMES);
+  const mergedEntry = mergeParts(content, [content, tombstone], STATE_PART_NAMES);
   const hasExpired =
     tombstone.isExpired &&
-    survivor.deleted &&
+    mergedEntry.deleted &&
     existenceOrder >= 0 &&
     tombstone.revisionIds.includes(getRevisionId(content));
   return hasExpired && !ignoresExpiry
-    ? mergeIntoTombstone([tombstone, survivor])
-    : parseRecord("entries", survivor);
+    ? mergeIntoTombstone([tombstone, mergedEntry])
+    : parseRecord("entries", mergedEntry);
 }
 
 /** Those of `versions` whose text `merged` lacks, although no user overwrote or erased it. */

@@ -5,7 +5,7 @@ import { getPartVersion, setPartVersions } from "../store/entryParts";
 import { isInTrash, isLiveRecord } from "../store/records";
 import { parseRecord } from "../store/schema";
 import { rankAbove } from "../store/versions";
-import { buildAttachmentTombstone, listAttachments, reviveAttachments } from "./attachments";
+import { buildAttachmentTombstone, listAttachments, restoreAttachments } from "./attachments";
 import { getDraftName } from "./draftStorage";
 import { deleteObsoleteDraft } from "./obsoleteDraft";
 import {
@@ -69,7 +69,7 @@ export function restoreEntries(store, entryIds) {
   return store.runTransaction((transaction) => {
     const entries = findTrashedEntries(transaction, entryIds);
     for (const entry of entries) {
-      reviveAttachments(
+      restoreAttachments(
         transaction,
         transaction.putRecord("entries", { ...entry, ...LIVE_FIELDS })
       );
@@ -119,7 +119,7 @@ export function purgeEntries(store, entryIds) {
 }
 
 /** Erases an `entry` that the app created. It loses to any change that a user has made to it. */
-export function withdrawEntry(transaction, entry) {
+export function eraseGeneratedEntry(transaction, entry) {
   const version = getPartVersion(entry, "existence");
   putTombstones(transaction, entry, rankAbove(version, version));
 }

@@ -35,7 +35,7 @@ export function putConflictCopy(transaction, losingEntry) {
 }
 
 /** The id of the one entry that collects the unseen text and photos of the erased `entryId`. */
-export function getRecoveredEntryId(entryId) {
+function getRecoveredEntryId(entryId) {
   const firstGroup = (parseInt(entryId.slice(0, 8), 16) + 1) % 2 ** 32;
   return firstGroup.toString(16).padStart(8, "0") + entryId.slice(8);
 }
@@ -54,7 +54,7 @@ export function buildRecoveredText(unseenEntry) {
 }
 
 /** A version of the recovered entry without text, for `unseenPhoto` to belong to. */
-export function buildRecoveredPhotoHolder(unseenPhoto, tombstone) {
+export function buildPlaceholderEntry(unseenPhoto, tombstone) {
   const createdAt = unseenPhoto.rank ? tombstone.updatedAt : unseenPhoto.updatedAt;
   const fields = { entryDate: createdAt.slice(0, 10), createdAt, title: "", body: "", mood: null };
   const id = getRecoveredEntryId(tombstone.id);

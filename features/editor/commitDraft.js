@@ -1,5 +1,5 @@
 import { collapseWhitespace } from "../../utils/text";
-import { reviveAttachments } from "../diary/attachments";
+import { restoreAttachments } from "../diary/attachments";
 import { hasSameText, joinRevisionIds } from "../diary/revisions";
 import { LIVE_FIELDS } from "../diary/trash";
 import { putConflictCopy } from "../diary/trashCopies";
@@ -95,7 +95,7 @@ export function commitDraft(transaction, draft, { crypto, offersReply }) {
     wantsReply: fields.wantsReply && (offersReply || storedEntry?.wantsReply === true),
     createdAt: storedEntry?.createdAt ?? transaction.timestamp
   });
-  if (isInTrash(storedEntry)) reviveAttachments(transaction, entry);
+  if (isInTrash(storedEntry)) restoreAttachments(transaction, entry);
   const isNewChoice = draft.isNew || isFieldChanged(draft, "wantsReply");
   applyReplyChoice(transaction, entry, { isNewChoice: offersReply && isNewChoice });
   return entry;

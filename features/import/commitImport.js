@@ -3,7 +3,7 @@ import { canImportEntry, putImportedEntry } from "../diary/importedEntries";
 import { getPhotoFileName } from "../store/schema";
 import { importPhotoFile } from "./importPhotoFile";
 import { createOmissionTally } from "./omissions";
-import { keepPhotos } from "./paginateEntry";
+import { replacePagePhotos } from "./paginateEntry";
 import { inspectPickedFile } from "./pickedFile";
 import { prepareUndo } from "./undoImport";
 
@@ -65,7 +65,7 @@ export async function commitImport(
     await inspectPickedFile(files, "", storePhotoFiles);
     const isStored = (photo) => photoFiles.has(photo.id);
     const pages = plan.pages
-      .map((page) => keepPhotos(page, page.photos.filter(isStored)))
+      .map((page) => replacePagePhotos(page, page.photos.filter(isStored)))
       .filter(Boolean);
     const entryIds = pages.map((page) => page.id);
     const recordImport = await prepareUndo({ store, files, crypto }, entryIds);

@@ -45,7 +45,7 @@ export function convertHtmlToText(html, { separatesParagraphs = false } = {}) {
   let lastText = "";
   let lineCountAtParagraph = null;
 
-  function breakAround(name) {
+  function requestTagBreaks(name) {
     if (LINE_TAGS.has(name)) writer.requestBreaks(1);
     if (!PARAGRAPH_TAGS.has(name)) return;
     writer.requestBreaks(separatesParagraphs && itemNumbers.length === 0 ? 2 : 1);
@@ -68,7 +68,7 @@ export function convertHtmlToText(html, { separatesParagraphs = false } = {}) {
   }
 
   function handleOpenTag(name, attributes) {
-    breakAround(name);
+    requestTagBreaks(name);
     if (HIDDEN_TAGS.has(name)) openCounts.hidden += 1;
     else if (MEDIA_TAGS.has(name)) addMedia(attributes);
     else if (name === "p") lineCountAtParagraph = writer.countLines();
@@ -94,7 +94,7 @@ export function convertHtmlToText(html, { separatesParagraphs = false } = {}) {
     else if (name === "pre") openCounts.pre -= 1;
     else if (name === "ul" || name === "ol") itemNumbers.pop();
     else if (name === "a") endLink();
-    breakAround(name);
+    requestTagBreaks(name);
     if (name === "li") writer.endItem();
     const isBlankLine = name === "p" && lineCountAtParagraph === writer.countLines();
     if (isBlankLine && !separatesParagraphs) writer.endLine();

@@ -52,7 +52,7 @@ export function paginateEntry(entry) {
 }
 
 /** `page` with only `photos`, or null when that leaves nothing of its own on it. */
-export function keepPhotos(page, photos) {
+export function replacePagePhotos(page, photos) {
   if (photos.length > 0 || page.body.trim() !== "") return { ...page, photos };
   const hasOwnTitle = page.title !== "" && !page.isContinuation;
   return hasOwnTitle ? { ...page, title: "", body: page.title, photos } : null;

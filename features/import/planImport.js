@@ -3,7 +3,7 @@ import { canImportEntry } from "../diary/importedEntries";
 import { isLiveRecord } from "../store/records";
 import { createPageBuilder } from "./buildPages";
 import { createOmissionTally } from "./omissions";
-import { keepPhotos } from "./paginateEntry";
+import { replacePagePhotos } from "./paginateEntry";
 
 /** A version 8 UUID, the same for `key` on every device. */
 async function deriveId(crypto, key) {
@@ -59,7 +59,7 @@ export async function planImport({ store, crypto, clock }, diary, options) {
     const photos = sourcePage.photos.filter((photo) => photo.file);
     const missingCount = sourcePage.photos.length - photos.length;
     addOmission("missingPhoto", { count: missingCount, example: sourcePage.entryDate });
-    const availablePage = keepPhotos(sourcePage, photos);
+    const availablePage = replacePagePhotos(sourcePage, photos);
     if (!availablePage) return;
     const { status, page } = await findMissingPart({ store, crypto }, availablePage);
     counts[status] += 1;

@@ -6,7 +6,7 @@ import { eraseImportedEntry } from "../diary/importedEntries";
 const LAST_IMPORT_NAME = "lastImport";
 const ID_DIRECTORY = "imports";
 
-export const UNDO_PERIOD_DAYS = 30;
+const UNDO_PERIOD_DAYS = 30;
 
 export function getLastImport(store) {
   return store.getLocalValue(LAST_IMPORT_NAME);

@@ -27,7 +27,7 @@ function changeNoteMark(store, entryId, changes) {
   });
 }
 
-export function releaseNote(store, entryId) {
+export function clearNoteMark(store, entryId) {
   return changeNoteMark(store, entryId, { noteMark: null });
 }
 

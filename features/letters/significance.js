@@ -5,7 +5,7 @@ import { createPhraseMatcher } from "./phraseMatcher";
 import { LIFE_EVENTS } from "./vocabulary";
 
 // A life event outweighs any mood, because many diarists choose none.
-const CLOSE_EVENT_WEIGHT = 5;
+const PERSONAL_EVENT_WEIGHT = 5;
 const LIFE_EVENT_WEIGHT = 3;
 const STRONG_FEELING_WEIGHT = 2;
 const MOOD_WEIGHTS = { sad: 1.5, angry: 1, loved: 1, happy: 0.5, grateful: 0.5 };
@@ -35,8 +35,8 @@ export function assessPassage(text) {
     const distance = event.wordIndex - wordIndex;
     return label === "writer" && distance >= 0 && distance <= MAX_SUBJECT_DISTANCE;
   });
-  const isClose = isAboutWriter || listRelatives(foldedText).length > 0;
-  const eventWeight = isClose ? CLOSE_EVENT_WEIGHT : LIFE_EVENT_WEIGHT;
+  const isPersonalEvent = isAboutWriter || listRelatives(foldedText).length > 0;
+  const eventWeight = isPersonalEvent ? PERSONAL_EVENT_WEIGHT : LIFE_EVENT_WEIGHT;
   return { score: eventWeight + feelingWeight, kind: event.label };
 }
 

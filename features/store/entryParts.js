@@ -47,7 +47,7 @@ export function isPartEqual(left, right, partName) {
  * `entry` as a user's change to `previous` at `updatedAt`. An edit also states that the entry
  * exists and is not in the trash, so it wins over an earlier deletion on another device.
  */
-export function stampChangedParts(entry, previous, updatedAt) {
+export function updatePartVersions(entry, previous, updatedAt) {
   if (!hasContent(previous)) return { ...entry, updatedAt, partVersions: undefined };
 
   function isChanged(partName) {

@@ -19,7 +19,7 @@ export function buildTimeline(entries) {
 }
 
 /** The index of `entry`, or the index at which it would be inserted. */
-export function findTimelineIndex(timeline, entry) {
+function findTimelineIndex(timeline, entry) {
   return findLowerBound(timeline, (candidate) => compareEntries(candidate, entry) < 0);
 }
 

@@ -1,4 +1,4 @@
-import { listPartVersions, stampChangedParts } from "./entryParts";
+import { listPartVersions, updatePartVersions } from "./entryParts";
 import { hasContent, isSyncedRecord } from "./records";
 import { parseRecord } from "./schema";
 import { LOCAL_NAMESPACE, ROW_NAMESPACES } from "./storageFormat";
@@ -85,7 +85,7 @@ export function createTransaction(committed, clock) {
     const updatedAt = getNextTimestamp(tableName, fields.id);
     const record =
       tableName === "entries"
-        ? stampChangedParts(fields, getRecord(tableName, fields.id), updatedAt)
+        ? updatePartVersions(fields, getRecord(tableName, fields.id), updatedAt)
         : { ...fields, updatedAt, rank: undefined };
     return importRecord(tableName, record);
   }

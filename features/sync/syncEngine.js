@@ -101,7 +101,7 @@ export function createSyncEngine({
   }
 
   /** A run that also compares every photo with the store, as one run a day does by itself. */
-  function checkNow() {
+  function runFullSync() {
     isCheckRequested = true;
     return syncNow();
   }
@@ -117,5 +117,5 @@ export function createSyncEngine({
     if (isActive && rows.some((row) => row.isUnsent)) scheduleRun(CHANGE_DELAY_MS);
   });
 
-  return { getState, subscribe, syncNow, checkNow, resumeSync };
+  return { getState, subscribe, syncNow, runFullSync, resumeSync };
 }

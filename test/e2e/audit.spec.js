@@ -19,15 +19,14 @@ async function listSeriousViolations(page) {
 }
 
 function listSmallTargets(page) {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .evaluateAll(
-      (controls, minSize) =>
-        controls
-          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
-          .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
-      MIN_TARGET_SIZE
-    );
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls, minSize) =>
+      controls
+        .filter((control) => control.isConnected)
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+        .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
+    MIN_TARGET_SIZE
+  );
 }
 
 for (const tour of SCREEN_TOURS) {

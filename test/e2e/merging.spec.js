@@ -22,15 +22,15 @@ async function restoreBackup(app, path, choice, expectedSummary) {
   await app.relaunchApp();
 }
 
-async function editSoup(app, changeEntry) {
+async function editSharedEntry(app, changeEntry) {
   await app.tapButtons(/^Soup/, "Edit");
   await changeEntry();
   await app.saveEntry();
   await app.openTab("Index");
 }
 
-function lengthenSoup(app) {
-  return editSoup(app, () => app.fillField("Entry text", "First words, and more"));
+function appendToSharedEntry(app) {
+  return editSharedEntry(app, () => app.fillField("Entry text", "First words, and more"));
 }
 
 test("longer text from one device and a mood from another both stay", async ({
@@ -44,8 +44,8 @@ test("longer text from one device and a mood from another both stay", async ({
   await tablet.page.context().setOffline(true);
   await tablet.callDev("skipTo", NEXT_WEEK);
 
-  await lengthenSoup(phone);
-  await editSoup(tablet, () => tablet.tapControl("Calm", "radio"));
+  await appendToSharedEntry(phone);
+  await editSharedEntry(tablet, () => tablet.tapControl("Calm", "radio"));
   await tablet.page.context().setOffline(false);
   for (const device of [phone, tablet, phone]) await device.callDev("syncNow");
 
@@ -60,7 +60,7 @@ test("merging the fresh export undoes a mistaken Replace all", async ({ app }) =
   await app.callDev("addEntries", [SOUP]);
   const oldBackup = await exportBackup(app);
   await app.callDev("addEntries", [WALK]);
-  await lengthenSoup(app);
+  await appendToSharedEntry(app);
   const freshBackup = await exportBackup(app);
   await restoreBackup(app, oldBackup, "Replace all", "1 page updated, 2 put in Recently deleted.");
 
@@ -79,7 +79,7 @@ test("a new phone that starts with Replace all catches up through sync", async (
 }) => {
   await oldPhone.callDev("addEntries", [SOUP, WALK]);
   const backup = await exportBackup(oldPhone);
-  await lengthenSoup(oldPhone);
+  await appendToSharedEntry(oldPhone);
   await oldPhone.tapButtons(/^Walk/, "More", "Delete", "Delete", "Settings", /^Recently deleted/);
   await oldPhone.tapButtons("Delete for good", "Delete for good", "Back", "Back");
   const diaryKey = await connectSync(oldPhone, webDavServer.url);

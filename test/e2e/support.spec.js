@@ -1,6 +1,6 @@
 import { expect, test } from "../support/e2eFixtures";
 
-const HARD_NIGHT = { body: "I don't think I want to be here any more." };
+const SELF_HARM_ENTRY = { body: "I don't think I want to be here any more." };
 
 const getNoteHeading = (app) => app.getControl("That sounds very heavy", "heading");
 
@@ -8,7 +8,7 @@ test("without letters, the note shows on Cover and under the page until it is cl
   app
 }) => {
   await app.callDev("setFlags", { isWriterUnsupported: true });
-  await app.writeEntry(HARD_NIGHT);
+  await app.writeEntry(SELF_HARM_ENTRY);
   await expect(getNoteHeading(app)).toBeInViewport();
   await expect(app.getControl(/^Mailbox/)).toBeHidden();
   const records = await app.callDev("records");
@@ -22,7 +22,7 @@ test("without letters, the note shows on Cover and under the page until it is cl
 });
 
 test("the note gives the region's crisis line, and can be switched off", async ({ app }) => {
-  await app.writeEntry(HARD_NIGHT);
+  await app.writeEntry(SELF_HARM_ENTRY);
 
   await app.tapButtons("Find someone to talk to", "Call 116 123");
   await expect(app.getText("You can call 116 123 from any phone")).toBeVisible();

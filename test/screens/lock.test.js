@@ -1,5 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform
+} from "react-native";
+import { showToast } from "../../components/common/toast";
 import { OTHER_PASSCODE, PASSCODE } from "../../dev/testLogins.cjs";
 import {
   advanceTimers,
@@ -28,6 +35,16 @@ test("a locked launch neither draws nor exposes the diary", async () => {
 
   expect(queryEntryRow()).toBeNull();
   expect(getDiaryContent()).toHaveStyle({ opacity: 0, pointerEvents: "none" });
+});
+
+test("a toast is announced only once the diary is unlocked", async () => {
+  await renderApp(services);
+
+  await act(async () => showToast({ title: "Secret" }));
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith("Secret");
+
+  await enterPasscode(PASSCODE);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Secret");
 });
 
 test("the app switcher is protected while the lock is on", async () => {

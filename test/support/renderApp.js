@@ -76,10 +76,3 @@ export async function resizeWindow(changes) {
 export function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
-
-/** Jest has no layout engine, so a view that waits for its size is given one. */
-export async function layOutView(testId) {
-  const layout = { x: 0, y: 0, width: PHONE_WINDOW.width, height: 600 };
-  fireEvent(screen.getByTestId(testId), "layout", { nativeEvent: { layout } });
-  await advanceTimers();
-}

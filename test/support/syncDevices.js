@@ -32,7 +32,7 @@ export async function syncDevices(...devices) {
 
 /** Taps "Sync now" on each of `devices` in turn. */
 export async function checkDevices(...devices) {
-  for (const device of devices) await device.syncEngine.checkNow();
+  for (const device of devices) await device.syncEngine.runFullSync();
 }
 
 /** Taps "I've kept my key" on a first device, without the run that follows. Resolves to the key. */

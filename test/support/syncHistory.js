@@ -36,8 +36,8 @@ const DEVICE_STEPS = {
 // Each receives `(simulation, deviceIndex, value)`.
 const SIMULATION_STEPS = {
   undoReplaceAll,
-  passDay: (simulation, deviceIndex) => simulation.passDays(1, [deviceIndex]),
-  passMonth: (simulation, deviceIndex, value) => simulation.passDays(29 + value, [deviceIndex]),
+  passDay: (simulation, deviceIndex) => simulation.advanceDays(1, [deviceIndex]),
+  passMonth: (simulation, deviceIndex, value) => simulation.advanceDays(29 + value, [deviceIndex]),
   syncConcurrently: ({ devices, runStep }) =>
     Promise.all([...devices.keys()].map((index) => runStep(index, syncDevice))),
   toggleAbsence({ devices }, deviceIndex) {
@@ -46,7 +46,7 @@ const SIMULATION_STEPS = {
   },
   setClock(simulation, deviceIndex, value) {
     simulation.clockOffsetsMs[deviceIndex] = CLOCK_OFFSETS_MS[value % CLOCK_OFFSETS_MS.length];
-    return simulation.passDays(0, [deviceIndex]);
+    return simulation.advanceDays(0, [deviceIndex]);
   },
   async addDevice(simulation, _deviceIndex, value) {
     if (simulation.devices.length === MAX_DEVICE_COUNT) return;
@@ -92,15 +92,15 @@ export async function checkSyncHistory(steps) {
     else await SIMULATION_STEPS[name](simulation, index, value);
   }
 
-  await simulation.settleDevices();
+  await simulation.syncUntilConverged();
   const views = devices.map(readView);
   lossOracle.checkSettledViews(views);
   views.forEach(outcomeOracle.checkSettledView);
   outcomeOracle.checkErasure([...devices.map(readRawText), await readCloudText(cloud)].join("\n"));
 
   simulation.clockOffsetsMs.fill(0);
-  for (const dayCount of [0, 400, 31]) await simulation.passDays(dayCount, [...devices.keys()]);
-  await simulation.settleDevices();
+  for (const dayCount of [0, 400, 31]) await simulation.advanceDays(dayCount, [...devices.keys()]);
+  await simulation.syncUntilConverged();
   outcomeOracle.checkExpiry(readView(devices[0]));
   checkConvergence(devices);
 }

@@ -202,7 +202,7 @@ describe("temporary files", () => {
     await createBookPrinter(runtime).printEntry(buildBookEntry(), buildOptions());
     await printYear([buildBookEntry({ photos: await storePhotos(buildPhotos(2)) })]);
 
-    expect(listTemporaryPaths()).toEqual(["tmp/book/dear-morrow-2027.pdf"]);
+    expect(listTemporaryPaths()).toEqual(["tmp/export/book/dear-morrow-2027.pdf"]);
   });
 
   test("are gone after a relaunch", async () => {

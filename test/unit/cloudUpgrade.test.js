@@ -75,9 +75,9 @@ test("an upgrade leaves no word, name, date, id or JPEG header on the server", a
   await launchSyncDevice(cloud);
 
   const content = Buffer.concat([Buffer.from([...cloud.keys()].join()), ...cloud.values()]);
-  const needles = [...strings, "1799000000000", PLAIN_PHOTOS[0][1].slice(0, 4)];
+  const forbiddenValues = [...strings, "1799000000000", PLAIN_PHOTOS[0][1].slice(0, 4)];
   expect(strings).toEqual(expect.arrayContaining(["Tea at the café 🌙", "2027-01-04"]));
-  expect(needles.filter((needle) => content.includes(needle))).toEqual([]);
+  expect(forbiddenValues.filter((forbiddenValue) => content.includes(forbiddenValue))).toEqual([]);
 });
 
 test("the first write is a batch that 1.0.0 reads as a newer format", async () => {
@@ -122,18 +122,18 @@ describe("an upgrade that is interrupted at any request", () => {
 });
 
 test("two devices that upgrade at once with their own keys leave one whole copy", async () => {
-  for (let lag = 0; lag < 30; lag += 1) {
+  for (let requestOffset = 0; requestOffset < 30; requestOffset += 1) {
     cloud = createPlainCloud();
     const devices = [await launchWithoutKey(), await launchWithoutKey()];
     const diaryKeys = [await keepNewKey(devices[0]), await keepNewKey(devices[1])];
-    // Both list the cloud before either writes. The second then waits for `lag` requests.
+    // Both list the cloud before either writes. The second then waits for `requestOffset` requests.
     let requestCount = 0;
-    const headStart = new Promise((resolve) => {
-      devices[0].flags.onCloudRequest = () => requestCount++ === lag && resolve();
+    const offsetReached = new Promise((resolve) => {
+      devices[0].flags.onCloudRequest = () => requestCount++ === requestOffset && resolve();
     });
     const firstRun = syncDevices(devices[0]);
     devices[1].flags.onCloudRequest = ({ method }) =>
-      method === "PUT" && Promise.race([headStart, firstRun]);
+      method === "PUT" && Promise.race([offsetReached, firstRun]);
     await Promise.all([firstRun, syncDevices(devices[1])]);
     await syncDevices(...devices);
 
@@ -155,10 +155,10 @@ test.each([0, 1])(
       await syncDevices(device);
     }
     await runUpgrade(diaryKeys[1 - index], 10);
-    const rivalFiles = [...cloud];
+    const otherDeviceFiles = [...cloud];
 
     await runUpgrade(diaryKeys[index], Infinity);
-    cloud = new Map([...rivalFiles, ...cloud]);
+    cloud = new Map([...otherDeviceFiles, ...cloud]);
 
     expect(listBodies(await launchWithKey(diaryKeys[index]))).toEqual([BODY]);
   }

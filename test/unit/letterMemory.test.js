@@ -1,7 +1,7 @@
 import { PRESET_PEN_PALS } from "../../constants/penPals";
 import { deleteEntry, restoreEntry } from "../../features/diary/trash";
 import { listRememberedNotes } from "../../features/letters/memory";
-import { keepNote, releaseNote } from "../../features/letters/memoryActions";
+import { keepNote, clearNoteMark } from "../../features/letters/memoryActions";
 import { createRange } from "../../utils/collections";
 import { shiftDateKey } from "../../utils/dates";
 import {
@@ -167,7 +167,7 @@ describe("a kept line", () => {
   test("fades once it is released", async () => {
     await completeOrdinaryExchanges(runtime, 20);
 
-    await releaseNote(runtime.store, entry.id);
+    await clearNoteMark(runtime.store, entry.id);
 
     expect(getMemorySummary(runtime)).not.toContain("Bought eggs.");
   });

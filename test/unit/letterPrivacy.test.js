@@ -1,7 +1,7 @@
 import { PRESET_PEN_PALS } from "../../constants/penPals";
 import { deleteEntry, purgeEntries } from "../../features/diary/trash";
 import { markLetterRead, setWantsReply } from "../../features/letters/letterActions";
-import { forgetNote, keepNote, releaseNote } from "../../features/letters/memoryActions";
+import { forgetNote, keepNote, clearNoteMark } from "../../features/letters/memoryActions";
 import { MS_PER_DAY } from "../../utils/dates";
 import { createBackupBytes, restoreBackupBytes } from "../support/backups";
 import {
@@ -18,7 +18,7 @@ import { launchRuntime, writeEntry } from "../support/testRuntime";
 const SECRET_BODY = "I kissed Rupert. Then lunch.";
 const SECRET_PATTERN = /kiss|Rupert/;
 
-const WITHDRAWALS = [
+const REMOVAL_CASES = [
   ["edited", (runtime, entryId) => writeEntry(runtime, { entryId, body: "Lunch." })],
   ["deleted", ({ store }, entryId) => deleteEntry(store, entryId)],
   [
@@ -43,65 +43,72 @@ beforeEach(async () => {
   runtime = await launchDevice();
 });
 
-describe.each(WITHDRAWALS)("the words of an entry that is %s", (_description, withdrawEntry) => {
-  test("leave the stored Memory at once", async () => {
-    const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
+describe.each(REMOVAL_CASES)(
+  "the words of an entry that is %s",
+  (_description, eraseGeneratedEntry) => {
+    test("leave the stored Memory at once", async () => {
+      const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
 
-    await withdrawEntry(runtime, entry.id);
+      await eraseGeneratedEntry(runtime, entry.id);
 
-    expect(getMemorySummary(runtime)).toBe("");
-  });
+      expect(getMemorySummary(runtime)).toBe("");
+    });
 
-  test("are not in the next prompt", async () => {
-    const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
+    test("are not in the next prompt", async () => {
+      const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
 
-    await withdrawEntry(runtime, entry.id);
+      await eraseGeneratedEntry(runtime, entry.id);
 
-    expect(await getNextPrompt(runtime, { body: "More lunch." })).not.toMatch(SECRET_PATTERN);
-  });
+      expect(await getNextPrompt(runtime, { body: "More lunch." })).not.toMatch(SECRET_PATTERN);
+    });
 
-  test("are not quoted from a later letter that repeated them", async () => {
-    const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
-    await completeExchange(runtime, { body: "Rain." });
+    test("are not quoted from a later letter that repeated them", async () => {
+      const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
+      await completeExchange(runtime, { body: "Rain." });
 
-    await withdrawEntry(runtime, entry.id);
+      await eraseGeneratedEntry(runtime, entry.id);
 
-    expect(await getNextPrompt(runtime)).not.toMatch(SECRET_PATTERN);
-  });
+      expect(await getNextPrompt(runtime)).not.toMatch(SECRET_PATTERN);
+    });
 
-  test("are not quoted from a question that is being answered", async () => {
-    runtime.letterWriter.write.mockResolvedValueOnce("How was the kiss?");
-    const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
+    test("are not quoted from a question that is being answered", async () => {
+      runtime.letterWriter.write.mockResolvedValueOnce("How was the kiss?");
+      const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
 
-    await withdrawEntry(runtime, entry.id);
+      await eraseGeneratedEntry(runtime, entry.id);
 
-    const prompt = await getNextPrompt(runtime, { body: "Fine.", answeredLetterId: entry.id });
-    expect(prompt).not.toMatch(SECRET_PATTERN);
-  });
+      const prompt = await getNextPrompt(runtime, { body: "Fine.", answeredLetterId: entry.id });
+      expect(prompt).not.toMatch(SECRET_PATTERN);
+    });
 
-  test("are not quoted from a letter that had them only from an earlier letter", async () => {
-    runtime.letterWriter.write.mockResolvedValueOnce("Who is Rupert?");
-    const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
-    await runtime.store.updateSettings({ activePenPalId: PRESET_PEN_PALS[1].id });
-    await completeExchange(runtime, { body: "Nobody.", answeredLetterId: entry.id });
+    test("are not quoted from a letter that had them only from an earlier letter", async () => {
+      runtime.letterWriter.write.mockResolvedValueOnce("Who is Rupert?");
+      const { entry } = await completeExchange(runtime, { body: SECRET_BODY });
+      await runtime.store.updateSettings({ activePenPalId: PRESET_PEN_PALS[1].id });
+      await completeExchange(runtime, { body: "Nobody.", answeredLetterId: entry.id });
 
-    await withdrawEntry(runtime, entry.id);
+      await eraseGeneratedEntry(runtime, entry.id);
 
-    expect(await getNextPrompt(runtime)).not.toMatch(SECRET_PATTERN);
-  });
+      expect(await getNextPrompt(runtime)).not.toMatch(SECRET_PATTERN);
+    });
 
-  test("are not quoted from format 1 letters", async () => {
-    const letter = { body: "How is Rupert?" };
-    const [entry] = await seedEntries(runtime, [
-      { entryDate: "2027-01-01", body: SECRET_BODY, letter: { ...letter, note: "Kissed Rupert." } },
-      { entryDate: "2027-01-02", body: "Rain.", letter }
-    ]);
+    test("are not quoted from format 1 letters", async () => {
+      const letter = { body: "How is Rupert?" };
+      const [entry] = await seedEntries(runtime, [
+        {
+          entryDate: "2027-01-01",
+          body: SECRET_BODY,
+          letter: { ...letter, note: "Kissed Rupert." }
+        },
+        { entryDate: "2027-01-02", body: "Rain.", letter }
+      ]);
 
-    await withdrawEntry(runtime, entry.id);
+      await eraseGeneratedEntry(runtime, entry.id);
 
-    expect(await getNextPrompt(runtime)).not.toMatch(SECRET_PATTERN);
-  });
-});
+      expect(await getNextPrompt(runtime)).not.toMatch(SECRET_PATTERN);
+    });
+  }
+);
 
 test("words that are removed while their letter is being written reach no later prompt", async () => {
   runtime.letterWriter.write.mockImplementationOnce(async () => {
@@ -217,7 +224,7 @@ describe("with a second device", () => {
     await keepNote(tablet.store, entryId);
     await syncDevices(tablet, runtime);
 
-    await releaseNote(runtime.store, entryId);
+    await clearNoteMark(runtime.store, entryId);
     await syncDevices(runtime, tablet);
 
     expect(getLetter(tablet).noteMark).toBeNull();

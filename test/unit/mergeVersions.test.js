@@ -53,19 +53,19 @@ const tombstone = fc
   .map((fields) => buildEntry({ ...fields, deleted: true, purged: true }));
 const anyEntry = fc.oneof(content, tombstone);
 
-function assertForThree(arbitrary, checkEntries) {
+function assertForEntryTriples(arbitrary, checkEntries) {
   fc.assert(fc.property(arbitrary, arbitrary, arbitrary, checkEntries), RUN_OPTIONS);
 }
 
 describe("the merge of an entry", () => {
   test("is commutative", () => {
-    assertForThree(anyEntry, (first, second, third) => {
+    assertForEntryTriples(anyEntry, (first, second, third) => {
       expect(mergeEntries(third, first, second)).toEqual(mergeEntries(second, first, third));
     });
   });
 
   test("is idempotent", () => {
-    assertForThree(anyEntry, (first, second, third) => {
+    assertForEntryTriples(anyEntry, (first, second, third) => {
       const merged = mergeEntries(first, second, third);
       expect(mergeEntries(merged, first, second, third)).toEqual(merged);
     });
@@ -76,7 +76,7 @@ describe("the merge of an entry", () => {
     ["contents", content],
     ["tombstones", tombstone]
   ])("is associative over %s", (_kind, arbitrary) => {
-    assertForThree(arbitrary, (first, second, third) => {
+    assertForEntryTriples(arbitrary, (first, second, third) => {
       expect(mergeEntries(mergeEntries(first, second), third)).toEqual(
         mergeEntries(first, mergeEntries(second, third))
       );
@@ -85,7 +85,7 @@ describe("the merge of an entry", () => {
 
   test("is erased or not whatever the grouping", () => {
     const isDeletedForGood = (entry) => entry.isExpired === false;
-    assertForThree(anyEntry, (first, second, third) => {
+    assertForEntryTriples(anyEntry, (first, second, third) => {
       expect(isDeletedForGood(mergeEntries(mergeEntries(first, second), third))).toBe(
         isDeletedForGood(mergeEntries(first, mergeEntries(second, third)))
       );

@@ -86,19 +86,19 @@ describe.each([
     }
   ]
 ])("a backup with a %s photo", (_fault, createBytes) => {
-  async function summarizeOn(device) {
+  async function summarizeOnDevice(device) {
     const uri = await createCachedFile(device, await createBytes());
     return summarizeLostFiles(await stageBackup(device, uri));
   }
 
   test("names the affected entry", async () => {
-    const summary = await summarizeOn(await launchRuntime());
+    const summary = await summarizeOnDevice(await launchRuntime());
 
     expect(summary).toMatchObject({ photoCount: 1, entries: [{ body: "walk" }] });
   });
 
   test("reports nothing on a device that has the photo", async () => {
-    expect((await summarizeOn(runtime)).photoCount).toBe(0);
+    expect((await summarizeOnDevice(runtime)).photoCount).toBe(0);
   });
 
   test("restores the rest", async () => {

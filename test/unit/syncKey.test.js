@@ -169,8 +169,10 @@ test.each(createRange(14))(
     await (index < 7 ? syncDevices(phone) : Promise.all([syncDevices(phone), syncDevices(tablet)]));
     await syncDevices(phone, tablet);
 
-    const loserIndex = [phone, tablet].map(getSyncPhase).indexOf("needsKey");
-    await [phone, tablet][loserIndex].syncStore.diaryKey.enterKey(diaryKeys[1 - loserIndex]);
+    const keylessDeviceIndex = [phone, tablet].map(getSyncPhase).indexOf("needsKey");
+    await [phone, tablet][keylessDeviceIndex].syncStore.diaryKey.enterKey(
+      diaryKeys[1 - keylessDeviceIndex]
+    );
     await syncDevices(phone, tablet, phone);
 
     const expectedDiary = [PHONE_ENTRY, TABLET_ENTRY];

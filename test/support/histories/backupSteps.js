@@ -65,7 +65,7 @@ export async function undoReplaceAll(simulation, deviceIndex, value) {
   await simulation.restartDevice(deviceIndex);
   // Another device's backup is only certain to be the older one after a sync.
   const isForeignBackup = (mistakenBackup.deviceIndex ?? deviceIndex) !== deviceIndex;
-  if (lastsAMonth || isForeignBackup) await simulation.settleDevices();
+  if (lastsAMonth || isForeignBackup) await simulation.syncUntilConverged();
   if (!hasAllPhotoFiles(devices[deviceIndex])) return;
   // Until an entry has expired everywhere, a trash can hold text that this device has not seen.
   const views = devices.map(readView);
@@ -77,10 +77,10 @@ export async function undoReplaceAll(simulation, deviceIndex, value) {
   await simulation.runStep(deviceIndex, exportBackup);
   await simulation.runStep(deviceIndex, replaceAll, mistakenIndex);
   if (lastsAMonth) {
-    await simulation.settleDevices();
+    await simulation.syncUntilConverged();
     const mistakenSummary = summarizeView(mistakenBackup.view);
     readSummaries().forEach((summary) => assert.deepEqual(summary, mistakenSummary));
-    await simulation.passDays(31, [...devices.keys()]);
+    await simulation.advanceDays(31, [...devices.keys()]);
   }
   await simulation.runStep(deviceIndex, mergeBackup, backups.length - 1);
   assert.deepEqual(filterSummary(readSummaries()[deviceIndex], checkedIds), expectedSummary);

@@ -1,7 +1,7 @@
 import assert from "node:assert";
 import { findEntry } from "./diaryView";
 
-const KEEPING_TYPES = ["edit", "restore"];
+const RETAINING_ACTION_TYPES = ["edit", "restore"];
 
 function findPenPalName(view, penPalId) {
   return view.penPals.find((penPal) => penPal.id === penPalId)?.name;
@@ -41,11 +41,13 @@ export function createOutcomeOracle() {
       .filter(([entryId]) => !uncertainIds.has(entryId))
       .map(([entryId, actions]) => ({
         entryId,
-        isLive: KEEPING_TYPES.includes(actions.at(-1).type),
+        isLive: RETAINING_ACTION_TYPES.includes(actions.at(-1).type),
         body: actions.findLast((action) => action.body)?.body,
         mood: actions.findLast((action) => action.mood)?.mood,
         finalPurges: actions
-          .slice(actions.findLastIndex((action) => KEEPING_TYPES.includes(action.type)) + 1)
+          .slice(
+            actions.findLastIndex((action) => RETAINING_ACTION_TYPES.includes(action.type)) + 1
+          )
           .filter((action) => action.type === "purge")
       }));
   }

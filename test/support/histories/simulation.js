@@ -92,13 +92,13 @@ export function createSimulation(onChange) {
   }
 
   /** Lets `dayCount` days pass, then resumes the app on the devices at `deviceIndexes`. */
-  async function passDays(dayCount, deviceIndexes) {
+  async function advanceDays(dayCount, deviceIndexes) {
     advanceTime(dayCount * DAY_MS);
     for (const index of deviceIndexes) await runStep(index, ({ device }) => device.runDueTasks());
   }
 
   /** Ends every outage and scheduled crash, and syncs until all devices have heard of each other. */
-  async function settleDevices() {
+  async function syncUntilConverged() {
     for (const [index, { flags }] of deviceServices.entries()) {
       flags.cloudFails = false;
       await restartDevice(index);
@@ -123,8 +123,8 @@ export function createSimulation(onChange) {
     addDevice,
     restartDevice,
     runStep,
-    passDays,
-    settleDevices
+    advanceDays,
+    syncUntilConverged
   };
   return simulation;
 }

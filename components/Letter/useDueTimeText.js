@@ -19,7 +19,7 @@ function useCurrentMinute() {
  * `{ day, time }` in words for the waiting `letter` or, without one, for a reply that is requested
  * now for a page dated `entryDate`. Null once the letter is due.
  */
-export function useArrival(letter, entryDate) {
+export function useDueTimeText(letter, entryDate) {
   const { todayKey, timeZone, formatTime, formatShortDate } = useDates();
   const now = useCurrentMinute();
   const latestDate = computeDueDate(entryDate, now, timeZone);
