@@ -61,6 +61,12 @@ export function createDateFormatter({ languageTag, uses24HourClock, timeZone }) 
   const formatUtcTime = defineInstantFormat({ ...hourAndMinute, timeZone: "UTC" });
   return {
     formatFullDate: defineDateKeyFormat({ weekday: "long", ...dayAndMonth, year: "numeric" }),
+    formatAbbreviatedDate: defineDateKeyFormat({
+      weekday: "short",
+      day: "numeric",
+      month: "short",
+      year: "numeric"
+    }),
     formatDateWithYear: defineDateKeyFormat({ day: "numeric", month: "short", year: "numeric" }),
     formatDateWithWeekday: defineDateKeyFormat({ weekday: "short", ...dayAndMonth }),
     formatLongDateWithWeekday: defineDateKeyFormat({ weekday: "long", ...dayAndMonth }),

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { MOOD_LABELS } from "../../constants/moods";
 import { useDates } from "../../contexts/DateContext";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
 import { hasWritingTime } from "../../features/diary/writingTime";
 import { shiftDateKey } from "../../utils/dates";
 import { isLateNight } from "../../utils/lateNight";
@@ -15,6 +16,7 @@ const MAX_MOOD_LABEL_SCALE = 1.15;
 /** The page's date and the time of writing, with the day of writing if that was another day. */
 function Dateline({ entry: { entryDate, createdAt } }) {
   const dates = useDates();
+  const { isNarrow } = useWindowLayout();
   const time = dates.formatTime(createdAt);
   const createdDate = dates.toDateKey(createdAt);
   const isSameDay =
@@ -24,7 +26,7 @@ function Dateline({ entry: { entryDate, createdAt } }) {
   return (
     <View className="flex-row flex-wrap overflow-hidden">
       <AppText variant="handwriting" className="mr-3 shrink">
-        {dates.formatFullDate(entryDate)}
+        {isNarrow ? dates.formatAbbreviatedDate(entryDate) : dates.formatFullDate(entryDate)}
       </AppText>
       {hasWritingTime({ createdAt }) && (
         <View className="shrink">

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { TYPEFACES } from "../../constants/typefaces";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { useWindowLayout } from "../../contexts/useWindowLayout";
 import { splitIntoGroups } from "../../utils/base32";
 import { splitIntoChunks } from "../../utils/collections";
 import AppText from "../common/AppText";
@@ -8,7 +9,6 @@ import Button from "../common/Button";
 import InlineMessage from "../common/InlineMessage";
 import { useWriteErrorHandler } from "../common/useWriteErrorHandler";
 
-const GROUPS_PER_LINE = 4;
 // One typeface for every user, in which no two characters of a key look alike.
 const KEY_STYLE = { ...TYPEFACES.serif.semibold, letterSpacing: 0.5, lineHeight: 32 };
 
@@ -16,8 +16,10 @@ const KEY_STYLE = { ...TYPEFACES.serif.semibold, letterSpacing: 0.5, lineHeight:
 export default function DiaryKeyPanel({ diaryKey, title = "Your diary key", message, children }) {
   const handleWriteError = useWriteErrorHandler("shareDiaryKey");
   const { appLock, sharing } = useRuntime();
+  const { isNarrow, fontScale } = useWindowLayout();
+  const groupsPerLine = isNarrow || fontScale > 1 ? 2 : 4;
   const groups = splitIntoGroups(diaryKey);
-  const lines = splitIntoChunks(groups, GROUPS_PER_LINE).map((line) => line.join("  "));
+  const lines = splitIntoChunks(groups, groupsPerLine).map((line) => line.join("  "));
 
   // Shared as text, so that the key is never in a file of the app's.
   function shareKey() {
