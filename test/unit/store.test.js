@@ -5,8 +5,10 @@ import { createStore } from "../../features/store/store";
 import { buildTimeline } from "../../features/store/timeline";
 import { createRange } from "../../utils/collections";
 import { shiftDateKey } from "../../utils/dates";
-import { launchWithEntries } from "../support/storedDiary";
+import { createFakeStorage } from "../standins/fakeStorage";
+import { createFakeServices } from "../support/fakeServices";
 import { seedEntries } from "../support/seedEntries";
+import { launchWithEntries } from "../support/storedDiary";
 import { launchRuntime, listBodies, writeEntry } from "../support/testRuntime";
 
 describe("writing", () => {
@@ -89,6 +91,14 @@ describe("loading", () => {
     await runtime.prepareFirstScreen();
 
     expect(listBodies(runtime)).toHaveLength(30);
+  });
+
+  test("a version 1 store does not follow dark mode, at its second launch too", async () => {
+    const storage = createFakeStorage(new Map([["meta/formatVersion", "1"]]));
+
+    const { store } = await launchRuntime(await launchRuntime(createFakeServices({ storage })));
+
+    expect(store.getSettings().followsDarkMode).toBe(false);
   });
 
   test("a newer store format is refused", async () => {
