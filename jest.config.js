@@ -25,7 +25,8 @@ function defineScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120000,
+  // With a cold cache, the first screen test of a worker also transforms React Native.
+  testTimeout: 300000,
   projects: [
     {
       displayName: "unit",
