@@ -5,6 +5,6 @@ import { createWebDavFiles } from "./webdavFiles";
 /** The encrypted SyncStore on a WebDAV server. */
 export function createWebDavSyncStore({ clock, crypto, secrets }) {
   const { sendAccountRequest, ...accountCalls } = createWebDavConnection({ secrets });
-  const drive = { ...accountCalls, ...createWebDavFiles(sendAccountRequest) };
-  return createSealedStore({ clock, crypto, drive, secrets });
+  const driver = { ...accountCalls, ...createWebDavFiles(sendAccountRequest) };
+  return createSealedStore({ clock, crypto, driver, secrets });
 }

@@ -8,12 +8,12 @@ const ACCOUNT = { url: "https://cloud.example.com/My%20Diary/", userName: SYNC_L
 const PRESET_KEY_STATE = { diaryKey: DIARY_KEY, generation: 1, isCreatedHere: true };
 
 /**
- * A drive in the directory `prefix` of `files`. Each request reads `flags.cloudDelays`,
+ * A driver in the directory `prefix` of `files`. Each request reads `flags.cloudDelays`,
  * `flags.cloudFails` and `flags.cloudRefuses`, counts down `flags.requestsUntilOutage`, and awaits
  * `flags.onCloudRequest({ method, path, bytes })`, which may throw. An upload is limited to
  * `flags.cloudMaxUploadBytes`. A path in `flags.cloudLostPaths` is listed but cannot be read.
  */
-function createFolderDrive(files, flags, prefix) {
+function createFolderDriver(files, flags, prefix) {
   /** Resolves to false for the request during which the connection breaks. */
   async function startRequest(request) {
     if (flags.cloudDelays) await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
@@ -89,6 +89,6 @@ function scopeSecrets(secrets, flags) {
  * It skips the key step unless `flags.cloudAsksForKey` is set.
  */
 export function createFakeSyncStore({ clock, crypto, files, secrets }, flags, prefix = "sync/") {
-  const drive = createFolderDrive(files, flags, prefix);
-  return createSealedStore({ clock, crypto, drive, secrets: scopeSecrets(secrets, flags) });
+  const driver = createFolderDriver(files, flags, prefix);
+  return createSealedStore({ clock, crypto, driver, secrets: scopeSecrets(secrets, flags) });
 }

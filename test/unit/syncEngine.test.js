@@ -29,9 +29,9 @@ beforeEach(async () => {
 
 describe("a faulty store", () => {
   async function addSealedBatch(text) {
-    const drive = { writeFile: (path, bytes) => cloud.set(path, bytes) };
+    const driver = { writeFile: (path, bytes) => cloud.set(path, bytes) };
     const copy = await createSealedCopy(
-      { ...phone, drive },
+      { ...phone, driver },
       { diaryKey: DIARY_KEY, generation: 1 }
     );
     const name = buildBatchName(copy, { id: "abc", deviceId: "def", byteCount: text.length });

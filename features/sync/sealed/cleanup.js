@@ -65,16 +65,16 @@ export function listSupersededFiles(copy, listing, { formerCopyId, isFirstPull }
  * A damaged batch may hold the text that `records` purge. Its name stays, so that a device that has
  * its other records still repairs it.
  */
-export async function emptyDamagedBatches(drive, token, records) {
+export async function emptyDamagedBatches(driver, token, records) {
   if (!listTextRecords(records).some(({ record }) => record.purged)) return;
   for (const name of Object.keys(token.damagedBatches)) {
-    await drive.writeFile(getBatchPath(name), Uint8Array.of(0));
+    await driver.writeFile(getBatchPath(name), Uint8Array.of(0));
   }
 }
 
 /** Directories go first: the listed files are what makes a later pull schedule them again. */
-export async function deleteObsoleteFiles(drive, token) {
-  for (const directory of token.obsoleteDirectories) await drive.deleteDirectory(directory);
-  for (const name of token.obsoleteNames) await drive.deleteFile(getBatchPath(name));
+export async function deleteObsoleteFiles(driver, token) {
+  for (const directory of token.obsoleteDirectories) await driver.deleteDirectory(directory);
+  for (const name of token.obsoleteNames) await driver.deleteFile(getBatchPath(name));
   return { ...token, obsoleteDirectories: [], obsoleteNames: [] };
 }

@@ -57,8 +57,8 @@ function selectCurrentCopyId(sealedFiles, readyCopyIds) {
 }
 
 /** Lists and classifies the batch directory. Files with other names are left alone. */
-export async function readListing(drive) {
-  const files = await drive.listFiles(BATCH_DIRECTORY);
+export async function readListing(driver) {
+  const files = await driver.listFiles(BATCH_DIRECTORY);
   const filterByName = (pattern) =>
     files.filter(({ name }) => pattern.test(name) && name !== FORMAT_MARKER_NAME);
   const sealedFiles = filterByName(SEALED_NAME_PATTERN)

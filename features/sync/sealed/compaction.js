@@ -34,7 +34,7 @@ function listReplacedIds(sources) {
  * the server. The new ones are written before any is deleted, so stopping anywhere loses nothing.
  * Resolves to the next token.
  */
-export async function compactBatches({ copy, drive }, token) {
+export async function compactBatches({ copy, driver }, token) {
   const sourceNames = selectSourceNames(token);
   const { batches: sources, damagedNames } = await readBatches(copy, sourceNames);
   if (damagedNames.length > 0) {
@@ -47,7 +47,7 @@ export async function compactBatches({ copy, drive }, token) {
 
   const records = dropSupersededVersions(joinBatchRecords(sources));
   const batches = await writeBatches(copy, records, listReplacedIds(sources));
-  for (const name of sourceNames) await drive.deleteFile(getBatchPath(name));
+  for (const name of sourceNames) await driver.deleteFile(getBatchPath(name));
   const { mergedBatches } = removeMergedBatches(token, sourceNames);
   return {
     ...token,

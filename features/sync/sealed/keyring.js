@@ -19,7 +19,7 @@ const EMPTY_KEY_STATE = {
 };
 
 /** The diary key of the connected account, in secure storage, and the user's key steps. */
-export function createKeyring({ crypto, drive, secrets }) {
+export function createKeyring({ crypto, driver, secrets }) {
   const enqueueUpdate = createTaskQueue();
 
   async function readKeyState() {
@@ -65,7 +65,7 @@ export function createKeyring({ crypto, drive, secrets }) {
 
   /** Uses a proposed key for a copy that takes the place of the current one. */
   async function startNewCopy(diaryKey) {
-    const { currentCopyId } = await readListing(drive);
+    const { currentCopyId } = await readListing(driver);
     const generation = currentCopyId ? parseCopyId(currentCopyId).generation + 1 : 1;
     await activateKey(diaryKey, { generation, isCreatedHere: true, replacedCopyId: currentCopyId });
   }
@@ -73,7 +73,7 @@ export function createKeyring({ crypto, drive, secrets }) {
   /** Stores a typed key if it is that of the current copy. Rejects with SyncError otherwise. */
   async function enterKey(text) {
     const diaryKey = await parseDiaryKey(crypto, text);
-    const { currentCopyId } = await readListing(drive);
+    const { currentCopyId } = await readListing(driver);
     // The cloud has been emptied meanwhile, so the next run asks for a new key.
     if (!currentCopyId) return;
     const { generation, keyId } = parseCopyId(currentCopyId);

@@ -32,13 +32,13 @@ async function authorizeUpgrade(copy, { isCreatedHere }) {
  * Resolves to this device's `copy` and a `listing`, after creating the copy or upgrading a version 1
  * cloud where needed. Rejects, with nothing written, while the user has a key step to take.
  */
-export async function openCopy({ crypto, drive, keyring, secrets }, onProgress) {
+export async function openCopy({ crypto, driver, keyring, secrets }, onProgress) {
   const keyState = await keyring.readKeyState();
-  const copy = keyState.diaryKey && (await createSealedCopy({ crypto, drive, secrets }, keyState));
+  const copy = keyState.diaryKey && (await createSealedCopy({ crypto, driver, secrets }, keyState));
 
   // Each listing also shows whether a key that another device made meanwhile has won.
   async function readCheckedListing() {
-    const listing = await readListing(drive);
+    const listing = await readListing(driver);
     const keyStep = findKeyStep(listing, copy, keyState);
     if (keyStep) throw new SyncError(keyStep);
     return listing;
@@ -46,13 +46,13 @@ export async function openCopy({ crypto, drive, keyring, secrets }, onProgress) 
 
   let listing = await readCheckedListing();
   if (listing.formatMarker?.byteCount !== FORMAT_MARKER_TEXT.length) {
-    await drive.writeFile(getBatchPath(FORMAT_MARKER_NAME), encodeText(FORMAT_MARKER_TEXT));
+    await driver.writeFile(getBatchPath(FORMAT_MARKER_NAME), encodeText(FORMAT_MARKER_TEXT));
   }
   if (isVersion1Cloud(listing, keyState)) {
     await authorizeUpgrade(copy, keyState);
-    await sealPlainFiles({ copy, drive }, await readCheckedListing(), onProgress);
+    await sealPlainFiles({ copy, driver }, await readCheckedListing(), onProgress);
     // The second pass takes what a 1.0.0 run that began before the marker has added since.
-    await sealPlainFiles({ copy, drive }, await readCheckedListing(), onProgress);
+    await sealPlainFiles({ copy, driver }, await readCheckedListing(), onProgress);
   }
   if (!listing.readyCopyIds.includes(copy.id)) {
     await copy.writeFlag("ready");

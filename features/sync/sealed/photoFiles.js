@@ -6,12 +6,12 @@ export function getSealedPhotoPath(copy, fileId) {
 }
 
 /** The photos of `copy`. `reportedIds` are the file ids that have a damage report. */
-export function createPhotoFiles({ copy, drive }, reportedIds) {
+export function createPhotoFiles({ copy, driver }, reportedIds) {
   const listedIds = new Set();
 
   async function deleteReport(fileId) {
     if (!reportedIds.includes(fileId)) return;
-    await drive.deleteFile(copy.getFlagPath("photo-report", fileId));
+    await driver.deleteFile(copy.getFlagPath("photo-report", fileId));
   }
 
   async function readFile(fileName) {
@@ -25,7 +25,7 @@ export function createPhotoFiles({ copy, drive }, reportedIds) {
 
   /** A reported file counts as empty, so its size differs from that of any good copy. */
   async function listByteCounts(fileNames) {
-    const files = await drive.listFiles(copy.id);
+    const files = await driver.listFiles(copy.id);
     const sealedByteCounts = new Map(files.map(({ name, byteCount }) => [name, byteCount]));
     const byteCounts = new Map();
     for (const fileName of fileNames) {
@@ -46,7 +46,7 @@ export function createPhotoFiles({ copy, drive }, reportedIds) {
 
   async function deleteFile(fileName) {
     const fileId = await copy.deriveFileId(fileName);
-    await drive.deleteFile(getSealedPhotoPath(copy, fileId));
+    await driver.deleteFile(getSealedPhotoPath(copy, fileId));
     await deleteReport(fileId);
   }
 

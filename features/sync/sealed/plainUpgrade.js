@@ -8,7 +8,7 @@ import { getSealedPhotoPath } from "./photoFiles";
 const UPGRADE_DEVICE_ID = "0";
 
 /** `{ plainPath, sealedPath, byteCount }` for each plain file, in the same order on every device. */
-async function listConversions({ copy, drive }, listing) {
+async function listConversions({ copy, driver }, listing) {
   const conversions = [];
   for (const { name, byteCount } of listing.plainBatches) {
     const id = await copy.deriveFileId(name);
@@ -19,7 +19,7 @@ async function listConversions({ copy, drive }, listing) {
       byteCount
     });
   }
-  const plainPhotos = await drive.listFiles(PLAIN_PHOTO_DIRECTORY);
+  const plainPhotos = await driver.listFiles(PLAIN_PHOTO_DIRECTORY);
   for (const { name, byteCount } of plainPhotos.filter((file) => file.name.endsWith(".jpg"))) {
     conversions.push({
       plainPath: `${PLAIN_PHOTO_DIRECTORY}/${name}`,
@@ -30,16 +30,16 @@ async function listConversions({ copy, drive }, listing) {
   return conversions.sort((left, right) => compareStrings(left.plainPath, right.plainPath));
 }
 
-async function listSealedByteCounts({ copy, drive }, listing) {
-  const photos = await drive.listFiles(copy.id);
+async function listSealedByteCounts({ copy, driver }, listing) {
+  const photos = await driver.listFiles(copy.id);
   return new Map([
     ...listing.sealedFiles.map(({ name, byteCount }) => [getBatchPath(name), byteCount]),
     ...photos.map(({ name, byteCount }) => [getSealedPhotoPath(copy, name), byteCount])
   ]);
 }
 
-async function sealFile({ copy, drive }, { plainPath, sealedPath, byteCount }) {
-  const plaintext = await drive.readFile(plainPath);
+async function sealFile({ copy, driver }, { plainPath, sealedPath, byteCount }) {
+  const plaintext = await driver.readFile(plainPath);
   // The server has lost the content, so a device that holds it must send it again.
   if (!plaintext && (await copy.isListed(plainPath))) return;
   // The file was compacted or upgraded after it was listed, so the listing is out of date.
@@ -48,7 +48,7 @@ async function sealFile({ copy, drive }, { plainPath, sealedPath, byteCount }) {
   if (plaintext.length !== byteCount) throw new SyncError("damagedFile");
   await copy.writeFile(sealedPath, plaintext);
   if (await copy.isAuthentic(sealedPath)) return;
-  await drive.deleteFile(sealedPath);
+  await driver.deleteFile(sealedPath);
   throw new SyncError("damagedFile");
 }
 
@@ -56,9 +56,9 @@ async function sealFile({ copy, drive }, { plainPath, sealedPath, byteCount }) {
  * Gives each version 1 file a sealed counterpart with the same bytes, and reads it back. Deletes
  * no plain file, and resumes where an earlier call stopped.
  */
-export async function sealPlainFiles({ copy, drive }, listing, onProgress) {
-  const conversions = await listConversions({ copy, drive }, listing);
-  const sealedByteCounts = await listSealedByteCounts({ copy, drive }, listing);
+export async function sealPlainFiles({ copy, driver }, listing, onProgress) {
+  const conversions = await listConversions({ copy, driver }, listing);
+  const sealedByteCounts = await listSealedByteCounts({ copy, driver }, listing);
   const isUploaded = ({ sealedPath, byteCount }) =>
     sealedByteCounts.get(sealedPath) === byteCount + SEAL_OVERHEAD_BYTES;
 
@@ -68,6 +68,6 @@ export async function sealPlainFiles({ copy, drive }, listing, onProgress) {
     if (isUploaded(conversion) && nextConversion && isUploaded(nextConversion)) continue;
     onProgress?.({ task: "upgrade", completedCount: index, totalCount: conversions.length });
     if (isUploaded(conversion) && (await copy.isAuthentic(conversion.sealedPath))) continue;
-    await sealFile({ copy, drive }, conversion);
+    await sealFile({ copy, driver }, conversion);
   }
 }

@@ -20,20 +20,20 @@ async function readOrCreateDeviceId({ crypto, secrets }) {
   return deviceId;
 }
 
-/** The files on `drive` that are sealed with `diaryKey`. All encryption happens here. */
-export async function createSealedCopy({ crypto, drive, secrets }, { diaryKey, generation }) {
+/** The files on `driver` that are sealed with `diaryKey`. All encryption happens here. */
+export async function createSealedCopy({ crypto, driver, secrets }, { diaryKey, generation }) {
   const { keyId, encryptionKeyHex: keyHex, namingKeyHex } = await deriveKeys(crypto, diaryKey);
   const copyId = buildCopyId({ generation, keyId });
 
   // The path is authenticated, so a file opens only under the name that it was written with.
   async function writeFile(path, plaintext) {
     const additionalData = encodeText(path);
-    await drive.writeFile(path, await crypto.encryptBytes({ keyHex, plaintext, additionalData }));
+    await driver.writeFile(path, await crypto.encryptBytes({ keyHex, plaintext, additionalData }));
   }
 
   /** Resolves to null for a missing file. `plaintext` is null when authentication fails. */
   async function readFile(path) {
-    const sealedBytes = await drive.readFile(path);
+    const sealedBytes = await driver.readFile(path);
     if (!sealedBytes) return null;
     const additionalData = encodeText(path);
     const plaintext = await crypto.decryptBytes({ keyHex, sealedBytes, additionalData });
@@ -43,7 +43,7 @@ export async function createSealedCopy({ crypto, drive, secrets }, { diaryKey, g
   /** A server's index can outlive a file, which is then listed although it cannot be read. */
   async function isListed(path) {
     const [directory, name] = path.split("/");
-    return (await drive.listFiles(directory)).some((file) => file.name === name);
+    return (await driver.listFiles(directory)).some((file) => file.name === name);
   }
 
   const getFlagPath = (kind, id) => getBatchPath(buildSealedName({ copyId, kind, id }));

@@ -18,7 +18,7 @@ import { createSealedCopy } from "./sealedCopy";
 import { addMergedBatches, createEmptyToken } from "./syncToken";
 
 /**
- * The encrypted SyncStore on `drive`, a file driver whose calls reject with SyncError:
+ * The encrypted SyncStore on `driver`, a file driver whose calls reject with SyncError:
  *
  * listFiles(directory): every file in it as `{ name, byteCount }`; none if it does not exist.
  * readFile(path): the bytes, or null for a missing file.
@@ -27,16 +27,16 @@ import { addMergedBatches, createEmptyToken } from "./syncToken";
  * readAccount(): `{ url, userName }` or null, without a request.
  * connectAccount(login, signal), changePassword(password, signal), disconnectAccount().
  */
-export function createSealedStore({ clock, crypto, drive, secrets }) {
-  const keyring = createKeyring({ crypto, drive, secrets });
+export function createSealedStore({ clock, crypto, driver, secrets }) {
+  const keyring = createKeyring({ crypto, driver, secrets });
 
   async function getStatus() {
-    return { isConfigured: (await drive.readAccount()) !== null };
+    return { isConfigured: (await driver.readAccount()) !== null };
   }
 
   async function pullChanges(sinceToken, onProgress) {
     const { copy, listing, formerCopyId } = await openCopy(
-      { crypto, drive, keyring, secrets },
+      { crypto, driver, keyring, secrets },
       onProgress
     );
     const isSameCopy = sinceToken?.copyId === copy.id;
@@ -52,7 +52,7 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
     });
     const reportedPhotoIds = filterCopyFiles(listing, copy.id, "photo-report").map(({ id }) => id);
     const { readFile, listByteCounts, deleteFile } = createPhotoFiles(
-      { copy, drive },
+      { copy, driver },
       reportedPhotoIds
     );
     return {
@@ -73,33 +73,33 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
   async function reopenCopy(copyId) {
     const keyState = await keyring.readKeyState();
     if (!keyState.diaryKey) throw new SyncError("disconnected");
-    const copy = await createSealedCopy({ crypto, drive, secrets }, keyState);
+    const copy = await createSealedCopy({ crypto, driver, secrets }, keyState);
     if (copy.id !== copyId) throw new SyncError("keyChanged");
     return copy;
   }
 
   async function pushChanges(records, files, token) {
     const copy = await reopenCopy(token.copyId);
-    await emptyDamagedBatches(drive, token, records);
+    await emptyDamagedBatches(driver, token, records);
     const pushedToken = addMergedBatches(token, await writeBatches(copy, records));
-    const photoFiles = createPhotoFiles({ copy, drive }, token.reportedPhotoIds);
+    const photoFiles = createPhotoFiles({ copy, driver }, token.reportedPhotoIds);
     for (const file of files) await photoFiles.pushFile(file);
-    return compactBatches({ copy, drive }, await deleteObsoleteFiles(drive, pushedToken));
+    return compactBatches({ copy, driver }, await deleteObsoleteFiles(driver, pushedToken));
   }
 
   async function readAccount() {
-    const account = await drive.readAccount();
+    const account = await driver.readAccount();
     return account && { ...account, hasKey: (await keyring.readKeyState()).diaryKey !== null };
   }
 
   async function connectAccount(login, signal) {
     // A key that an interrupted disconnect left behind must not skip this account's key step.
-    if (!(await drive.readAccount())) await keyring.deleteKeyState();
-    await drive.connectAccount(login, signal);
+    if (!(await driver.readAccount())) await keyring.deleteKeyState();
+    await driver.connectAccount(login, signal);
   }
 
   async function disconnectAccount() {
-    await drive.disconnectAccount();
+    await driver.disconnectAccount();
     await keyring.deleteKeyState();
   }
 
@@ -110,7 +110,7 @@ export function createSealedStore({ clock, crypto, drive, secrets }) {
     account: {
       readAccount,
       connectAccount,
-      changePassword: drive.changePassword,
+      changePassword: driver.changePassword,
       disconnectAccount
     },
     diaryKey: keyring.userActions
