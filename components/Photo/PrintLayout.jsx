@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { PRINT_SHADOW } from "../../constants/papers";
 import { FIXED_COLORS } from "../../constants/themes";
+import { useAppearance } from "../../contexts/AppearanceContext";
 import { computePhotoLayout, PRINT_EDGE } from "../../features/photos/photoLayout";
 import { formatPercent } from "../../utils/geometry";
 import PhotoImage from "./PhotoImage";
@@ -26,11 +27,16 @@ function Print({ photo, width, height }) {
  * children })` returns the keyed control that holds one print; `style` positions it.
  */
 export default function PrintLayout({ photos, position, renderFrame }) {
+  // Rules would show as stubs in the gaps between prints.
+  const coversRuling = useAppearance().paper.ruling === "lines";
   const layout = computePhotoLayout(photos, position);
   if (layout.rows.length === 0) return null;
   return (
     <View className={position === "above" ? "pb-3 pt-2.5" : "pt-4"}>
-      <View className="w-full" style={{ aspectRatio: 1 / layout.height }}>
+      <View
+        className={`w-full ${coversRuling ? "bg-sheet" : ""}`}
+        style={{ aspectRatio: 1 / layout.height }}
+      >
         {layout.rows.flat().map(({ photo, left, top, width, height }) =>
           renderFrame({
             photo,
