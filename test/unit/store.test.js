@@ -93,6 +93,16 @@ describe("loading", () => {
     expect(listBodies(runtime)).toHaveLength(30);
   });
 
+  test("a corrupt launch index is not taken for a fresh install", async () => {
+    const services = await launchWithEntries(1);
+    await services.secrets.writeSecret("syncCredentials", { userName: "a" });
+    services.storage.values.set("meta/launchKeys", "{");
+
+    await createRuntime(services).prepareFirstScreen();
+
+    expect(await services.secrets.readSecret("syncCredentials")).toEqual({ userName: "a" });
+  });
+
   test("a version 1 store does not follow dark mode, at its second launch too", async () => {
     const storage = createFakeStorage(new Map([["meta/formatVersion", "1"]]));
 
