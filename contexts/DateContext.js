@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { createDateFormatter } from "../utils/dateFormatter";
-import { shiftDateKey } from "../utils/dates";
+import { shiftDateKey, toYearKey } from "../utils/dates";
 import { getTodayKey, toLocalDateKey, toTimestamp } from "../utils/localTime";
 import { useRuntime } from "./RuntimeContext";
 
@@ -53,7 +53,7 @@ export function DateProvider({ children }) {
       uses24HourClock: uses24hourClock,
       timeZone
     });
-    const isInCurrentYear = (dateKey) => dateKey.slice(0, 4) === todayKey.slice(0, 4);
+    const isInCurrentYear = (dateKey) => toYearKey(dateKey) === toYearKey(todayKey);
     return {
       ...formatter,
       todayKey,

@@ -6,7 +6,7 @@ import { useRuntime } from "./RuntimeContext";
 /**
  * The picker of the two settings screens that read a diary, `screenName` "backup" or "import".
  * Returns a function that resolves to `{ uri, name }`, or to null when the user cancels or the file
- * is handed over to the other screen. That screen's `onFileForwarded` is called, and its next pick
+ * is forwarded to the other screen. That screen's `onFileForwarded` is called, and its next pick
  * resolves to the same file.
  */
 export function useDiaryFilePicker(screenName, onFileForwarded) {
@@ -14,10 +14,10 @@ export function useDiaryFilePicker(screenName, onFileForwarded) {
   // Only the name is a route parameter: a link must not be able to point the app at a file.
   const { pickedName } = useLocalSearchParams();
   const forwardedNameRef = useRef(pickedName);
-  const handleHandOver = useEffectEvent(onFileForwarded);
+  const handleForwardedFile = useEffectEvent(onFileForwarded);
 
   useEffect(() => {
-    if (forwardedNameRef.current) handleHandOver();
+    if (forwardedNameRef.current) handleForwardedFile();
   }, []);
 
   async function pickFileName() {
@@ -31,9 +31,9 @@ export function useDiaryFilePicker(screenName, onFileForwarded) {
   }
 
   return async function pickDiaryFile() {
-    const handedName = forwardedNameRef.current;
+    const forwardedName = forwardedNameRef.current;
     forwardedNameRef.current = null;
-    const name = handedName ?? (await pickFileName());
+    const name = forwardedName ?? (await pickFileName());
     const uri = name && (await files.resolveUri(PICKED_FILE_PATH));
     return uri ? { uri, name } : null;
   };

@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { isDelivered } from "../features/letters/letterState";
+import { getDeliveredLetter } from "../features/letters/letterState";
 import { parseQuery } from "../features/search/parseQuery";
 import { prepareSearch, searchEntries } from "../features/search/searchEntries";
 import { useIsStoreComplete, useRuntime, useTimeline } from "./RuntimeContext";
@@ -9,10 +9,7 @@ import { useIsStoreComplete, useRuntime, useTimeline } from "./RuntimeContext";
 const PREPARE_DELAY_MS = 300;
 
 function createLetterGetter(store) {
-  return (entry) => {
-    const letter = store.getRecord("letters", entry.id);
-    return isDelivered(letter) ? letter : null;
-  };
+  return (entry) => getDeliveredLetter(store, entry.id);
 }
 
 /**

@@ -6,13 +6,18 @@ import { createRange, splitIntoChunks } from "./collections";
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 export const EPOCH_TIMESTAMP = new Date(0).toISOString();
 
+/** The "YYYY" of a date key or a month key. */
+export function toYearKey(key) {
+  return key.slice(0, 4);
+}
+
 export function toMonthKey(dateKey) {
   return dateKey.slice(0, 7);
 }
 
 /** The year of a date key or a month key, as a number. */
 export function getYear(key) {
-  return Number(key.slice(0, 4));
+  return Number(toYearKey(key));
 }
 
 /** The twelve month keys of `year`. */

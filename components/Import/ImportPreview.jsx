@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { summarizePlan } from "../../features/import/summarizePlan";
 import AppText from "../common/AppText";
-import Button from "../common/Button";
 import Card from "../common/Card";
+import ConfirmButtons from "../common/ConfirmButtons";
 import StampedText from "../common/StampedText";
 import EntryPage from "../Entry/EntryPage";
 import { describeCounts, describeSkippedPages } from "./importMessages";
@@ -35,15 +35,12 @@ export default function ImportPreview({ plan, onImport, onCancel }) {
         <EntryPage entry={sampleEntry} photos={NO_PHOTOS} />
       </View>
       <OmissionSection title="What can't come" omissions={plan.omissions} />
-      <View className="flex-row flex-wrap gap-3 pt-1">
-        <Button
-          label="Cancel"
-          variant="secondary"
-          className="min-w-[40%] grow"
-          onPress={onCancel}
-        />
-        <Button label="Import" className="min-w-[40%] grow" onPress={onImport} />
-      </View>
+      <ConfirmButtons
+        confirmLabel="Import"
+        className="pt-1"
+        onCancel={onCancel}
+        onConfirm={onImport}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useDates } from "../../contexts/DateContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { shiftLocalTime } from "../../utils/localTime";
 import AppText from "../common/AppText";
-import Button from "../common/Button";
+import ConfirmButtons from "../common/ConfirmButtons";
 import IconAction from "../common/IconAction";
 import InlineMessage from "../common/InlineMessage";
 import Popup from "../common/Popup";
@@ -76,15 +76,12 @@ export default function ReminderTimeChooser({ initialTime, onChoose, onClose }) 
             );
           })}
         </View>
-        <View className="mt-2 flex-row flex-wrap gap-3 px-5">
-          <Button
-            label="Cancel"
-            variant="secondary"
-            className="min-w-[40%] grow"
-            onPress={onClose}
-          />
-          <Button label="Remind me" className="min-w-[40%] grow" onPress={() => onChoose(time)} />
-        </View>
+        <ConfirmButtons
+          confirmLabel="Remind me"
+          className="mt-2 px-5"
+          onCancel={onClose}
+          onConfirm={() => onChoose(time)}
+        />
       </View>
     </Popup>
   );

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import AppText from "./AppText";
-import Button from "./Button";
+import ConfirmButtons from "./ConfirmButtons";
 import Popup from "./Popup";
 
 /** The two-button confirmation. `onClose` runs for both buttons, before `onConfirm`. */
 export default function Dialog({
   title,
   message,
-  cancelLabel = "Cancel",
+  cancelLabel,
   confirmLabel,
-  isDestructive = false,
+  isDestructive,
   onConfirm,
   onClose
 }) {
@@ -27,20 +27,14 @@ export default function Dialog({
         <AppText color="inkSoft" className="text-center">
           {message}
         </AppText>
-        <View className="mt-4 flex-row flex-wrap gap-3">
-          <Button
-            label={cancelLabel}
-            variant="secondary"
-            className="min-w-[40%] grow"
-            onPress={onClose}
-          />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? "danger" : "primary"}
-            className="min-w-[40%] grow"
-            onPress={handleConfirm}
-          />
-        </View>
+        <ConfirmButtons
+          cancelLabel={cancelLabel}
+          confirmLabel={confirmLabel}
+          isDestructive={isDestructive}
+          className="mt-4"
+          onCancel={onClose}
+          onConfirm={handleConfirm}
+        />
       </View>
     </Popup>
   );

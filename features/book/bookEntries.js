@@ -1,15 +1,14 @@
 import { sumBy } from "../../utils/collections";
-import { isDelivered } from "../letters/letterState";
+import { getDeliveredLetter } from "../letters/letterState";
 
 const DATE_KEY_LENGTHS = { year: 4, month: 7, day: 10 };
 
 /** A book entry is `{ entry, photos, letter }`: all that is printed for one page of the diary. */
 export function createBookEntry(store, entry) {
-  const letter = store.getRecord("letters", entry.id);
   return {
     entry,
     photos: store.getEntryPhotos(entry.id),
-    letter: isDelivered(letter) ? letter : null
+    letter: getDeliveredLetter(store, entry.id)
   };
 }
 

@@ -1,4 +1,4 @@
-import { shiftDateKey, shiftMonthKey, toMonthKey } from "../../utils/dates";
+import { shiftDateKey, shiftMonthKey, toMonthKey, toYearKey } from "../../utils/dates";
 
 // A range is `{ firstDateKey, lastDateKey }` and includes both days.
 
@@ -8,12 +8,11 @@ export function getMonthRange(dateKey) {
   return { firstDateKey: `${monthKey}-01`, lastDateKey };
 }
 
-function getYear(dateKey) {
-  return dateKey.slice(0, 4);
-}
-
 export function getYearRange(dateKey) {
-  return { firstDateKey: `${getYear(dateKey)}-01-01`, lastDateKey: `${getYear(dateKey)}-12-31` };
+  return {
+    firstDateKey: `${toYearKey(dateKey)}-01-01`,
+    lastDateKey: `${toYearKey(dateKey)}-12-31`
+  };
 }
 
 function isSameRange(left, right) {
@@ -21,7 +20,7 @@ function isSameRange(left, right) {
 }
 
 export function isWithinOneYear({ firstDateKey, lastDateKey }) {
-  return getYear(firstDateKey) === getYear(lastDateKey);
+  return toYearKey(firstDateKey) === toYearKey(lastDateKey);
 }
 
 function coversWholeMonths({ firstDateKey, lastDateKey }) {
@@ -40,7 +39,7 @@ function formatEnds({ firstDateKey, lastDateKey }, formatDateKey, separator) {
 /** The `title` and `subtitle` of a book's cover, and a `label` that says both in one line. */
 export function describeRange(range, dateFormatter) {
   const { formatMonth, formatMonthAndYear, formatDayAndMonth, formatDateWithYear } = dateFormatter;
-  const years = formatEnds(range, getYear, "–");
+  const years = formatEnds(range, toYearKey, "–");
   if (isSameRange(range, getMonthRange(range.firstDateKey))) {
     const monthKey = toMonthKey(range.firstDateKey);
     return { title: formatMonth(monthKey), subtitle: years, label: formatMonthAndYear(monthKey) };
@@ -59,6 +58,6 @@ export function buildFileName(range) {
   const { firstDateKey } = range;
   let period = formatEnds(range, (dateKey) => dateKey, "-to-");
   if (isSameRange(range, getMonthRange(firstDateKey))) period = toMonthKey(firstDateKey);
-  if (isSameRange(range, getYearRange(firstDateKey))) period = getYear(firstDateKey);
+  if (isSameRange(range, getYearRange(firstDateKey))) period = toYearKey(firstDateKey);
   return `dear-morrow-${period}.pdf`;
 }

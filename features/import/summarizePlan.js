@@ -1,3 +1,4 @@
+import { toYearKey } from "../../utils/dates";
 import { truncateText } from "../../utils/text";
 
 const SAMPLE_LENGTH = 160;
@@ -12,7 +13,7 @@ function scorePage({ title, mood, body }) {
 
 /** What the preview says about a `plan` with at least one page. */
 export function summarizePlan({ pages }) {
-  const years = [...new Set(pages.map((page) => page.entryDate.slice(0, 4)))].sort();
+  const years = [...new Set(pages.map((page) => toYearKey(page.entryDate)))].sort();
   const { id, entryDate, createdAt, title, mood, body } = pages.reduce((best, page) =>
     scorePage(page) > scorePage(best) ? page : best
   );

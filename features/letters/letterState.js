@@ -31,6 +31,12 @@ export function isDelivered(letter) {
   return getLetterState(letter) === "delivered";
 }
 
+/** The letter of `entryId` if it has been delivered, otherwise null. */
+export function getDeliveredLetter(reader, entryId) {
+  const letter = reader.getRecord("letters", entryId);
+  return isDelivered(letter) ? letter : null;
+}
+
 /** True for a letter that is pending, being written or failed. */
 export function isWaiting(letter) {
   return canTransition(letter, "cancel");

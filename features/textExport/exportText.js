@@ -1,5 +1,6 @@
 import { EXPORT_DIRECTORY } from "../../constants/paths";
 import { encodeText } from "../../utils/bytes";
+import { toYearKey } from "../../utils/dates";
 import { getTodayKey } from "../../utils/localTime";
 import { processFiles } from "../backup/processFiles";
 import { writeZipFile } from "../backup/zipWriter";
@@ -24,7 +25,7 @@ function listPages(store) {
 
 /** Resolves to the number of the page's photos whose file is not on this device. */
 async function addPageFiles(files, addFile, { name, entry, photos, letter }) {
-  const year = entry.entryDate.slice(0, 4);
+  const year = toYearKey(entry.entryDate);
   const addedPhotos = [];
   for (const photo of photos) {
     if (!(await files.hasFile(getPhotoPath(photo.fileName)))) continue;
