@@ -14,9 +14,13 @@ export function runWithTimeout(promise, timeoutMs) {
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timerId));
 }
 
+export function waitForDelay(delayMs) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 /** Lets pending input and rendering run between the slices of a long task. */
 export function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return waitForDelay(0);
 }
 
 /** Returns a function that yields to the event loop once `sliceDurationMs` have passed. */

@@ -1,5 +1,5 @@
 import { SyncError } from "../../features/sync/syncStore";
-import { runWithTimeout } from "../../utils/async";
+import { runWithTimeout, waitForDelay } from "../../utils/async";
 import { encodeText } from "../../utils/bytes";
 
 const DEFAULT_TIMEOUT_MS = 30 * 1000;
@@ -17,6 +17,8 @@ const REASONS_BY_STATUS = {
 };
 
 const MULTI_STATUS = 207;
+const LOCKED = 423;
+const LOCK_RETRY_DELAYS_MS = [50, 250, 700, 2000];
 const WRITE_METHODS = ["PUT", "DELETE", "MKCOL"];
 
 function acceptsBasicLogin(headers) {
@@ -77,6 +79,16 @@ async function runAbortableRequest(url, init, { signal, timeoutMs }) {
   }
 }
 
+/** rclone and Nextcloud lock a path for as long as another device's request writes it. */
+async function retryWhileLocked(runRequest) {
+  for (const delayMs of LOCK_RETRY_DELAYS_MS) {
+    const result = await runRequest();
+    if (result.response.status !== LOCKED) return result;
+    await waitForDelay(delayMs);
+  }
+  return runRequest();
+}
+
 /**
  * Sends `method` to `path` under `account.url`. Resolves to the response body, or to null for one
  * of `toleratedStatuses`; any other failure rejects with SyncError.
@@ -96,10 +108,9 @@ export async function sendRequest(account, method, path, options = {}) {
     redirect: "manual",
     credentials: "omit"
   };
-  const { response, bytes } = await runAbortableRequest(account.url + path, init, {
-    signal,
-    timeoutMs
-  });
+  const { response, bytes } = await retryWhileLocked(() =>
+    runAbortableRequest(account.url + path, init, { signal, timeoutMs })
+  );
   if (toleratedStatuses.includes(response.status)) return null;
   if (!response.ok) throw new SyncError(getFailureReason(response));
   if (isFailedWrite(method, response, bytes)) throw new SyncError("unexpectedResponse");

@@ -43,6 +43,7 @@ test.each([
   [401, "unauthorized"],
   [403, "forbidden"],
   [413, "tooLarge"],
+  [423, "busy"],
   [429, "busy"],
   [503, "busy"],
   [507, "storageFull"]
@@ -73,6 +74,34 @@ test("a server that answers 409 under a missing directory works", async () => {
   await syncDevices(phone, tablet);
 
   expect(snapshotDiary(tablet)).toEqual(DIARY);
+});
+
+describe("a path that is locked while another device writes it", () => {
+  /** Answers 423 to the first `method` request for each path, as rclone and Nextcloud can. */
+  function lockEachPathOnce(method) {
+    const unlockedPaths = new Set();
+    server.state.interceptRequest = (request, response) => {
+      if (request.method !== method || unlockedPaths.has(request.url)) return false;
+      unlockedPaths.add(request.url);
+      return response.writeHead(423).end();
+    };
+  }
+
+  test.each(["MKCOL", "PUT", "GET", "DELETE"])("does not fail a run at %s", async (method) => {
+    lockEachPathOnce(method);
+
+    await syncDevices(phone, tablet);
+
+    expect([getSyncPhase(tablet), snapshotDiary(tablet)]).toEqual(["upToDate", DIARY]);
+  });
+
+  test("does not fail Connect", async () => {
+    lockEachPathOnce("MKCOL");
+
+    const { syncStore } = await launchWebDavDevice(server.url);
+
+    expect(await syncStore.status()).toEqual({ isConfigured: true });
+  });
 });
 
 // A first sync reads the batch listing, a batch, the photo listing and a photo.
