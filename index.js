@@ -50,7 +50,7 @@ const { letterDelivery } = launch({
   secrets,
   sharing,
   storage,
-  syncStore: createWebDavSyncStore({ clock, crypto, secrets }),
+  syncStore: createWebDavSyncStore({ clock, crypto, files, secrets }),
   systemSettings
 });
 

@@ -3,8 +3,8 @@ import { createWebDavConnection } from "./webdavConnection";
 import { createWebDavFiles } from "./webdavFiles";
 
 /** The encrypted SyncStore on a WebDAV server. */
-export function createWebDavSyncStore({ clock, crypto, secrets }) {
+export function createWebDavSyncStore({ clock, crypto, files, secrets }) {
   const { sendAccountRequest, ...accountCalls } = createWebDavConnection({ secrets });
   const driver = { ...accountCalls, ...createWebDavFiles(sendAccountRequest) };
-  return createSealedStore({ clock, crypto, driver, secrets });
+  return createSealedStore({ clock, crypto, driver, files, secrets });
 }

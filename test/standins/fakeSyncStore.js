@@ -85,10 +85,14 @@ function scopeSecrets(secrets, flags) {
 }
 
 /**
- * The sealed store on a local directory, which is configured while `flags.usesFakeCloud` is set.
- * It skips the key step unless `flags.cloudAsksForKey` is set.
+ * The sealed store on the directory `prefix` of `cloudFiles`. It is configured while
+ * `flags.usesFakeCloud` is set, and skips the key step unless `flags.cloudAsksForKey` is set.
  */
-export function createFakeSyncStore({ clock, crypto, files, secrets }, flags, prefix = "sync/") {
-  const driver = createFolderDriver(files, flags, prefix);
-  return createSealedStore({ clock, crypto, driver, secrets: scopeSecrets(secrets, flags) });
+export function createFakeSyncStore(
+  { clock, crypto, files, secrets },
+  flags,
+  { cloudFiles = files, prefix = "sync/" } = {}
+) {
+  const driver = createFolderDriver(cloudFiles, flags, prefix);
+  return createSealedStore({ clock, crypto, driver, files, secrets: scopeSecrets(secrets, flags) });
 }

@@ -11,10 +11,10 @@ import { launchRuntime } from "./testRuntime";
 /** Returns `services` with the stand-in SyncStore, which is the sealed store, on `cloud`. */
 export function connectBatchStore(services, cloud) {
   services.flags.usesFakeCloud = true;
-  const files = createFakeFiles(createMemoryDisk(cloud));
+  const cloudFiles = createFakeFiles(createMemoryDisk(cloud));
   return {
     ...services,
-    syncStore: createFakeSyncStore({ ...services, files }, services.flags, "")
+    syncStore: createFakeSyncStore(services, services.flags, { cloudFiles, prefix: "" })
   };
 }
 

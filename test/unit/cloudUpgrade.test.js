@@ -143,6 +143,42 @@ test("two devices that upgrade at once with their own keys leave one whole copy"
   }
 });
 
+describe.each([
+  ["batch", (path) => path.includes(".batch.")],
+  ["photo", (path) => !path.startsWith("batches/")]
+])("when another device finishes the upgrade during the upload of a %s", (_kind, isUploadPath) => {
+  /** Calls `injectFault(device, path)` once the plain copy is deleted, just before that upload. */
+  async function runOverlappingUpgrades(injectFault) {
+    const device = await launchWithoutKey();
+    await device.syncStore.diaryKey.startFirstCopy(DIARY_KEY);
+    device.flags.onCloudRequest = async ({ method, path }) => {
+      if (method !== "PUT" || !isUploadPath(path)) return;
+      device.flags.onCloudRequest = null;
+      await launchWithKey(DIARY_KEY);
+      injectFault(device, path);
+    };
+    await syncDevices(device);
+    return device;
+  }
+
+  test("a cut-off upload is sent again", async () => {
+    const device = await runOverlappingUpgrades(({ flags }) => (flags.requestsUntilOutage = 0));
+    device.flags.requestsUntilOutage = Infinity;
+
+    await syncDevices(device);
+
+    await expectWholeSealedCloud();
+  });
+
+  test("a failed read-back does not remove the file", async () => {
+    await runOverlappingUpgrades(({ flags }, path) => {
+      flags.onCloudRequest = () => (flags.cloudLostPaths = new Set([path]));
+    });
+
+    await expectWholeSealedCloud();
+  });
+});
+
 test.each([0, 1])(
   "a finished upgrade (key %i) wins over another key's unfinished one",
   async (index) => {

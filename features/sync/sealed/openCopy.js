@@ -3,6 +3,7 @@ import { SyncError } from "../syncStore";
 import { FORMAT_MARKER_NAME, getBatchPath, readListing } from "./cloudLayout";
 import { sealPlainFiles } from "./plainUpgrade";
 import { createSealedCopy } from "./sealedCopy";
+import { replayUploadJournal } from "./uploadJournal";
 
 // 1.0.0 reads this as a batch in a newer format, and pauses before it uploads anything.
 const FORMAT_MARKER_TEXT = '{"formatVersion":2}';
@@ -32,7 +33,7 @@ async function authorizeUpgrade(copy, { isCreatedHere }) {
  * Resolves to this device's `copy` and a `listing`, after creating the copy or upgrading a version 1
  * cloud where needed. Rejects, with nothing written, while the user has a key step to take.
  */
-export async function openCopy({ crypto, driver, keyring, secrets }, onProgress) {
+export async function openCopy({ crypto, driver, files, keyring, secrets }, onProgress) {
   const keyState = await keyring.readKeyState();
   const copy = keyState.diaryKey && (await createSealedCopy({ crypto, driver, secrets }, keyState));
 
@@ -48,11 +49,12 @@ export async function openCopy({ crypto, driver, keyring, secrets }, onProgress)
   if (listing.formatMarker?.byteCount !== FORMAT_MARKER_TEXT.length) {
     await driver.writeFile(getBatchPath(FORMAT_MARKER_NAME), encodeText(FORMAT_MARKER_TEXT));
   }
+  await replayUploadJournal({ copy, driver, files });
   if (isVersion1Cloud(listing, keyState)) {
     await authorizeUpgrade(copy, keyState);
-    await sealPlainFiles({ copy, driver }, await readCheckedListing(), onProgress);
+    await sealPlainFiles({ copy, driver, files }, await readCheckedListing(), onProgress);
     // The second pass takes what a 1.0.0 run that began before the marker has added since.
-    await sealPlainFiles({ copy, driver }, await readCheckedListing(), onProgress);
+    await sealPlainFiles({ copy, driver, files }, await readCheckedListing(), onProgress);
   }
   if (!listing.readyCopyIds.includes(copy.id)) {
     await copy.writeFlag("ready");

@@ -3,6 +3,7 @@ import { SyncError } from "../syncStore";
 import { buildBatchName } from "./batchFiles";
 import { getBatchPath, PLAIN_PHOTO_DIRECTORY, SEAL_OVERHEAD_BYTES } from "./cloudLayout";
 import { getSealedPhotoPath } from "./photoFiles";
+import { uploadWithJournal } from "./uploadJournal";
 
 // An upgraded batch has the same name whichever device seals it.
 const UPGRADE_DEVICE_ID = "0";
@@ -38,7 +39,7 @@ async function listSealedByteCounts({ copy, driver }, listing) {
   ]);
 }
 
-async function sealFile({ copy, driver }, { plainPath, sealedPath, byteCount }) {
+async function sealFile({ copy, driver, files }, { plainPath, sealedPath, byteCount }) {
   const plaintext = await driver.readFile(plainPath);
   // The server has lost the content, so a device that holds it must send it again.
   if (!plaintext && (await copy.isListed(plainPath))) return;
@@ -46,17 +47,14 @@ async function sealFile({ copy, driver }, { plainPath, sealedPath, byteCount }) 
   if (!plaintext) throw new SyncError("busy");
   // A plain file cannot prove that it is whole, so it must have the listed size.
   if (plaintext.length !== byteCount) throw new SyncError("damagedFile");
-  await copy.writeFile(sealedPath, plaintext);
-  if (await copy.isAuthentic(sealedPath)) return;
-  await driver.deleteFile(sealedPath);
-  throw new SyncError("damagedFile");
+  await uploadWithJournal({ copy, driver, files }, sealedPath, plaintext);
 }
 
 /**
  * Gives each version 1 file a sealed counterpart with the same bytes, and reads it back. Deletes
  * no plain file, and resumes where an earlier call stopped.
  */
-export async function sealPlainFiles({ copy, driver }, listing, onProgress) {
+export async function sealPlainFiles({ copy, driver, files }, listing, onProgress) {
   const conversions = await listConversions({ copy, driver }, listing);
   const sealedByteCounts = await listSealedByteCounts({ copy, driver }, listing);
   const isUploaded = ({ sealedPath, byteCount }) =>
@@ -68,6 +66,6 @@ export async function sealPlainFiles({ copy, driver }, listing, onProgress) {
     if (isUploaded(conversion) && nextConversion && isUploaded(nextConversion)) continue;
     onProgress?.({ task: "upgrade", completedCount: index, totalCount: conversions.length });
     if (isUploaded(conversion) && (await copy.isAuthentic(conversion.sealedPath))) continue;
-    await sealFile({ copy, driver }, conversion);
+    await sealFile({ copy, driver, files }, conversion);
   }
 }

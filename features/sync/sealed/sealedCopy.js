@@ -26,9 +26,12 @@ export async function createSealedCopy({ crypto, driver, secrets }, { diaryKey, 
   const copyId = buildCopyId({ generation, keyId });
 
   // The path is authenticated, so a file opens only under the name that it was written with.
+  function sealBytes(path, plaintext) {
+    return crypto.encryptBytes({ keyHex, plaintext, additionalData: encodeText(path) });
+  }
+
   async function writeFile(path, plaintext) {
-    const additionalData = encodeText(path);
-    await driver.writeFile(path, await crypto.encryptBytes({ keyHex, plaintext, additionalData }));
+    await driver.writeFile(path, await sealBytes(path, plaintext));
   }
 
   /** Resolves to null for a missing file. `plaintext` is null when authentication fails. */
@@ -66,6 +69,7 @@ export async function createSealedCopy({ crypto, driver, secrets }, { diaryKey, 
     /** The same on every device, and meaningless without the key. */
     deriveFileId: async (name) =>
       (await crypto.computeSha256(`${namingKeyHex}/${name}`)).slice(0, FILE_ID_LENGTH),
+    sealBytes,
     writeFile,
     readFile,
     isListed,

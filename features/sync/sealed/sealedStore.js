@@ -16,6 +16,7 @@ import { createPhotoFiles } from "./photoFiles";
 import { pullBatches } from "./pullBatches";
 import { createSealedCopy } from "./sealedCopy";
 import { addMergedBatches, createEmptyToken } from "./syncToken";
+import { clearUploadJournal } from "./uploadJournal";
 
 /**
  * The encrypted SyncStore on `driver`, a file driver whose calls reject with SyncError:
@@ -27,7 +28,7 @@ import { addMergedBatches, createEmptyToken } from "./syncToken";
  * readAccount(): `{ url, userName }` or null, without a request.
  * connectAccount(login, signal), changePassword(password, signal), disconnectAccount().
  */
-export function createSealedStore({ clock, crypto, driver, secrets }) {
+export function createSealedStore({ clock, crypto, driver, files, secrets }) {
   const keyring = createKeyring({ crypto, driver, secrets });
 
   async function getStatus() {
@@ -36,7 +37,7 @@ export function createSealedStore({ clock, crypto, driver, secrets }) {
 
   async function pullChanges(sinceToken, onProgress) {
     const { copy, listing, formerCopyId } = await openCopy(
-      { crypto, driver, keyring, secrets },
+      { crypto, driver, files, keyring, secrets },
       onProgress
     );
     const isSameCopy = sinceToken?.copyId === copy.id;
@@ -101,6 +102,7 @@ export function createSealedStore({ clock, crypto, driver, secrets }) {
   async function disconnectAccount() {
     await driver.disconnectAccount();
     await keyring.deleteKeyState();
+    await clearUploadJournal(files);
   }
 
   return {
