@@ -24,12 +24,24 @@ const APACHE_MODULES = [
 const POLL_INTERVAL_MS = 25;
 const MAX_POLL_COUNT = 1200;
 
-async function findFreePort() {
+// Below the ephemeral range, so no other test's socket takes a port before its server starts.
+let nextPort = 20000 + (process.pid % 100) * 100;
+
+async function isPortFree(port) {
   const server = net.createServer();
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const { port } = server.address();
+  try {
+    await once(server.listen(port, "127.0.0.1"), "listening");
+  } catch (error) {
+    if (error.code === "EADDRINUSE") return false;
+    throw error;
+  }
   await once(server.close(), "close");
-  return port;
+  return true;
+}
+
+async function findFreePort() {
+  const port = nextPort++;
+  return (await isPortFree(port)) ? port : findFreePort();
 }
 
 function isListening(port) {
