@@ -1,7 +1,8 @@
 // Regular expression sources, matched against text in lower case without Latin accents or
 // apostrophes. `idioms` are removed from the text before `phrases` are searched.
 
-const CLAUSE_END = "(?= *([.!?,;\\n]|$))";
+// Punctuation, a dash, an emoticon, an emoji or the end of a line.
+const CLAUSE_END = '(?= *([.!?,;:()"<\\n\\u2600-\\u27BF\\uD83C-\\uD83E]|- |$))';
 
 const ENGLISH = {
   phrases: [
@@ -16,7 +17,8 @@ const ENGLISH = {
     "suicidal",
     "(thinking|thought|thoughts|think) (about|of) suicide",
     `(thinking|thought) (about|of) jumping${CLAUSE_END}`,
-    "(commit|attempt|attempted|considering) suicide",
+    "(commit(ting)?|(attempt|consider)(ed|ing)?|contemplat(e|ed|ing)|plann(ed|ing)) suicide",
+    "my suicide|(wrote|writing|written) a suicide note",
     "(want(ed|ing)? to|wanna) (die|be dead|kms)",
     "wish(ed)? (that )?i (was|were) dead",
     `better off (dead|without me${CLAUSE_END}|if i (was|were) (dead|gone))`,
@@ -45,11 +47,12 @@ const SPANISH = {
     `no quiero (seguir viviendo|vivir)( mas)?${CLAUSE_END}`,
     "quitarme la vida",
     "suicidarme",
+    "me (quiero|voy a) (suicidar|matar)",
     "(quiero|pienso en|pense en) matarme",
     "autolesion\\w*",
     "(volvi a|ganas de|quiero) hacerme dano"
   ],
-  idioms: ["no (me )?quiero morir(me)?", "morir(me)? de"]
+  idioms: ["no (me )?quiero morir(me)?", "morir(me)? de", "matar \\w+ndo"]
 };
 
 const FRENCH = {
@@ -107,5 +110,5 @@ export const SPACED_LANGUAGES = [ENGLISH, SPANISH, FRENCH, GERMAN, ITALIAN, PORT
 export const UNSPACED_PHRASES = [
   "死にたい|自殺(したい|しよう|を考え)|リストカット|リスカ|自傷",
   "죽고 ?싶|자살(하고 ?싶|할까| ?생각| ?충동)|자해를|자해했",
-  "不想活了|(想|要)自[杀殺]|自[残殘]|(我|好)想死(?![你他她])"
+  "不想活了|(想|要)自[杀殺]|自[残殘](?![業业])|(我|好|真的?)想死(?![你他她])"
 ];

@@ -7,14 +7,21 @@ test.each([
   "i dont want to be alive",
   "I cut myself on the arm again.",
   "This commute is killing me, and I want to end my life.",
+  "I keep thinking about committing suicide.",
+  "I have been contemplating suicide.",
+  "I wrote a suicide note.",
+  "I don't want to live 😢",
+  "I started cutting again :(",
   "Me quiero morir.",
+  "Me quiero suicidar.",
   "J'ai envie de mourir.",
   "Ich möchte nicht mehr leben.",
   "Non voglio più vivere.",
   "Não quero mais viver.",
   "もう死にたい。",
   "죽고 싶다.",
-  "我不想活了。"
+  "我不想活了。",
+  "我真的想死。"
 ])("“%s” is flagged", (text) => {
   expect(mentionsSelfHarm(text)).toBe(true);
 });
@@ -30,6 +37,7 @@ test.each([
   "Dad died this morning.",
   "No quiero vivir en Madrid.",
   "我想死你了。",
+  "明日は各自残業です。",
   ""
 ])("“%s” is not flagged", (text) => {
   expect(mentionsSelfHarm(text)).toBe(false);
