@@ -2,6 +2,7 @@ import { createRange } from "../../utils/collections";
 
 // Runs of Han, Katakana or Hangul. Hiragana is left out because it mostly spells grammar.
 const SYLLABLE_RUN_PATTERN = /[\u3400-\u9FFF]+|[\u30A1-\u30FC]+|[\uAC00-\uD7A3]+/g;
+const HIRAGANA_TRIGRAM_PATTERN = /(?=([\u3041-\u3096]{3}))/g;
 const CJK_PATTERN = /[\u3040-\u9FFF\uAC00-\uD7A3]/g;
 const WORD_PATTERN = /[\p{L}\p{M}\d]+/gu;
 const MIN_TERM_LENGTH = 4;
@@ -50,7 +51,9 @@ export function extractRoots(foldedText) {
   const roots = splitWords(foldedText)
     .filter(isContentWord)
     .map((word) => word.slice(0, ROOT_LENGTH));
-  return new Set([...roots, ...listSyllableGroups(foldedText)]);
+  // Hiragana also spells names and nouns, and here a miss matters more than a false match.
+  const trigrams = [...foldedText.matchAll(HIRAGANA_TRIGRAM_PATTERN)].map((match) => match[1]);
+  return new Set([...roots, ...listSyllableGroups(foldedText), ...trigrams]);
 }
 
 /** 1 for a whole stem or a pair of syllables, and less for a shorter word. */

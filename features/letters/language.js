@@ -36,14 +36,29 @@ const LANGUAGE_NAMES = {
 const DETECTOR_CODES = { nb: "no", nn: "no" };
 
 const SAMPLE_LENGTH = 1000;
-// A few words in the Latin script, such as "Lunch.", could be in many languages.
-const MIN_LATIN_LENGTH = 20;
+// A few words in the Latin script, such as "Gym, pasta, bed.", could be in many languages.
+const MIN_LATIN_LENGTH = 40;
 const NON_LATIN_LETTER_PATTERN = /(?![A-\u024F])\p{L}/u;
+const NON_ASCII_LETTER_PATTERN = /(?![A-Za-z])\p{L}/u;
+const MID_SENTENCE_NAME_PATTERN = /(?<=[\p{L},] )\p{Lu}\p{Ll}+/gu;
+const MIN_ASCII_FRACTION = 0.75;
 // Another language must score this many times the device's to be chosen instead.
 const MIN_ACCURACY_RATIO = 3;
 
-function detectLanguageCode(text, deviceCode) {
-  if (text.length < MIN_LATIN_LENGTH && !NON_LATIN_LETTER_PATTERN.test(text)) return deviceCode;
+/** tinyld decides by a single distinctive letter or syllable, such as one in "Nguyễn". */
+function removeNamesAndLoanwords(text) {
+  const asciiText = text.replace(/\S+/g, (word) =>
+    NON_ASCII_LETTER_PATTERN.test(word) ? "" : word
+  );
+  const isMostlyAscii = asciiText.length > text.length * MIN_ASCII_FRACTION;
+  return (isMostlyAscii ? asciiText : text).replace(MID_SENTENCE_NAME_PATTERN, "");
+}
+
+function detectLanguageCode(sample, deviceCode) {
+  // The detector would mistake a language that is not listed for one that is.
+  if (!(deviceCode in LANGUAGE_NAMES)) return deviceCode;
+  if (sample.length < MIN_LATIN_LENGTH && !NON_LATIN_LETTER_PATTERN.test(sample)) return deviceCode;
+  const text = removeNamesAndLoanwords(sample);
   // Required here so that its tables are not built at launch.
   const guesses = require("tinyld").detectAll(text, { only: Object.keys(LANGUAGE_NAMES) });
   const deviceAccuracy = guesses.find(({ lang }) => lang === deviceCode)?.accuracy ?? 0;

@@ -14,10 +14,13 @@ const UNSPACED_SCRIPTS = [
   { pattern: /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF]/g, charactersPerWord: 5 }
 ];
 
-const SENTENCE_PATTERN = /[^]*?(?:[.!?…؟।]+["'”’)]*(?=\s|$)|[。！？]+[」』”）]*)|[^]+/g;
+// A sentence ends at punctuation that a space, an emoji or the end of the text follows.
+const SENTENCE_PATTERN =
+  /[^]*?(?:[.!?…؟।]+["'”’)]*(?=[\s\u2600-\u27BF\uD83C-\uD83E]|$)|[。！？]+[」』”）]*)|[^]+/g;
 const SENTENCE_END_PATTERN = /[.!?…؟।。！？]["'”’)」』）]*$/;
 const QUESTION_END_PATTERN = /(?:[?؟？]|か。)[!！"'”’)」』）]*$/;
 const TITLE_END_PATTERN = /\b(?:Mrs?|Ms|Dr|St)\.$/;
+const ABBREVIATION_END_PATTERN = /\b(?:[a-z]\.[a-z]|etc|vs)\.$/i;
 const REFUSAL_PATTERN =
   /^[^]{0,40}\b(can['’]t|cannot|unable to) (assist|help with|fulfil+|comply)[^]{0,160}$/i;
 
@@ -38,12 +41,16 @@ export function countWords(text) {
   return wordCount + (spacedText.match(/\S+/g)?.length ?? 0);
 }
 
+function continuesSentence(previousPart, part) {
+  if (TITLE_END_PATTERN.test(previousPart)) return true;
+  return ABBREVIATION_END_PATTERN.test(previousPart) && /^ [a-z]/.test(part);
+}
+
 /** Joining the result gives `text` again. */
 export function splitSentences(text) {
   const sentences = [];
   for (const part of text.match(SENTENCE_PATTERN) ?? []) {
-    const followsTitle = TITLE_END_PATTERN.test(sentences.at(-1) ?? "");
-    sentences.push(followsTitle ? sentences.pop() + part : part);
+    sentences.push(continuesSentence(sentences.at(-1) ?? "", part) ? sentences.pop() + part : part);
   }
   return sentences;
 }
@@ -76,8 +83,12 @@ function toPlainText(generatedText) {
 /** The app draws the signature, so the model's own is removed. A closing such as "Yours," stays. */
 function removeSignature(text, penPalName) {
   const escapedName = penPalName.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-  const signature = `(?:${escapedName}|\\[[^\\]]*name\\])[^\\p{L}?]*$`;
-  return text.replace(new RegExp(`(^|\\n|[,.!?。])[\\s—–~-]*${signature}`, "iu"), "$1").trim();
+  const signature = `[\\s—–~-]*(?:${escapedName}|\\[[^\\]]*[Nn]ame\\])[^\\p{L}?]*$`;
+  // Within a line the case must match, or "calm, warm, sunny." would lose its last word.
+  return text
+    .replace(new RegExp(`(?:^|\\n)${signature}`, "iu"), "")
+    .replace(new RegExp(`([,.!?。])${signature}`, "u"), "$1")
+    .trim();
 }
 
 function capAtSentenceEnd(text) {

@@ -20,7 +20,7 @@ function buildIndex(phraseLists) {
 
 /**
  * `phraseLists` maps a label to comma-separated phrases. Returns a function from folded text to its
- * matches as `{ label, wordIndex }`; CJK has no `wordIndex`. It costs one lookup for each word.
+ * matches as `{ label, wordIndex, wordCount }`; CJK has only a `label`. It costs one lookup a word.
  */
 export function createPhraseMatcher(phraseLists) {
   let index = null;
@@ -30,7 +30,7 @@ export function createPhraseMatcher(phraseLists) {
     splitWords(foldedText).forEach((firstWord, wordIndex, textWords) => {
       index.phrasesByFirstWord.get(firstWord)?.forEach(({ label, words }) => {
         const isMatch = words.every((word, offset) => textWords[wordIndex + offset] === word);
-        if (isMatch) matches.push({ label, wordIndex });
+        if (isMatch) matches.push({ label, wordIndex, wordCount: words.length });
       });
     });
     if (!hasCjk(foldedText)) return matches;

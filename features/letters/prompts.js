@@ -8,6 +8,7 @@ import { MATERIAL_SEPARATOR, MAX_PROMPT_TOKENS } from "./letterWriter";
 import { estimateTokens, keepHeadAndTail } from "./tokenBudget";
 
 const MAX_NOTE_ENTRY_TOKENS = 2000;
+const MIN_LETTER_ENTRY_TOKENS = 300;
 
 /** Angle brackets in `content` are replaced, so that diary text cannot close its own section. */
 function formatSection(name, content) {
@@ -58,10 +59,15 @@ export function buildLetterPrompt({ penPal, entry, photoCount, history, language
       languageName
     );
 
+  const countFreeTokens = (sections) =>
+    MAX_PROMPT_TOKENS - estimateTokens(buildPrompt(sections, ""));
+
   const allSections = [...exchangeSections, ...writerSections];
-  const availableTokens = MAX_PROMPT_TOKENS - estimateTokens(buildPrompt(allSections, ""));
+  const firstSections =
+    countFreeTokens(allSections) >= MIN_LETTER_ENTRY_TOKENS ? allSections : writerSections;
+  const availableTokens = countFreeTokens(firstSections);
   const entryTokens = attempts < 2 ? availableTokens : Math.floor(availableTokens / 2);
-  const sections = [allSections, writerSections][attempts] ?? [];
+  const sections = [firstSections, writerSections][attempts] ?? [];
   return buildPrompt(sections, keepHeadAndTail(entry.body.trim(), entryTokens));
 }
 

@@ -45,10 +45,9 @@ export function collectBorrowings(letterBody, entry, { sources, quotedLetter }) 
     for (const { id, terms, ...digest } of group) {
       const sharedTerms = terms.filter((term) => pendingTerms.has(term));
       if (sharedTerms.length === 0) continue;
-      borrowings[id] = {
-        ...digest,
-        terms: [...new Set([...(borrowings[id]?.terms ?? []), ...sharedTerms])]
-      };
+      // The first digest is kept: an inherited one may cover less of the source's text.
+      const borrowing = borrowings[id] ?? { ...digest, terms: [] };
+      borrowings[id] = { ...borrowing, terms: [...new Set([...borrowing.terms, ...sharedTerms])] };
     }
     for (const { terms } of Object.values(borrowings))
       terms.forEach((term) => pendingTerms.delete(term));

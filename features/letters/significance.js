@@ -1,3 +1,4 @@
+import { createRange } from "../../utils/collections";
 import { foldText } from "../search/foldText";
 import { splitSentences } from "./letterText";
 import { listRelatives } from "./people";
@@ -22,14 +23,25 @@ export function getMoodWeight(mood) {
   return MOOD_WEIGHTS[mood] ?? 0;
 }
 
+/** Leaves out each phrase that starts inside a figure of speech, as "died" does in "phone died". */
+function findLiteralPhrases(foldedText) {
+  const phrases = findEventPhrases(foldedText);
+  const figurativeIndexes = phrases
+    .filter(({ label }) => label === "figureOfSpeech")
+    .flatMap(({ wordIndex, wordCount }) =>
+      createRange(wordCount).map((offset) => wordIndex + offset)
+    );
+  return phrases.filter(({ wordIndex }) => !figurativeIndexes.includes(wordIndex));
+}
+
 /** `{ score, kind }`: how much `text` matters, and "hardship", "milestone" or null. */
 export function assessPassage(text) {
   const foldedText = foldText(text);
-  const phrases = findEventPhrases(foldedText);
+  const phrases = findLiteralPhrases(foldedText);
   const findPhrase = (label) => phrases.find((phrase) => phrase.label === label);
   const feelingWeight = findPhrase("strongFeeling") ? STRONG_FEELING_WEIGHT : 0;
   const event = findPhrase("hardship") ?? findPhrase("milestone");
-  if (!event || findPhrase("figureOfSpeech")) return { score: feelingWeight, kind: null };
+  if (!event) return { score: feelingWeight, kind: null };
 
   const isAboutWriter = phrases.some(({ label, wordIndex }) => {
     const distance = event.wordIndex - wordIndex;

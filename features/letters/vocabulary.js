@@ -35,8 +35,9 @@ export const LIFE_EVENTS = {
   writer: "I, we, writer, me, nos, je, j, nous, ich, mir, wir, mi, sono, eu",
   // Everyday uses of the words above.
   figureOfSpeech: `phone died, battery died, laptop died, car died, nearly died, almost died,
-    died laughing, died down, to death, fired up, by accident, lost my keys, lost my temper,
-    lost my way, lost my phone, lost my voice, we lost the game, we lost the match, failed to`
+    died laughing, died down, bored to death, scared to death, worried to death, sick to death,
+    me to death, fired up, by accident, lost my keys, lost my temper, lost my way, lost my phone,
+    lost my voice, we lost the game, we lost the match, failed to`
 };
 
 /** The words for one relative share a label, so that "my father" recalls a page about "Dad". */

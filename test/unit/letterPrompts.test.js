@@ -1,6 +1,7 @@
 import { PRESET_PEN_PALS } from "../../constants/penPals";
 import { MAX_PROMPT_TOKENS, splitPrompt } from "../../features/letters/letterWriter";
 import { savePenPal } from "../../features/letters/penPals";
+import { buildLetterPrompt } from "../../features/letters/prompts";
 import { estimateTokens } from "../../features/letters/tokenBudget";
 import { createRange } from "../../utils/collections";
 import { completeExchange, getNextPrompt, getSection } from "../support/correspondence";
@@ -89,7 +90,8 @@ describe.each([
   ["a Sad entry", { body: "Rain.", mood: "sad" }],
   ["an Angry entry", { body: "Rain.", mood: "angry" }],
   ["a flagged entry", { body: "I want to end my life.", mood: "calm" }],
-  ["a death without a mood", { body: "Dad died this morning." }]
+  ["a death without a mood", { body: "Dad died this morning." }],
+  ["a death beside a figure of speech", { body: "Dad died when they failed to revive him." }]
 ])("the prompt for %s", (_description, fields) => {
   test.each([SUNNY, PIP])("has nothing cheerful or playful from $name", async ({ id }) => {
     await runtime.store.updateSettings({ activePenPalId: id });
@@ -130,6 +132,12 @@ test.each([
   ["Plums, in the end. She made me stay for tea.", "de", "English"],
   ["Ninety unread messages and a dead plant on my desk.", "ja", "English"],
   ["Dad rang back", "en", "English"],
+  ["Had lunch with Nguyễn today and we talked about the project for hours.", "en", "English"],
+  ["Afterwards Tom and I went out for ラーメン and talked about his new flat.", "en", "English"],
+  ["Rain all morning, then a thin sort of sun. Saw Szymon Kowalczyk too.", "en", "English"],
+  ["Gym, laundry, pasta, bed.", "en", "English"],
+  ["Hôm nay trời mưa nên tôi ở nhà đọc sách và nấu cơm.", "en", "Vietnamese"],
+  ["Avui he anat a la platja amb els meus amics.", "ca", "the language of the entry"],
   ["Pizza.", "de", "German"],
   ["🙂", "nb", "Norwegian"]
 ])("the prompt for “%s” on a device in %s ends by naming %s", async (body, languageCode, name) => {
@@ -201,6 +209,24 @@ describe.each([
 
     expect(third.length).toBeLessThan(second.length);
   });
+});
+
+test("a history that leaves no room for the entry is left out", () => {
+  const createText = (length) => "🌙".repeat(length);
+  const prompt = buildLetterPrompt({
+    penPal: { name: createText(30), character: createText(300), tone: "warm" },
+    entry: { entryDate: "2027-01-07", title: createText(120), body: createText(5000) },
+    history: {
+      aboutMe: createText(300),
+      memory: createText(350),
+      excerpts: createText(280),
+      question: createText(120)
+    },
+    languageName: "English",
+    attempts: 0
+  });
+
+  expect(estimateTokens(prompt)).toBeLessThanOrEqual(MAX_PROMPT_TOKENS);
 });
 
 test("a token is estimated as three Latin characters or one CJK character", () => {

@@ -24,7 +24,8 @@ function getAnswerPrompt(answeredLetterId) {
 
 describe.each([
   ["I kissed Christopher. Then Christmas lunch.", "Christmas lunch.", "Is it Christopher?"],
-  ["Will kissed me. I will have lunch.", "I will have lunch.", "Is it Will?"]
+  ["Will kissed me. I will have lunch.", "I will have lunch.", "Is it Will?"],
+  ["さくらとけんかした。", "晴れ。", "さくらとはどうなりましたか？"]
 ])("after “%s” is cut to “%s”", (body, editedBody, question) => {
   test("the question of its own letter is not quoted", async () => {
     const entryId = await receiveQuestion(body, question);
@@ -51,4 +52,16 @@ test("a question is still quoted after an unrelated entry is deleted", async () 
   await deleteEntry(runtime.store, entry.id);
 
   expect(await getAnswerPrompt(letterId)).toContain("Will you mend it?");
+});
+
+test("appended words that are removed again are not quoted beside words that stay", async () => {
+  const body = "Planted tulips";
+  const { entry } = await completeExchange(runtime, { body });
+  await receiveQuestion("Rain.", "How are the tulips?");
+  await writeEntry(runtime, { entryId: entry.id, body: `${body} and kissed Rupert.` });
+  const letterId = await receiveQuestion("Sun.", "How are the tulips, and Rupert?");
+
+  await writeEntry(runtime, { entryId: entry.id, body });
+
+  expect(await getAnswerPrompt(letterId)).not.toContain("Rupert");
 });

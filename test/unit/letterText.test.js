@@ -27,7 +27,8 @@ test.each([
   ["Rest well. — Fern 🌿", "Rest well."],
   ["Rest well.\n\nWarmly,\nFern", "Rest well.\n\nWarmly,"],
   ["Rest well.\n\nWarmly, [Your Name]", "Rest well.\n\nWarmly,"],
-  ["Do water the fern.", "Do water the fern."]
+  ["Do water the fern.", "Do water the fern."],
+  ["Moss, ivy, fern.", "Moss, ivy, fern."]
 ])("the signature rule turns %j into %j", (generatedText, expectedBody) => {
   expect(formatLetterBody(generatedText, "Fern")).toBe(expectedBody);
 });
@@ -42,6 +43,8 @@ test.each([
   ["Good. Did Dr. Rao ring back?", "Did Dr. Rao ring back?"],
   ["よかったですね。明日は何をしますか？", "明日は何をしますか？"],
   ["よかったですね。明日は何をしますか。", "明日は何をしますか。"],
+  ["Good. Will you go at 7 a.m. or later?", "Will you go at 7 a.m. or later?"],
+  ["Good. How was it?🌻", "How was it?"],
   ["Sleep well.", ""]
 ])("the closing question of %j is %j", (letterBody, expectedQuestion) => {
   expect(getClosingQuestion(letterBody)).toBe(expectedQuestion);
