@@ -1,5 +1,3 @@
-import { findLowerBoundIndex } from "../../utils/collections";
-
 // Letters and punctuation that Unicode does not decompose but that people type without.
 const REPLACEMENTS = {
   ß: "ss",
@@ -24,6 +22,8 @@ const REPLACEMENTS = {
   "“": '"',
   "”": '"',
   "„": '"',
+  "׳": "'",
+  "״": '"',
   "‐": "-",
   "–": "-",
   "—": "-"
@@ -55,27 +55,10 @@ function foldCharacter(character) {
 
 /** Removes the differences that a search ignores: case, accents, width and quote style. */
 export function foldText(text) {
-  return text.normalize("NFKC").toLowerCase().replace(FOLDABLE_PATTERN, foldCharacter);
-}
-
-function getFoldedLength(text, prefixLength) {
-  return foldText(text.slice(0, prefixLength)).length;
-}
-
-/** The index of the character of `text` that produced `foldText(text)[foldedIndex]`. */
-export function mapFoldedIndex(text, foldedIndex) {
-  const isBefore = (index) => getFoldedLength(text, index + 1) <= foldedIndex;
-  // Folding keeps the length of most text, which saves the binary search.
-  if (isBefore(foldedIndex - 1) && !isBefore(foldedIndex)) return foldedIndex;
-  return findLowerBoundIndex(text.length, isBefore);
-}
-
-/** Maps a range of `foldText(text)` to the whole characters of `text` that produced it. */
-export function mapFoldedRange(text, foldedStart, foldedEnd) {
-  // The range may end inside an expansion, such as after the first "s" of ß.
-  const lastCharacterIndex = mapFoldedIndex(text, foldedEnd - 1);
-  return {
-    start: mapFoldedIndex(text, foldedStart),
-    end: mapFoldedIndex(text, getFoldedLength(text, lastCharacterIndex + 1))
-  };
+  // Some keyboards make ´ the apostrophe, which NFKC would turn into a space and an accent.
+  return text
+    .replaceAll("´", "'")
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(FOLDABLE_PATTERN, foldCharacter);
 }

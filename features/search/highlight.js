@@ -1,6 +1,7 @@
 import { collapseWhitespace, sliceText } from "../../utils/text";
 import { findTerm, findWholeWord } from "./findTerm";
-import { foldText, mapFoldedIndex, mapFoldedRange } from "./foldText";
+import { foldText } from "./foldText";
+import { createRangeMapper } from "./rangeMapper";
 
 // `marks` is `{ terms, isWholeWord }`. With `isWholeWord`, a term inside a longer word is skipped.
 
@@ -9,28 +10,27 @@ const LEAD_LENGTH = 12;
 const SNIPPET_LENGTH = 110;
 // A match that starts this soon after another is visible in the same snippet.
 const SHARED_SNIPPET_DISTANCE = 12;
-// Mapping a range folds the text before it, so one letter on a long page would take seconds.
+// Each mark is a nested Text, and one letter on a long page would make thousands.
 const MAX_MARKS_PER_TERM = 40;
 
-function selectFinder({ isWholeWord }) {
-  return isWholeWord ? findWholeWord : findTerm;
-}
-
-function listMatchRanges(text, marks) {
+/** The first `maxCountPerTerm` matches of each term as ranges of `text`, ascending. */
+function listMatchRanges(text, { terms, isWholeWord }, maxCountPerTerm) {
   const foldedText = foldText(text);
-  const findRange = selectFinder(marks);
+  const findRange = isWholeWord ? findWholeWord : findTerm;
 
-  function listTermRanges(term) {
+  function listFoldedRanges(term) {
     const ranges = [];
-    let range = findRange(foldedText, term);
-    while (range && ranges.length < MAX_MARKS_PER_TERM) {
-      ranges.push(mapFoldedRange(text, range.start, range.end));
-      range = findRange(foldedText, term, range.end);
+    while (ranges.length < maxCountPerTerm) {
+      const range = findRange(foldedText, term, ranges.at(-1)?.end);
+      if (!range) break;
+      ranges.push(range);
     }
     return ranges;
   }
 
-  return marks.terms.flatMap(listTermRanges).sort((left, right) => left.start - right.start);
+  const foldedRanges = terms.flatMap(listFoldedRanges);
+  if (foldedRanges.length === 0) return [];
+  return foldedRanges.sort((left, right) => left.start - right.start).map(createRangeMapper(text));
 }
 
 /** Splits `text` into `{ text, isMatch }` segments. */
@@ -44,22 +44,12 @@ export function splitAtMatches(text, marks) {
     position = endIndex;
   }
 
-  for (const { start, end } of listMatchRanges(text, marks)) {
+  for (const { start, end } of listMatchRanges(text, marks, MAX_MARKS_PER_TERM)) {
     appendSegment(start, false);
     appendSegment(end, true);
   }
   appendSegment(text.length, false);
   return segments;
-}
-
-/** The index in `text` of each term's first match, ascending. */
-function listFirstMatchIndexes(text, marks) {
-  const foldedText = foldText(text);
-  return marks.terms
-    .map((term) => selectFinder(marks)(foldedText, term))
-    .filter(Boolean)
-    .map((range) => mapFoldedIndex(text, range.start))
-    .sort((left, right) => left - right);
 }
 
 function sliceSnippet(text, matchIndex) {
@@ -74,7 +64,7 @@ function sliceSnippet(text, matchIndex) {
 /** Snippets for a row that together show every term that `text` holds, each near a start. */
 export function listRowSnippets(text, marks) {
   const startIndexes = [];
-  for (const matchIndex of listFirstMatchIndexes(text, marks)) {
+  for (const { start: matchIndex } of listMatchRanges(text, marks, 1)) {
     const isShown = matchIndex - startIndexes.at(-1) <= SHARED_SNIPPET_DISTANCE;
     if (!isShown) startIndexes.push(matchIndex);
   }

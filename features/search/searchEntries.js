@@ -15,7 +15,8 @@ const foldedTexts = new WeakMap();
 function getFoldedText(record) {
   let foldedText = foldedTexts.get(record);
   if (foldedText === undefined) {
-    foldedText = foldText(`${record.title ?? ""}\n${record.body}`);
+    // The separator is not whitespace, so a phrase cannot run from the title into the body.
+    foldedText = foldText(`${record.title ?? ""}\0${record.body}`);
     foldedTexts.set(record, foldedText);
   }
   return foldedText;

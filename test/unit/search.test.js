@@ -30,6 +30,8 @@ test.each([
   ["istanbul", "İstanbul"],
   ["ışık", "Işık"],
   ["didn't", "didn’t"],
+  ["didn't", "didn´t"],
+  ['צה"ל', "צה״ל"],
   ["公园", "今天去公园散步"],
   ["학교", "학교에"],
   ["학교", "학교에".normalize("NFD")],
@@ -109,6 +111,7 @@ describe("criteria", () => {
 
   test.each([
     ["terms match across title and body", { terms: ["rain", "soup"] }, [0]],
+    ["a phrase does not span title and body", { terms: ["soup rain"] }, []],
     ["moods widen among themselves", { terms: [], moods: ["sad", "happy"] }, [0, 1, 2]],
     ["a mood narrows the terms", { terms: ["rain"], moods: ["happy"] }, [1]]
   ])("%s", async (_description, criteria, expectedIndexes) => {
@@ -146,10 +149,22 @@ describe("highlighting", () => {
 
   test("covers exactly the match between any surrounding characters", () => {
     const unit = fc.constantFrom("ß", "e\u0301", "İ", "ﬁ", "ﾊﾟ", "🌙", "…", "학", " ", "Σ");
-    const property = fc.property(fc.string({ unit }), fc.string({ unit }), (before, after) => {
+    const text = fc.string({ unit, maxLength: 450, size: "max" });
+    const property = fc.property(text, text, (before, after) => {
       expect(markMatches(`${before}Łódź${after}`, "lodz")).toBe(`${before}[Łódź]${after}`);
     });
     fc.assert(property, { seed: 4, numRuns: 300 });
+  });
+
+  test("folds a long page only a few times, even when folding changes its length", () => {
+    const body = `Well… ${"We went to the market and had tea. ".repeat(550)}`;
+    const normalize = jest.spyOn(String.prototype, "normalize");
+
+    markMatches(body, "tea");
+
+    const foldedLength = normalize.mock.contexts.join("").length;
+    normalize.mockRestore();
+    expect(foldedLength).toBeLessThan(12 * body.length);
   });
 
   test("a snippet starts at a word shortly before the match", () => {
