@@ -9,7 +9,11 @@ const LETTER_KIND = "dear-morrow-letter";
 // What a Markdown viewer would hide, or turn into a link, a picture or HTML. Lists stay lists.
 const INLINE_MARKUP_PATTERN = /[\\`*_[<|~]|&(?=#?\w+;)/g;
 const BLOCK_MARKUP_PATTERN = /^([ \t]*)([#>]|[-=](?=[-=\s]*$))/;
-const ESCAPE_PATTERN = /\\([\\`*_[<|~&#>=-])/g;
+const CODE_INDENT_PATTERN = /^(?= {4}| {0,3}\t)./;
+const LIST_NUMBER_PATTERN = /^( *\d+)([.)])(?=\s|$)/gm;
+const CLOSING_HASH_PATTERN = /(\s)(#+\s*)$/;
+const ESCAPE_PATTERN = /\\([\\`*_[<|~&#>=.)-])/g;
+const INDENT_ENTITY_PATTERN = /^&#(32|9);/gm;
 const HARD_BREAK = "  ";
 const TITLE_BLOCK_PATTERN = /^\n?# ([^\n]*)\n?/;
 const IMAGE_BLOCK_PATTERN = /\n!\[\]\(([^()\n]+)\)[ \t]*(?:\n|$)/g;
@@ -36,25 +40,42 @@ const PAGE_FIELDS_SCHEMA = v.object({
 });
 
 function escapeLine(line) {
-  return line.replace(INLINE_MARKUP_PATTERN, "\\$&").replace(BLOCK_MARKUP_PATTERN, "$1\\$2");
+  return line
+    .replace(INLINE_MARKUP_PATTERN, "\\$&")
+    .replace(BLOCK_MARKUP_PATTERN, "$1\\$2")
+    .replace(CODE_INDENT_PATTERN, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function encodeHeading(text) {
+  return `# ${escapeLine(text).replace(CLOSING_HASH_PATTERN, "$1\\$2")}`;
+}
+
+/** A viewer renumbers a list, so lines whose numbers are not consecutive must not form one. */
+function escapeListNumbers(markdown) {
+  const numbers = [...markdown.matchAll(LIST_NUMBER_PATTERN)].map((match) => Number(match[1]));
+  const isConsecutive = numbers.every((number, index) => number === numbers[0] + index);
+  return isConsecutive ? markdown : markdown.replace(LIST_NUMBER_PATTERN, "$1\\$2");
 }
 
 /** Markdown joins consecutive lines unless the first ends in a HARD_BREAK. */
 function mapLines(text, convertLine) {
-  const lines = text.split("\n");
+  const lines = text.split(/\r\n?|\n/);
   return lines
     .map((line, index) => convertLine(line, Boolean(line && lines[index + 1])))
     .join("\n");
 }
 
 function escapeText(text) {
-  return mapLines(text, (line, needsBreak) => escapeLine(line) + (needsBreak ? HARD_BREAK : ""));
+  const encodeLine = (line, needsBreak) => escapeLine(line) + (needsBreak ? HARD_BREAK : "");
+  return escapeListNumbers(mapLines(text, encodeLine));
 }
 
 function unescapeText(markdown) {
   const removeBreak = (line, needsBreak) =>
     needsBreak && line.endsWith(HARD_BREAK) ? line.slice(0, -HARD_BREAK.length) : line;
-  return mapLines(markdown, removeBreak).replace(ESCAPE_PATTERN, "$1");
+  return mapLines(markdown, removeBreak)
+    .replace(INDENT_ENTITY_PATTERN, (_entity, code) => String.fromCharCode(code))
+    .replace(ESCAPE_PATTERN, "$1");
 }
 
 function encodeFile(fieldLines, blocks) {
@@ -83,7 +104,7 @@ export function encodePageFile(entry, photos) {
       ...photos.map(encodePhotoField)
     ],
     [
-      entry.title && `# ${escapeLine(entry.title)}`,
+      entry.title && encodeHeading(entry.title),
       ...listImages("above"),
       escapeText(entry.body),
       ...listImages("below")
@@ -114,7 +135,7 @@ export function decodePageFile(frontMatter, content) {
 export function encodeLetterFile(entry, letter) {
   return encodeFile(
     [`date: ${entry.entryDate}`, `kind: ${LETTER_KIND}`],
-    [`# A letter from ${escapeText(letter.penPalName)}`, escapeText(letter.body)]
+    [encodeHeading(`A letter from ${letter.penPalName}`), escapeText(letter.body)]
   );
 }
 

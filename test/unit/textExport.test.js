@@ -57,18 +57,23 @@ test("pages, photos and letters are named by their date alone", async () => {
   ]);
 });
 
-test("a Markdown viewer shows a page's markup as text, and keeps its lines", async () => {
-  const runtime = await launchWithEntries([
-    { title: "*Rain*", body: "# <script>a</script>\n![](http://x/y) &lt;\n---" }
-  ]);
-
-  const [, content] = String((await exportAndUnzip(runtime))["2026/2026-03-14.md"]).split(
-    "\n---\n"
-  );
-
-  expect(new MarkdownIt({ html: true }).render(content)).toBe(
+test.each([
+  [
+    "markup as text, on its own lines",
+    { title: "*Rain*", body: "# <script>a</script>\n![](http://x/y) &lt;\n---" },
     "<h1>*Rain*</h1>\n<p># &lt;script&gt;a&lt;/script&gt;<br>\n![](http://x/y) &amp;lt;<br>\n---</p>\n"
-  );
+  ],
+  ["an indented paragraph as prose", { body: "    *So* good" }, "<p>    *So* good</p>\n"],
+  ["numbers unchanged", { body: "3. Mai\n17. Mai" }, "<p>3. Mai<br>\n17. Mai</p>\n"],
+  ["a list as a list", { body: "1. Tea\n2. Jam" }, "<ol>\n<li>Tea</li>\n<li>Jam</li>\n</ol>\n"],
+  ["the last # of a title", { title: "Room #", body: "Tea" }, "<h1>Room #</h1>\n<p>Tea</p>\n"],
+  ["CRLF as one line break", { body: "One\r\nTwo" }, "<p>One<br>\nTwo</p>\n"]
+])("a Markdown viewer shows %s", async (_description, fields, expectedHtml) => {
+  const files = await exportAndUnzip(await launchWithEntries([fields]));
+
+  const [, content] = String(files["2026/2026-03-14.md"]).split("\n---\n");
+
+  expect(new MarkdownIt({ html: true }).render(content)).toBe(expectedHtml);
 });
 
 test("a letter's file holds its text", async () => {
@@ -106,7 +111,7 @@ test("a cancelled export leaves no file", async () => {
 
 test("any diary comes back with the same dates, titles, text, moods, photos and layout", async () => {
   const piece = fc.constantFrom(
-    ..."a \\ * _ ` # > - = | ~ & &amp; [ ]( <b> ![](a.jpg) --- date: 1. é e\u0301 月 ש 🌙".split(
+    ..."a \\ * _ ` # > - = | ~ & &amp; [ ]( <b> ![](a.jpg) --- date: 1. 7) &#32; é e\u0301 月 ש 🌙".split(
       " "
     ),
     " ",
