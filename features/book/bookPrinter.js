@@ -61,8 +61,8 @@ export function createBookPrinter({
 
   async function printPdf(volume, renderHtml, options) {
     const { typeface, dateFormatter, signal } = options;
-    // A PDF stays until the next one or the next launch, as the receiving app may read it late.
-    await files.deleteDirectory(BOOK_DIRECTORY);
+    // A PDF stays until the next export or the next launch, as the receiving app may read it late.
+    await files.deleteDirectory(EXPORT_DIRECTORY);
     const fonts = await loadBookFonts({ files, fontLoader }, typeface);
     const bookEntries = await loadPhotos(volume.bookEntries, options);
     if (signal.aborted) return null;
@@ -72,7 +72,7 @@ export function createBookPrinter({
       { ...volume, bookEntries },
       { fonts, supportsPageRules, dateFormatter }
     );
-    const fileName = buildFileName(volume.range);
+    const fileName = buildFileName(volume.range, volume.number);
     // The system cannot cancel a print, and iOS never ends one whose web process has crashed.
     const uri = await Promise.race([
       waitForAbort(signal),

@@ -38,26 +38,32 @@ function formatEnds({ firstDateKey, lastDateKey }, formatDateKey, separator) {
 
 /** The `title` and `subtitle` of a book's cover, and a `label` that says both in one line. */
 export function describeRange(range, dateFormatter) {
-  const { formatMonth, formatMonthAndYear, formatDayAndMonth, formatDateWithYear } = dateFormatter;
-  const years = formatEnds(range, toYearKey, "–");
+  const { formatYear, formatMonth, formatMonthAndYear, formatDayAndMonth, formatDateWithYear } =
+    dateFormatter;
+  const years = formatEnds(range, (dateKey) => formatYear(Number(toYearKey(dateKey))), "–");
   if (isSameRange(range, getMonthRange(range.firstDateKey))) {
     const monthKey = toMonthKey(range.firstDateKey);
     return { title: formatMonth(monthKey), subtitle: years, label: formatMonthAndYear(monthKey) };
   }
-  const isOneYear = isWithinOneYear(range);
-  const formatMonthKey = isOneYear ? formatMonth : formatMonthAndYear;
-  const formatDay = isOneYear ? formatDayAndMonth : formatDateWithYear;
-  const formatEnd = (dateKey) =>
-    coversWholeMonths(range) ? formatMonthKey(toMonthKey(dateKey)) : formatDay(dateKey);
-  const subtitle = formatEnds(range, formatEnd, " to ");
-  return { title: years, subtitle, label: isOneYear ? `${subtitle} ${years}` : subtitle };
+
+  function formatRange(formatMonthKey, formatDay) {
+    const formatEnd = (dateKey) =>
+      coversWholeMonths(range) ? formatMonthKey(toMonthKey(dateKey)) : formatDay(dateKey);
+    return formatEnds(range, formatEnd, " to ");
+  }
+
+  const label = formatRange(formatMonthAndYear, formatDateWithYear);
+  const subtitle = isWithinOneYear(range) ? formatRange(formatMonth, formatDayAndMonth) : label;
+  return { title: years, subtitle, label };
 }
 
 /** Made of dates alone, so nothing that the user wrote reaches a path. */
-export function buildFileName(range) {
+export function buildFileName(range, volumeNumber) {
   const { firstDateKey } = range;
   let period = formatEnds(range, (dateKey) => dateKey, "-to-");
   if (isSameRange(range, getMonthRange(firstDateKey))) period = toMonthKey(firstDateKey);
   if (isSameRange(range, getYearRange(firstDateKey))) period = toYearKey(firstDateKey);
-  return `dear-morrow-${period}.pdf`;
+  // Only volumes within one day can share a range.
+  const needsNumber = volumeNumber && firstDateKey === range.lastDateKey;
+  return `dear-morrow-${period}${needsNumber ? `-volume-${volumeNumber}` : ""}.pdf`;
 }

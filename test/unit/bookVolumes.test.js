@@ -97,3 +97,16 @@ describe.each([
     expect(buildFileName(range)).toBe(`dear-morrow-${period}.pdf`);
   });
 });
+
+test("a cover writes its year in the digits of the locale", () => {
+  const dateFormatter = createDateFormatter({ languageTag: "fa-IR", timeZone: "UTC" });
+  const range = { firstDateKey: "2026-03-05", lastDateKey: "2026-04-09" };
+
+  expect(describeRange(range, dateFormatter).title).toBe("۲۰۲۶");
+});
+
+test("a volume within one day has its number in its file name", () => {
+  const range = { firstDateKey: "2027-03-04", lastDateKey: "2027-03-04" };
+
+  expect(buildFileName(range, 2)).toBe("dear-morrow-2027-03-04-volume-2.pdf");
+});
