@@ -1,6 +1,6 @@
 const SOURCE_PATTERN = "\\.[jt]sx?$";
 // Published as untranspiled modules, in addition to those that the preset lists.
-const UNTRANSPILED_PACKAGES = ["@shopify/flash-list", "nativewind"];
+const UNTRANSPILED_PACKAGES = ["@shopify/flash-list", "nativewind", "yoga-layout"];
 
 function defineScreenProject(platform) {
   const nativePreset = require(`jest-expo/${platform}/jest-preset`);

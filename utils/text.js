@@ -2,6 +2,7 @@ const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const LETTER_PATTERN = /\p{L}/u;
 // Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms.
 const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const CHARACTERS_PER_LINE = 35;
 // toLocaleString would build a formatter on every call.
 const NUMBER_FORMAT = new Intl.NumberFormat("en");
 
@@ -44,14 +45,23 @@ function detectTextDirection(text) {
   return RTL_LETTER_PATTERN.test(firstLetter) ? "rtl" : "ltr";
 }
 
-/** Groups consecutive paragraphs that share a writing direction. */
-export function splitByTextDirection(text) {
+/**
+ * Groups consecutive paragraphs that share a writing direction into `{ direction, text }` blocks.
+ * A block ends once it has an estimated `maxLineCount` lines.
+ */
+export function splitIntoBlocks(text, maxLineCount) {
   const blocks = [];
+  let lineCount = 0;
   for (const paragraph of text.split("\n")) {
-    const previousBlock = blocks[blocks.length - 1];
+    const previousBlock = blocks.at(-1);
     const direction = detectTextDirection(paragraph) ?? previousBlock?.direction ?? "ltr";
-    if (previousBlock?.direction === direction) previousBlock.text += `\n${paragraph}`;
-    else blocks.push({ direction, text: paragraph });
+    if (previousBlock?.direction === direction && lineCount < maxLineCount) {
+      previousBlock.text += `\n${paragraph}`;
+    } else {
+      blocks.push({ direction, text: paragraph });
+      lineCount = 0;
+    }
+    lineCount += 1 + Math.floor(paragraph.length / CHARACTERS_PER_LINE);
   }
   return blocks;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from "react-native";
+import { Platform, StyleSheet, Text } from "react-native";
 import { useTypeface } from "../../contexts/AppearanceContext";
 import { getFaceStyle } from "../../features/fonts/typeface";
 
@@ -41,6 +41,10 @@ const COLOR_CLASSES = {
 // Truncated text is clipped to its box, which would cut the last letter of a slanted imported font.
 const OVERHANG_PADDING = { paddingRight: 4 };
 
+// At a fractional offset, Yoga can round a frame to just under its text's height, and iOS then drops
+// the last line. A height that is not a whole number of pixels is rounded up instead.
+const ROUNDING_PADDING = Platform.select({ ios: { paddingVertical: 0.02 } });
+
 function scaleSize(size, scale) {
   if (scale === 1) return size;
   return { ...size, fontSize: size.fontSize * scale, lineHeight: size.lineHeight * scale };
@@ -69,6 +73,7 @@ export default function AppText({
       // NativeWind appends the classes to an array, where old ones would stay once it is memoized.
       style={StyleSheet.flatten([
         size,
+        ROUNDING_PADDING,
         typeface.importedFile && props.numberOfLines > 0 && OVERHANG_PADDING,
         getFaceStyle(typeface, face ?? defaults.face, size.fontSize),
         style

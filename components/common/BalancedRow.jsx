@@ -1,19 +1,23 @@
 import { View } from "react-native";
-import { splitIntoChunks } from "../../utils/collections";
+import { splitIntoChunks, sumBy } from "../../utils/collections";
 
 /**
- * A row of `children` (an array) that wraps in the middle when it does not fit, so that no child
- * is left alone on a line. Children that should share the width use the class `grow`.
+ * A row of `children` (an array) that wraps in the middle when their `minChildWidths` do not fit,
+ * so that no child is left alone on a line. The children use the class `grow`.
  */
-export default function BalancedRow({ className = "", children, ...props }) {
-  const halves = splitIntoChunks(children, Math.ceil(children.length / 2));
+export default function BalancedRow({ minChildWidths, className = "", children, ...props }) {
+  const halfLength = Math.ceil(children.length / 2);
+  const halfWidths = splitIntoChunks(minChildWidths, halfLength).map((widths) =>
+    sumBy(widths, (width) => width)
+  );
   return (
     <View className={`flex-row flex-wrap ${className}`} {...props}>
-      {halves.map((half, index) => (
+      {splitIntoChunks(children, halfLength).map((half, index) => (
         <View
           key={index}
           className="max-w-full flex-row flex-wrap"
-          style={{ flexGrow: half.length }}
+          // Without a basis, Yoga measures a row of growing children at the full available width.
+          style={{ flexGrow: half.length, flexBasis: halfWidths[index] }}
         >
           {half}
         </View>

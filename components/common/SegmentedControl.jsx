@@ -1,12 +1,26 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import AppText from "./AppText";
 import BalancedRow from "./BalancedRow";
 import Touchable from "./Touchable";
 
+const MIN_SEGMENT_WIDTH = 44;
+const SEGMENT_PADDING = 8;
+// The mean width of a label's characters in the widest typeface.
+const CHARACTER_WIDTH = 9;
+
 /** One choice of `options`, each `{ value, label, accessibilityLabel, textStyle }`. */
 export default function SegmentedControl({ label, options, value, onChange }) {
+  const { fontScale } = useWindowDimensions();
+  const segmentWidths = options.map((option) =>
+    Math.max(MIN_SEGMENT_WIDTH, option.label.length * CHARACTER_WIDTH * fontScale + SEGMENT_PADDING)
+  );
   return (
-    <BalancedRow role="radiogroup" aria-label={label} className="rounded-card bg-well">
+    <BalancedRow
+      minChildWidths={segmentWidths}
+      role="radiogroup"
+      aria-label={label}
+      className="rounded-card bg-well"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -19,7 +33,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow items-center justify-center rounded-full px-0.5 ${isSelected ? "bg-sheet" : "bg-well"}`}
+              className={`grow items-center justify-center rounded-full ${isSelected ? "bg-sheet" : "bg-well"}`}
             >
               <AppText
                 variant="secondary"

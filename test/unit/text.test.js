@@ -1,16 +1,22 @@
 import { describeEntry, getExcerpt } from "../../features/diary/entrySummary";
 import { createDateFormatter } from "../../utils/dateFormatter";
-import { splitByTextDirection, truncateText } from "../../utils/text";
+import { splitIntoBlocks, truncateText } from "../../utils/text";
 
 test("each paragraph takes the direction of its first letter", () => {
-  expect(splitByTextDirection("كان يوما جميلا.\nGood day.")).toEqual([
+  expect(splitIntoBlocks("كان يوما جميلا.\nGood day.", 10)).toEqual([
     { direction: "rtl", text: "كان يوما جميلا." },
     { direction: "ltr", text: "Good day." }
   ]);
 });
 
 test("paragraphs with one direction stay in one block", () => {
-  expect(splitByTextDirection("One\n\n2\nThree")).toHaveLength(1);
+  expect(splitIntoBlocks("One\n\n2\nThree", 10)).toHaveLength(1);
+});
+
+test("a block ends at the paragraph that fills it", () => {
+  const blocks = splitIntoBlocks("One\nTwo\nThree", 2);
+
+  expect(blocks.map((block) => block.text)).toEqual(["One\nTwo", "Three"]);
 });
 
 test("truncateText does not split a surrogate pair", () => {
