@@ -1,8 +1,19 @@
 import { useState } from "react";
+import { Platform, useWindowDimensions } from "react-native";
 import { useEditorSession } from "../../contexts/EditorContext";
 import { useLineMetrics } from "../../contexts/useLineMetrics";
 import { useLockState } from "../../contexts/useLockState";
 import DraftTextInput from "./DraftTextInput";
+
+/** Android puts the caret at the end itself, and its selection command drops the line height. */
+function getInitialSelection({ length }) {
+  return length > 0 && Platform.OS !== "android" ? { start: length, end: length } : undefined;
+}
+
+/** Android 8 draws an input into a software layer, which stays blank if it outgrows the screen. */
+function usesSoftwareLayer() {
+  return Platform.OS === "android" && [26, 27].includes(Platform.Version);
+}
 
 /** The entry's text. It opens focused, with the caret at its end. */
 export default function BodyInput({ ref, fillsSheet }) {
@@ -10,10 +21,9 @@ export default function BodyInput({ ref, fillsSheet }) {
   const { fontSize, lineHeight, linePitch, inputShift } = useLineMetrics();
   // A link can open the Editor behind the lock screen, where it must not raise the keyboard.
   const { isLocked } = useLockState();
-  const [selection, setSelection] = useState(() => {
-    const { length } = session.getFields().body;
-    return length > 0 ? { start: length, end: length } : undefined;
-  });
+  const [selection, setSelection] = useState(() => getInitialSelection(session.getFields().body));
+  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = usesSoftwareLayer() ? windowHeight : undefined;
 
   return (
     <DraftTextInput
@@ -26,7 +36,7 @@ export default function BodyInput({ ref, fillsSheet }) {
       selection={selection}
       onLayout={selection && (() => setSelection(undefined))}
       className={fillsSheet ? "grow" : ""}
-      style={{ fontSize, lineHeight, top: inputShift, minHeight: linePitch }}
+      style={{ fontSize, lineHeight, top: inputShift, minHeight: linePitch, maxHeight }}
     />
   );
 }

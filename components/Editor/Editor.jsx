@@ -1,5 +1,4 @@
 import { ScrollView, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER_WIDTH } from "../../constants/layout";
 import { useEditorState } from "../../contexts/EditorContext";
@@ -13,6 +12,7 @@ import EditorToolbar from "./EditorToolbar";
 import EditorTools from "./EditorTools";
 import PermissionDialog from "./PermissionDialog";
 import PhotoBar from "./PhotoBar";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 import { usePhotoSources } from "./usePhotoSources";
 
 const SIDEBAR_WIDTH = 384;
@@ -24,7 +24,7 @@ export default function Editor() {
   const insets = useSafeAreaInsets();
   const pageWidth = usePageWidth();
   const { hasTwoPanes, isShort } = useWindowLayout();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [toolbarSize, handleToolbarLayout] = useMeasuredSize();
   const showsToolbar = !hasTwoPanes && (keyboardHeight > 0 || isShort);
   // The page comes first. On a phone the keyboard is about to replace the tools anyway.

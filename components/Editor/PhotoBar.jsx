@@ -10,6 +10,12 @@ function findSelectedPhoto({ draft, selectedPhotoId }) {
   return draft.fields.photos.find((photo) => photo.id === selectedPhotoId);
 }
 
+function describeProgress({ completedCount, totalCount }) {
+  return totalCount === null
+    ? "Waiting for photos"
+    : `Adding ${completedCount + 1} of ${totalCount}`;
+}
+
 function StatusPill({ text, children }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
@@ -34,7 +40,7 @@ export default function PhotoBar() {
 
   if (progress) {
     return (
-      <StatusPill text={`Adding ${progress.completedCount + 1} of ${progress.totalCount}`}>
+      <StatusPill text={describeProgress(progress)}>
         <ActivityIndicator aria-hidden className="pl-3 pr-4" color={colors.accent} />
       </StatusPill>
     );

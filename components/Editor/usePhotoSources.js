@@ -66,12 +66,10 @@ export function usePhotoSources() {
     }
     // Without the keyboard, the page shows the photos as they are added.
     Keyboard.dismiss();
-    await session.setAwaitingPicker(true);
-    const sourceUris = await appLock
-      .runWithSystemUi(() => pickPhotoUris(source))
-      .catch(handlePickerError);
-    session.setAwaitingPicker(false);
-    reportImportResult(await session.importPhotos(sourceUris));
+    const result = await session.importPickedPhotos(() =>
+      appLock.runWithSystemUi(() => pickPhotoUris(source)).catch(handlePickerError)
+    );
+    reportImportResult(result);
   }
 
   return { hasCamera, addPhotos, deniedSource, clearDeniedSource: () => setDeniedSource(null) };

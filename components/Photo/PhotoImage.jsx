@@ -13,7 +13,7 @@ const WHITE_BACKGROUND = { backgroundColor: FIXED_COLORS.highlight };
 export default function PhotoImage({ photo, isThumbnail = false, className = "", style }) {
   const uri = usePhotoUri(photo.fileName, isThumbnail);
   // The background waits for the picture, or it would flash on a dark page.
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [loadedUri, setLoadedUri] = useState(null);
   return (
     <View
       testID={`photo-${photo.id}`}
@@ -28,8 +28,8 @@ export default function PhotoImage({ photo, isThumbnail = false, className = "",
           contentFit="cover"
           // A disk cache would keep a copy of a photo after its entry is purged.
           cachePolicy="memory"
-          style={[StyleSheet.absoluteFill, isLoaded && WHITE_BACKGROUND]}
-          onLoad={() => setIsLoaded(true)}
+          style={[StyleSheet.absoluteFill, loadedUri === uri && WHITE_BACKGROUND]}
+          onLoad={() => setLoadedUri(uri)}
         />
       )}
       {uri === null && (

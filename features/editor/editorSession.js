@@ -97,6 +97,19 @@ export function createEditorSession(
     return photoImport;
   }
 
+  /** iOS closes its picker before it has loaded the photos, so the wait counts as an import. */
+  function importPickedPhotos(pickSourceUris) {
+    async function pickAndImport() {
+      updateState({ photoProgress: { completedCount: 0, totalCount: null } });
+      await setAwaitingPicker(true);
+      const sourceUris = await pickSourceUris();
+      setAwaitingPicker(false);
+      return photoActions.importPhotos(sourceUris);
+    }
+    photoImport = pickAndImport();
+    return photoImport;
+  }
+
   function closeSession() {
     updateState({ phase: "closed" });
     releaseFiles();
@@ -169,6 +182,7 @@ export function createEditorSession(
     setEntryDate,
     setAwaitingPicker,
     importPhotos,
+    importPickedPhotos,
     storeDraft,
     saveEntry,
     postponeDraft,

@@ -5,7 +5,7 @@ export const INITIAL_PHOTO_STATE = {
   selectedPhotoId: null,
   // `{ photo, index, wasCover }` while the last removal can be undone.
   photoRemoval: null,
-  // `{ completedCount, totalCount }` during an import.
+  // `{ completedCount, totalCount }` during an import. `totalCount` is null until a picker returns.
   photoProgress: null
 };
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, Platform } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { KeyboardEvents, useKeyboardState } from "react-native-keyboard-controller";
 import { createEditorSession } from "../../features/editor/editorSession";
 import { createFakeServices } from "../support/fakeServices";
 import {
@@ -13,10 +13,13 @@ import {
 } from "../support/renderApp";
 import {
   createCachedFile,
+  createDeferred,
   launchRuntime,
   listPhotoContents,
   writeEntry
 } from "../support/testRuntime";
+
+const selectVisibleKeyboard = (selector) => selector({ isVisible: true, height: 300 });
 
 async function openNewEntry(services) {
   const runtime = await renderApp(services);
@@ -57,8 +60,56 @@ test("a failed save keeps the Editor open and says so", async () => {
   expect(screen.getByLabelText("Entry text")).toBeOnTheScreen();
 });
 
+test("Save waits for photos that iOS still loads after its picker has closed", async () => {
+  const runtime = await openNewEntry();
+  enterText("Entry text", "text");
+  const pickerResult = createDeferred();
+  runtime.photoPicker.pickFromLibrary = () => pickerResult.promise;
+  await pressControl("Add photos");
+
+  await pressControl("Save");
+  await act(async () => pickerResult.resolve([await createCachedFile(runtime, "a")]));
+  await advanceTimers();
+
+  expect(screen.getByRole("button", { name: "Photo 1" })).toBeOnTheScreen();
+});
+
+test("the tools return as soon as the keyboard starts to close", async () => {
+  await useKeyboardState.withImplementation(selectVisibleKeyboard, async () => {
+    await openNewEntry();
+    const [, handleWillHide] = KeyboardEvents.addListener.mock.calls.findLast(
+      ([eventName]) => eventName === "keyboardWillHide"
+    );
+
+    act(() => handleWillHide());
+    await advanceTimers();
+
+    expect(screen.getByRole("radio", { name: "Happy" })).toBeOnTheScreen();
+  });
+});
+
+if (Platform.OS === "android") {
+  test("an entry opens without a selection command, which would drop its line height", async () => {
+    const runtime = await launchRuntime();
+    await writeEntry(runtime, { body: "text" });
+    await renderApp(runtime);
+
+    await pressControl(/^Add to today/);
+
+    expect(screen.getByLabelText("Entry text").props.selection).toBeFalsy();
+  });
+
+  test("on Android 8 the input is no taller than the window", async () => {
+    const getVersion = jest.spyOn(Platform, "Version", "get").mockReturnValue(27);
+
+    await openNewEntry();
+
+    getVersion.mockRestore();
+    expect(screen.getByLabelText("Entry text")).toHaveStyle({ maxHeight: 844 });
+  });
+}
+
 test("the mood can be chosen above the keyboard", async () => {
-  const selectVisibleKeyboard = (selector) => selector({ isVisible: true, height: 300 });
   await useKeyboardState.withImplementation(selectVisibleKeyboard, async () => {
     await openNewEntry();
 
