@@ -3,7 +3,7 @@ import CalendarList from "../../components/Calendar/CalendarList";
 import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
 import { useDates } from "../../contexts/DateContext";
-import { useFocusedTimeline } from "../../contexts/useFocusedTimeline";
+import { useFocusedTimeline } from "../../contexts/useFocusedStoreValue";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { listEntriesInRange } from "../../features/store/timeline";
 import { toMonthKey } from "../../utils/dates";

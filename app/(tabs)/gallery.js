@@ -4,7 +4,7 @@ import GalleryCard from "../../components/Gallery/GalleryCard";
 import EmptyDiary from "../../components/Home/EmptyDiary";
 import TabScreen from "../../components/Home/TabScreen";
 import MonthList from "../../components/MonthList/MonthList";
-import { useFocusedTimeline } from "../../contexts/useFocusedTimeline";
+import { useFocusedTimeline } from "../../contexts/useFocusedStoreValue";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { useWindowLayout } from "../../contexts/useWindowLayout";
 import { findMonthIndex } from "../../features/diary/monthSummary";

@@ -8,7 +8,7 @@ import SplitTabScreen from "../../components/Home/SplitTabScreen";
 import TabScreen from "../../components/Home/TabScreen";
 import { useEntrySelection } from "../../components/Home/useEntrySelection";
 import { useDates } from "../../contexts/DateContext";
-import { useFocusedTimeline } from "../../contexts/useFocusedTimeline";
+import { useFocusedTimeline } from "../../contexts/useFocusedStoreValue";
 import { useTabReselect } from "../../contexts/useTabReselect";
 import { findMonthIndex } from "../../features/diary/monthSummary";
 import { listEntriesInRange } from "../../features/store/timeline";

@@ -1,7 +1,7 @@
-import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useDates } from "../../contexts/DateContext";
-import { useRuntime, useStoreValue } from "../../contexts/RuntimeContext";
+import { useRuntime } from "../../contexts/RuntimeContext";
+import { useFocusedStoreValue } from "../../contexts/useFocusedStoreValue";
 import { listOfferedDrafts } from "../../features/diary/draftStorage";
 import { getDraftTitle } from "../../features/editor/draft";
 import { openEditor } from "../common/navigation";
@@ -14,10 +14,8 @@ export function useDraftNotice() {
   const { store } = useRuntime();
   const dates = useDates();
   // While the Editor covers Index, its own autosaves must not render this list again.
-  const isFocused = useIsFocused();
-  const listDrafts = (source) => (isFocused ? listOfferedDrafts(source) : []);
-  const draftCount = useStoreValue((source) => listDrafts(source).length);
-  const latestDraft = useStoreValue((source) => listDrafts(source)[0]);
+  const draftCount = useFocusedStoreValue((source) => listOfferedDrafts(source).length);
+  const latestDraft = useFocusedStoreValue((source) => listOfferedDrafts(source)[0]);
   const [chooserDrafts, setChooserDrafts] = useState(null);
   if (chooserDrafts && draftCount < 2) setChooserDrafts(null);
   if (!latestDraft) return null;

@@ -20,6 +20,7 @@ import RowDate from "./RowDate";
 const NO_TERMS = [];
 // The height of the first line of text, on which the mood's dot and the letter's badge are centered.
 const FIRST_LINE_HEIGHT = 24;
+const BADGE_SIZE = 17;
 const UNTITLED_TEXT_STYLE = { lineHeight: FIRST_LINE_HEIGHT };
 
 /** The row of Index, Calendar and Search. An untitled entry shows two lines of its text. */
@@ -35,7 +36,7 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected, onOpen
   );
   const sourceLabel = isInLetter ? `In a letter from ${letter.penPalName}` : null;
   const hasHeadline = title !== "" || isInLetter;
-  const firstLineStyle = { height: FIRST_LINE_HEIGHT * fontScale };
+  const firstLineHeight = FIRST_LINE_HEIGHT * fontScale;
 
   // A match gets a second line, so that a long phrase is not cut off.
   const isTwoLineExcerpt = excerpts.length === 1 && (!hasHeadline || marks !== null);
@@ -84,16 +85,15 @@ function EntryRow({ entry, showsDate, searchTerms = NO_TERMS, isSelected, onOpen
       <SearchMarksContext value={marks}>
         <View className="flex-1">
           <View className="flex-row items-start gap-2">
-            {entry.mood && (
-              <View className="justify-center" style={firstLineStyle}>
-                <MoodDot mood={entry.mood} />
-              </View>
-            )}
+            {entry.mood && <MoodDot mood={entry.mood} lineHeight={firstLineHeight} />}
             {renderFirstLine()}
             {badge && (
-              <View className="justify-center" style={firstLineStyle}>
-                <Icon name={badge.icon} color={badge.color} size={17} />
-              </View>
+              <Icon
+                name={badge.icon}
+                color={badge.color}
+                size={BADGE_SIZE}
+                style={{ marginTop: (firstLineHeight - BADGE_SIZE) / 2 }}
+              />
             )}
           </View>
           {title !== "" && sourceLine}

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import MonthListWindow from "./MonthListWindow";
@@ -12,7 +12,6 @@ import MonthListWindow from "./MonthListWindow";
 export default function MonthList({ ref, entries, ...props }) {
   const { width } = useWindowDimensions();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const windowRef = useRef(null);
   const topEntryIdRef = useRef(null);
   // Each jump mounts a new window, which is laid out for one width.
@@ -37,9 +36,11 @@ export default function MonthList({ ref, entries, ...props }) {
     showIndex(Math.max(0, index));
   });
   useLayoutEffect(() => {
+    if (!isLayoutStale) return undefined;
     // A hidden list cannot be measured.
-    if (isLayoutStale && isFocused) restorePosition();
-  }, [isLayoutStale, isFocused]);
+    if (navigation.isFocused()) restorePosition();
+    return navigation.addListener("focus", () => restorePosition());
+  }, [isLayoutStale, navigation]);
 
   function handleTopEntryChange(entryId) {
     if (navigation.isFocused() && !isLayoutStale) topEntryIdRef.current = entryId;
