@@ -179,6 +179,21 @@ describe.each([
   });
 });
 
+test("a cut-off upload does not hold back sync with a later key", async () => {
+  const device = await launchWithoutKey();
+  await device.syncStore.diaryKey.startFirstCopy(DIARY_KEY);
+  device.flags.onCloudRequest = ({ method, path }) => {
+    if (method === "PUT" && path.includes(".batch.")) device.flags.requestsUntilOutage = 0;
+  };
+  await syncDevices(device);
+  Object.assign(device.flags, { onCloudRequest: null, requestsUntilOutage: Infinity });
+
+  await device.syncStore.diaryKey.startNewCopy(await device.syncStore.diaryKey.proposeKey());
+  await syncDevices(device);
+
+  expect(getSyncPhase(device)).toBe("upToDate");
+});
+
 test.each([0, 1])(
   "a finished upgrade (key %i) wins over another key's unfinished one",
   async (index) => {

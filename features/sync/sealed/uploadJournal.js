@@ -28,7 +28,8 @@ export async function uploadWithJournal({ copy, driver, files }, path, plaintext
 export async function replayUploadJournal({ copy, driver, files }) {
   for (const journalName of await files.listFileNames(JOURNAL_DIRECTORY)) {
     const path = getCloudPath(journalName);
-    const cloudFile = await copy.readFile(path);
+    // An upload to an earlier copy is dropped: the user has given that copy up.
+    const cloudFile = path.includes(copy.id) && (await copy.readFile(path));
     if (cloudFile && !cloudFile.plaintext) {
       await uploadAndVerify({ copy, driver }, path, await files.readBytes(getJournalPath(path)));
     }
