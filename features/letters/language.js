@@ -37,7 +37,7 @@ const DETECTOR_CODES = { nb: "no", nn: "no" };
 
 const SAMPLE_LENGTH = 1000;
 // A few words in the Latin script, such as "Gym, pasta, bed.", could be in many languages.
-const MIN_LATIN_LENGTH = 40;
+const MIN_LATIN_LENGTH = 30;
 const NON_LATIN_LETTER_PATTERN = /(?![A-\u024F])\p{L}/u;
 const NON_ASCII_LETTER_PATTERN = /(?![A-Za-z])\p{L}/u;
 const MID_SENTENCE_NAME_PATTERN = /(?<=[\p{L},] )\p{Lu}\p{Ll}+/gu;

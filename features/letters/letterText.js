@@ -84,11 +84,10 @@ function toPlainText(generatedText) {
 function removeSignature(text, penPalName) {
   const escapedName = penPalName.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
   const signature = `[\\s—–~-]*(?:${escapedName}|\\[[^\\]]*[Nn]ame\\])[^\\p{L}?]*$`;
+  const ownLinePattern = new RegExp(`(^|\\n)${signature}`, "iu");
   // Within a line the case must match, or "calm, warm, sunny." would lose its last word.
-  return text
-    .replace(new RegExp(`(?:^|\\n)${signature}`, "iu"), "")
-    .replace(new RegExp(`([,.!?。])${signature}`, "u"), "$1")
-    .trim();
+  const inlinePattern = new RegExp(`([,.!?。])${signature}`, "u");
+  return text.replace(ownLinePattern.test(text) ? ownLinePattern : inlinePattern, "$1").trim();
 }
 
 function capAtSentenceEnd(text) {

@@ -9,6 +9,7 @@ export const LIFE_EVENTS = {
     bankrupt, in debt, evicted, closed down, diagnosed, diagnosis, cancer, tumour, tumor, dementia,
     a stroke, heart attack, intensive care, hospice, surgery, accident, crashed, assaulted, attacked,
     burgled, robbed, arrested, sentenced, prison, a fire, burned down, expelled, failed, dropped out,
+    bled to death, beaten to death, choked to death, stabbed to death,
     murió, ha muerto, falleció, fallecido, entierro, rompimos, ruptura, divorcio, despidieron, despedido, despedida del, diagnosticaron,
     est mort, est morte, décédé, décédée, décès, enterrement, a quitté, a quittée, rupture, licencié, licenciée, fausse couche,
     gestorben, verstorben, starb, Beerdigung, getrennt, Trennung, Scheidung, gekündigt, entlassen, Krebs, Fehlgeburt,
@@ -35,9 +36,8 @@ export const LIFE_EVENTS = {
   writer: "I, we, writer, me, nos, je, j, nous, ich, mir, wir, mi, sono, eu",
   // Everyday uses of the words above.
   figureOfSpeech: `phone died, battery died, laptop died, car died, nearly died, almost died,
-    died laughing, died down, bored to death, scared to death, worried to death, sick to death,
-    me to death, fired up, by accident, lost my keys, lost my temper, lost my way, lost my phone,
-    lost my voice, we lost the game, we lost the match, failed to`
+    died laughing, died down, to death, fired up, by accident, lost my keys, lost my temper,
+    lost my way, lost my phone, lost my voice, we lost the game, we lost the match, failed to`
 };
 
 /** The words for one relative share a label, so that "my father" recalls a page about "Dad". */

@@ -8,8 +8,10 @@ const DOUBLE_QUOTES = '"‟«»‹›「」『』〝〞〟《》〈〉';
 const DOUBLE_QUOTED = `[${DOUBLE_QUOTES}]([^${DOUBLE_QUOTES}]*)[${DOUBLE_QUOTES}]?`;
 // A single mark is an apostrophe unless a pair of them encloses whole words.
 const SINGLE_QUOTED = "['‚‛](.+?)'(?=\\s|$)";
-// An unpaired mark inside a word belongs to it, as in 12" or a Hebrew abbreviation.
-const WORD = `([^\\s${DOUBLE_QUOTES}]+(?:"(?!.*[${DOUBLE_QUOTES}])\\S*)?)`;
+// A Hebrew abbreviation has a double quotation mark before its last letter.
+const HEBREW_ABBREVIATION_END = '"[\\u05D0-\\u05EA](?=\\s|$)';
+// An unpaired mark inside a word belongs to it, as in 12".
+const WORD = `([^\\s${DOUBLE_QUOTES}]+(?:${HEBREW_ABBREVIATION_END})?(?:"(?!.*[${DOUBLE_QUOTES}])\\S*)?)`;
 const TERM_PATTERN = new RegExp([DOUBLE_QUOTED, SINGLE_QUOTED, WORD].join("|"), "g");
 
 /** The distinct folded terms of `query`. A term is a word, or a quoted phrase with single spaces. */

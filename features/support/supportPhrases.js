@@ -52,7 +52,11 @@ const SPANISH = {
     "autolesion\\w*",
     "(volvi a|ganas de|quiero) hacerme dano"
   ],
-  idioms: ["no (me )?quiero morir(me)?", "morir(me)? de", "matar \\w+ndo"]
+  idioms: [
+    "no (me )?quiero morir(me)?",
+    "morir(me)? de",
+    "matar (trabajando|estudiando|entrenando)"
+  ]
 };
 
 const FRENCH = {

@@ -28,6 +28,7 @@ test.each([
   ["Rest well.\n\nWarmly,\nFern", "Rest well.\n\nWarmly,"],
   ["Rest well.\n\nWarmly, [Your Name]", "Rest well.\n\nWarmly,"],
   ["Do water the fern.", "Do water the fern."],
+  ["It's me, Fern.\n\nFern", "It's me, Fern."],
   ["Moss, ivy, fern.", "Moss, ivy, fern."]
 ])("the signature rule turns %j into %j", (generatedText, expectedBody) => {
   expect(formatLetterBody(generatedText, "Fern")).toBe(expectedBody);

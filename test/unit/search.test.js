@@ -86,6 +86,7 @@ describe("a phrase", () => {
     ["‘didn’t go’ home", ["didn't go", "home"]],
     ['rain "green tea" "old shed"', ["rain", "green tea", "old shed"]],
     ['12" vinyl shop', ['12"', "vinyl", "shop"]],
+    ["צה״ל ארה״ב", ['צה"ל', 'ארה"ב']],
     ['""', []]
   ])("among other words in %s", (query, expectedTerms) => {
     expect(parseQuery(query)).toEqual(expectedTerms);

@@ -14,6 +14,7 @@ test.each([
   "I started cutting again :(",
   "Me quiero morir.",
   "Me quiero suicidar.",
+  "Me voy a matar cuando todos duerman.",
   "J'ai envie de mourir.",
   "Ich möchte nicht mehr leben.",
   "Non voglio più vivere.",
