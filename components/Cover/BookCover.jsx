@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FIXED_CELL_FONT_SCALE } from "../../constants/layout";
 import { MOOD_LABELS } from "../../constants/moods";
 import { SHADOWS } from "../../constants/themes";
@@ -29,6 +29,7 @@ function selectTitleVariant(title, coverWidth) {
 function BookCover({ entry, width, height }) {
   const { colors, moodColors } = useAppearance();
   const dates = useDates();
+  const textScale = Math.min(useWindowDimensions().fontScale, FIXED_CELL_FONT_SCALE);
   const coverPhoto = useCoverPhoto(entry);
   const title = entry.title || dates.formatLongDate(entry.entryDate);
   const clothInk = entry.mood ? "onTint" : "ink";
@@ -76,7 +77,7 @@ function BookCover({ entry, width, height }) {
           )}
           <AppText
             isDiaryText={entry.title !== ""}
-            variant={selectTitleVariant(title, width)}
+            variant={selectTitleVariant(title, width / textScale)}
             numberOfLines={7}
             {...TEXT_PROPS}
           >

@@ -12,21 +12,23 @@ export default function OpeningWords({ text, fontSize, color, isCentered = false
   const [size, handleLayout] = useMeasuredSize();
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   const lineCount = size
-    ? Math.max(1, Math.floor(size.height / (lineHeight * fontScale)))
+    ? Math.floor(size.height / (lineHeight * fontScale))
     : LINE_COUNT_BEFORE_LAYOUT;
 
   return (
     <View className={`flex-1 ${isCentered ? "justify-center" : ""}`} onLayout={handleLayout}>
-      <AppText
-        isDiaryText
-        face="italic"
-        color={color}
-        className={isCentered ? "text-center" : ""}
-        numberOfLines={lineCount}
-        style={{ fontSize, lineHeight }}
-      >
-        {getOpeningWords(text)}
-      </AppText>
+      {lineCount > 0 && (
+        <AppText
+          isDiaryText
+          face="italic"
+          color={color}
+          className={isCentered ? "text-center" : ""}
+          numberOfLines={lineCount}
+          style={{ fontSize, lineHeight }}
+        >
+          {getOpeningWords(text)}
+        </AppText>
+      )}
     </View>
   );
 }
