@@ -15,6 +15,7 @@ export function useEditorExit() {
   const { saveEntry, discardDraft, postponeDraft } = useEditorSession();
   const { dialog, exitScreen } = useDiscardGuard({
     hasChanges: useEditorState(selectHasChanges),
+    isBusy: useEditorState((state) => state.photoProgress !== null),
     onDiscard: discardDraft,
     onFinishLater: postponeDraft
   });

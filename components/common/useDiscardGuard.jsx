@@ -8,7 +8,7 @@ import Popup from "./Popup";
 import { useWriteErrorHandler } from "./useWriteErrorHandler";
 
 /** "Discard?", with the choice that loses work as its quietest button. */
-function DiscardDialog({ cancelLabel, onFinishLater, onDiscard, onClose }) {
+function DiscardDialog({ cancelLabel, isBusy, onFinishLater, onDiscard, onClose }) {
   return (
     <Popup label="Discard?" onClose={onClose}>
       <View className="gap-2 px-6 pb-3 pt-7">
@@ -20,7 +20,7 @@ function DiscardDialog({ cancelLabel, onFinishLater, onDiscard, onClose }) {
             ? "This page isn't saved yet. It can wait for you on Index."
             : "Your changes haven't been saved."}
         </AppText>
-        {onFinishLater && <Button label="Finish later" onPress={onFinishLater} />}
+        {onFinishLater && <Button label="Finish later" isBusy={isBusy} onPress={onFinishLater} />}
         <Button
           label={cancelLabel}
           variant={onFinishLater ? "secondary" : "primary"}
@@ -34,11 +34,13 @@ function DiscardDialog({ cancelLabel, onFinishLater, onDiscard, onClose }) {
 
 /**
  * Asks "Discard?" when a button, Android Back or the iOS swipe leaves a screen that `hasChanges`.
- * `onFinishLater` adds that choice, and resolves to whether the changes were kept.
+ * `onFinishLater` adds that choice, and resolves to whether the changes were kept. It cannot be
+ * chosen while `isBusy`.
  * Returns the `dialog` to render and `exitScreen(navigate)`, which leaves without asking.
  */
 export function useDiscardGuard({
   hasChanges,
+  isBusy = false,
   cancelLabel = "Keep writing",
   onDiscard,
   onFinishLater
@@ -75,6 +77,7 @@ export function useDiscardGuard({
   const dialog = blockedAction && (
     <DiscardDialog
       cancelLabel={cancelLabel}
+      isBusy={isBusy}
       onFinishLater={onFinishLater && (() => keepAndExit().catch(handleWriteError))}
       onDiscard={() => discardAndExit().catch(handleWriteError)}
       onClose={closeDialog}

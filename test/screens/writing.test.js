@@ -74,6 +74,16 @@ test("Save waits for photos that iOS still loads after its picker has closed", a
   expect(screen.getByRole("button", { name: "Photo 1" })).toBeOnTheScreen();
 });
 
+test("Finish later cannot be chosen while a picker still loads its photos", async () => {
+  const runtime = await openNewEntry();
+  runtime.photoPicker.pickFromLibrary = () => createDeferred().promise;
+  await pressControl("Add photos");
+
+  await pressControl("Close");
+
+  expect(screen.getByRole("button", { name: "Finish later" })).toBeDisabled();
+});
+
 test("the tools return as soon as the keyboard starts to close", async () => {
   await useKeyboardState.withImplementation(selectVisibleKeyboard, async () => {
     await openNewEntry();
