@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useId, useLayoutEffect, useStat
 import { StyleSheet, View } from "react-native";
 
 const OverlayContext = createContext(null);
+const HasOverlayContext = createContext(false);
 
 /**
  * Renders overlays above `children` in the same view tree. A native Modal is a separate window,
@@ -22,18 +23,24 @@ export function OverlayProvider({ children }) {
   const layers = [["content", children], ...overlays];
   return (
     <OverlayContext value={setOverlay}>
-      {layers.map(([id, element], index) => (
-        <View
-          key={id}
-          collapsable={false}
-          aria-hidden={index < layers.length - 1}
-          style={StyleSheet.absoluteFill}
-        >
-          {element}
-        </View>
-      ))}
+      <HasOverlayContext value={overlays.size > 0}>
+        {layers.map(([id, element], index) => (
+          <View
+            key={id}
+            collapsable={false}
+            aria-hidden={index < layers.length - 1}
+            style={StyleSheet.absoluteFill}
+          >
+            {element}
+          </View>
+        ))}
+      </HasOverlayContext>
     </OverlayContext>
   );
+}
+
+export function useHasOverlay() {
+  return useContext(HasOverlayContext);
 }
 
 /** Shows `element` above every screen while the caller is mounted. */

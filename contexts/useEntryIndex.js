@@ -2,22 +2,27 @@ import { useState } from "react";
 import { useStoreValue } from "./RuntimeContext";
 
 function findEntryIndex(entries, entryId, likelyIndex) {
-  if (entryId === null) return -1;
+  if (entryId === null) return null;
   if (entries[likelyIndex]?.id === entryId) return likelyIndex;
-  return entries.findIndex((entry) => entry.id === entryId);
+  const index = entries.findIndex((entry) => entry.id === entryId);
+  return index === -1 ? null : index;
 }
 
+const UNKNOWN_POSITION = { index: -1, idAtIndex: null };
+
 /**
- * Returns `{ index, isListed }` for `entryId`. Once the entry has left `entries`, `index` is its
- * last one, which the entry after it has taken. It is -1 for an entry that was never listed.
+ * Returns `{ index, isListed }` for `entryId`. Once the entry has left `entries`, `index` follows
+ * the entry that took its index. It is -1 for an entry that was never listed.
  */
 export function useEntryIndex(entries, entryId) {
-  const [known, setKnown] = useState({ entryId, index: -1 });
-  const knownIndex = known.entryId === entryId ? known.index : -1;
-  const index = findEntryIndex(entries, entryId, knownIndex);
-  if (index === -1) return { index: knownIndex, isListed: false };
-  if (index !== knownIndex) setKnown({ entryId, index });
-  return { index, isListed: true };
+  const [position, setPosition] = useState({ entryId, ...UNKNOWN_POSITION });
+  const known = position.entryId === entryId ? position : UNKNOWN_POSITION;
+  const listedIndex = findEntryIndex(entries, entryId, known.index);
+  const index = listedIndex ?? findEntryIndex(entries, known.idAtIndex, known.index) ?? known.index;
+  const idAtIndex = entries[index]?.id ?? null;
+  if (index !== known.index || idAtIndex !== known.idAtIndex)
+    setPosition({ entryId, index, idAtIndex });
+  return { index, isListed: listedIndex !== null };
 }
 
 /**

@@ -4,6 +4,7 @@ import { getDeliveredLetter } from "../features/letters/letterState";
 import { parseQuery } from "../features/search/parseQuery";
 import { prepareSearch, searchEntries } from "../features/search/searchEntries";
 import { useIsStoreComplete, useRuntime, useTimeline } from "./RuntimeContext";
+import { useMailbox } from "./useLetters";
 
 // Lets the tab finish opening before folding starts.
 const PREPARE_DELAY_MS = 300;
@@ -20,6 +21,8 @@ export function useSearchResults(query, moodList) {
   const { store } = useRuntime();
   const timeline = useTimeline();
   const isComplete = useIsStoreComplete();
+  // A delivery adds searchable text without changing the timeline.
+  const newestLetterId = useMailbox((state) => state.unreadLetters[0]?.id);
   const isFocused = useIsFocused();
   const [results, setResults] = useState(null);
   const hasCriteria = parseQuery(query).length > 0 || moodList !== "";
@@ -48,7 +51,7 @@ export function useSearchResults(query, moodList) {
       onPreview: (matches) => publishMatches(matches, false)
     }).then((matches) => publishMatches(matches, isComplete));
     return () => controller.abort();
-  }, [store, timeline, isComplete, query, moodList, hasCriteria, isFocused]);
+  }, [store, timeline, newestLetterId, isComplete, query, moodList, hasCriteria, isFocused]);
 
   return { results, hasCriteria };
 }

@@ -34,6 +34,12 @@ export default function CalendarScreen() {
     listRef.current.scrollToTop({ animated: false });
   });
 
+  // Fixes the month, so that midnight at its end does not close the page.
+  function showEntry(entryId) {
+    setChoice({ monthKey, dateKey });
+    selection.showEntry(entryId);
+  }
+
   // The second pane turns through the whole diary, and the calendar follows it.
   function turnToEntry({ id, entryDate }) {
     setChoice({ monthKey: toMonthKey(entryDate), dateKey: dateKey && entryDate });
@@ -52,7 +58,7 @@ export default function CalendarScreen() {
         monthKey={monthKey}
         dateKey={dateKey}
         entries={entries}
-        selection={selection}
+        selection={{ ...selection, showEntry }}
         onMonthChange={(nextMonthKey) => changeChoice({ monthKey: nextMonthKey })}
         onDateChange={(nextDateKey) => changeChoice({ monthKey, dateKey: nextDateKey })}
         onShowToday={() => changeChoice({ monthKey: toMonthKey(todayKey), dateKey: todayKey })}

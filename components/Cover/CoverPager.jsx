@@ -29,6 +29,8 @@ export default function CoverPager({ entries, savedEntryId, savedAt }) {
   const getEntry = (otherPageIndex) => entries[index + pageIndex - otherPageIndex];
 
   function selectPage(nextPageIndex) {
+    // The carousel also reports its move to a deleted entry's neighbor, which Undo must reverse.
+    if (nextPageIndex === pageIndex) return;
     const entry = getEntry(nextPageIndex) ?? entries.at(-1);
     selectEntry(entry.id);
   }

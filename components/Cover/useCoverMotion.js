@@ -11,6 +11,8 @@ import { MOTION_TIMING } from "../../constants/layout";
 
 const DRAG_ACTIVATION_DISTANCE = 10;
 const PAGE_TURN_FRACTION = 0.4;
+// A flick counts as a drag that goes on at its speed for this long.
+const FLICK_DURATION_SECONDS = 2;
 const ANIMATION = { type: "timing", ...MOTION_TIMING };
 
 /** The Carousel props that turn covers like a book and keep the carousel at `index`. */
@@ -19,12 +21,15 @@ export function useCoverMotion({ index, count, width, leftMargin, onIndexChange 
   const carouselRef = useRef(null);
   const previousIndexRef = useRef(index);
   const scrollOffset = useSharedValue(-index * width);
+  // Ahead of `index` during a turn, so that a swipe that interrupts one turns a further cover.
+  const targetIndex = useSharedValue(index);
 
   useEffect(() => {
     const distance = Math.abs(previousIndexRef.current - index);
     previousIndexRef.current = index;
+    targetIndex.set(index);
     if (distance > 0) carouselRef.current.scrollTo({ index, animated: distance === 1 });
-  }, [index]);
+  }, [index, targetIndex]);
 
   // Earlier covers (progress < 0) wait at the left and later ones at the right. On its way between
   // the left and the middle, a cover lifts around its spine.
@@ -51,7 +56,7 @@ export function useCoverMotion({ index, count, width, leftMargin, onIndexChange 
     [width, leftMargin, isMotionReduced]
   );
 
-  // The carousel turns a page only on a flick, so a long drag that ends at rest is handled here.
+  // Replaces the carousel's own snap, which ignores a long drag that ends at rest.
   const configureDrag = useCallback(
     (gesture) => {
       gesture.activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]);
@@ -59,8 +64,11 @@ export function useCoverMotion({ index, count, width, leftMargin, onIndexChange 
         "worklet";
         const step = -Math.sign(event.translationX);
         const isFlick = -Math.sign(event.velocityX) === step;
-        if (isFlick || Math.abs(event.translationX) < width * PAGE_TURN_FRACTION) return;
-        const nextIndex = clamp(index + step, 0, count - 1);
+        const distance =
+          event.translationX + (isFlick ? event.velocityX * FLICK_DURATION_SECONDS : 0);
+        const isTurn = Math.abs(distance) >= width * PAGE_TURN_FRACTION;
+        const nextIndex = clamp(targetIndex.get() + (isTurn ? step : 0), 0, count - 1);
+        targetIndex.set(nextIndex);
         scrollOffset.set(
           withTiming(-nextIndex * width, MOTION_TIMING, (isFinished) => {
             if (isFinished) scheduleOnRN(onIndexChange, nextIndex);
@@ -68,7 +76,7 @@ export function useCoverMotion({ index, count, width, leftMargin, onIndexChange 
         );
       });
     },
-    [index, count, width, scrollOffset, onIndexChange]
+    [count, width, scrollOffset, targetIndex, onIndexChange]
   );
 
   return {

@@ -21,13 +21,18 @@ export default function EntryScrollView({ entry, searchTerms, startsAtLetter, on
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
+  const hasUserScrolledRef = useRef(false);
 
   function scrollToOffset(y) {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
   }
 
   function scrollToLetter(event) {
-    scrollToOffset(event.nativeEvent.layout.y - LETTER_TOP_MARGIN);
+    if (!hasUserScrolledRef.current) scrollToOffset(event.nativeEvent.layout.y - LETTER_TOP_MARGIN);
+  }
+
+  function handleScrollBeginDrag() {
+    hasUserScrolledRef.current = true;
   }
 
   const { pageMarks, letterMarks, isInUnreadLetter } = useSearchMarks({
@@ -38,7 +43,12 @@ export default function EntryScrollView({ entry, searchTerms, startsAtLetter, on
   });
 
   return (
-    <PaperScrollView ref={scrollViewRef} tabIndex={0} contentContainerClassName="grow">
+    <PaperScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      contentContainerClassName="grow"
+      onScrollBeginDrag={handleScrollBeginDrag}
+    >
       <View
         ref={contentRef}
         collapsable={false}

@@ -11,7 +11,7 @@ export function useEntrySelection(entries, scope) {
   const [index, selectEntry] = useEntryCursor(entries);
 
   function showEntry(entryId) {
-    // Also with one pane, so that rotating to two shows the page that was last read.
+    // Also with one pane, so that rotating to two shows the page that was last opened.
     selectEntry(entryId);
     if (!hasTwoPanes) openEntry(entryId, scope);
   }

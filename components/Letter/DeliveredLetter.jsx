@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useRef, useState } from "react";
 import { View } from "react-native";
+import { useHasOverlay } from "../../contexts/OverlayContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { useLockState } from "../../contexts/useLockState";
 import { markLetterRead } from "../../features/letters/letterActions";
@@ -13,9 +14,11 @@ import { useIsFullyVisible } from "./useIsFullyVisible";
 export default function DeliveredLetter({ letter }) {
   const { store, errorReporter } = useRuntime();
   const isFocused = useIsFocused();
-  const { isConcealed } = useLockState();
+  const hasOverlay = useHasOverlay();
+  const { isConcealed, isForeground } = useLockState();
+  const isScreenShown = isFocused && isForeground && !isConcealed && !hasOverlay;
   const envelopeRef = useRef(null);
-  const isVisible = useIsFullyVisible(envelopeRef, !letter.readAt && isFocused && !isConcealed);
+  const isVisible = useIsFullyVisible(envelopeRef, !letter.readAt && isScreenShown);
   const [wasOpenedHere, setWasOpenedHere] = useState(false);
 
   function handleOpened() {

@@ -6,8 +6,8 @@ import MonthListWindow from "./MonthListWindow";
 /**
  * `entries` under month headings, with the current month pinned. `renderRow({ entries, index })`
  * draws up to `columnCount` of them, and `section` is `{ startIndex, caption }` for a second run of
- * months. `ref` has `showIndex(index)`, which jumps anywhere, and `revealEntry(entryId)` for one
- * nearby.
+ * months. `ref` has `showIndex(index)`, which puts an entry at the top, and `revealEntry(entryId)`,
+ * which brings one into view.
  */
 export default function MonthList({ ref, entries, ...props }) {
   const { width } = useWindowDimensions();
@@ -25,16 +25,21 @@ export default function MonthList({ ref, entries, ...props }) {
     setJump({ id: isInWindow ? jump.id : jump.id + 1, index, width });
   }
 
-  useImperativeHandle(ref, () => ({
-    showIndex,
-    revealEntry: (entryId) => windowRef.current.revealEntry(entryId)
-  }));
+  function showEntry(entryId, precedingCount = 0) {
+    const index = entries.findIndex((entry) => entry.id === entryId);
+    showIndex(Math.max(0, index - precedingCount));
+  }
+
+  function revealEntry(entryId) {
+    if (windowRef.current.hasEntry(entryId)) windowRef.current.revealEntry(entryId);
+    // The pinned heading covers the first row.
+    else showEntry(entryId, 1);
+  }
+
+  useImperativeHandle(ref, () => ({ showIndex, revealEntry }));
 
   // A new width changes the height of rows, so the same offset would show other entries.
-  const restorePosition = useEffectEvent(() => {
-    const index = entries.findIndex((entry) => entry.id === topEntryIdRef.current);
-    showIndex(Math.max(0, index));
-  });
+  const restorePosition = useEffectEvent(() => showEntry(topEntryIdRef.current));
   useLayoutEffect(() => {
     if (!isLayoutStale) return undefined;
     // A hidden list cannot be measured.

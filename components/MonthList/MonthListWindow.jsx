@@ -16,6 +16,16 @@ const isHeading = (row) => row.entries.length === 0;
 const getRowKey = (row) => row.key;
 const getRowType = (row) => (isHeading(row) ? "heading" : "entries");
 
+function findRowIndex(rows, entryId) {
+  return rows.findIndex((row) => row.entries.some((entry) => entry.id === entryId));
+}
+
+/** Deleting a month's last entry moves the next month up without a scroll event. */
+function findPinnedRow(rows, topRow) {
+  if (rows.some((row) => row.monthKey === topRow.monthKey)) return topRow;
+  return rows.find((row) => row.monthKey < topRow.monthKey) ?? rows.at(-1);
+}
+
 /** A FlashList of the rows around `initialIndex`, under a pinned heading. See MonthList. */
 export default function MonthListWindow({
   ref,
@@ -48,14 +58,15 @@ export default function MonthListWindow({
   // The oldest months need room below them to reach the top.
   const isNearEnd = !startsAtTop && entries.length - initialIndex < SCREEN_ENTRY_COUNT;
   const paddingBottom = useTabContentSize().height - MIN_MONTH_HEIGHT;
-  const [pinnedProps, setPinnedProps] = useState(() =>
-    startsAtTop ? null : getHeadingProps(rows[initialRowIndex])
-  );
+  const [topRow, setTopRow] = useState(startsAtTop ? null : rows[initialRowIndex]);
+  const pinnedRow = topRow && findPinnedRow(rows, topRow);
+  const pinnedProps = pinnedRow && getHeadingProps(pinnedRow);
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => listRef.current.scrollToTop({ animated: false }),
+    hasEntry: (entryId) => findRowIndex(rows, entryId) !== -1,
     revealEntry(entryId) {
-      const index = rows.findIndex((row) => row.entries.some((entry) => entry.id === entryId));
+      const index = findRowIndex(rows, entryId);
       const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
       if (index > startIndex + 1 && index < endIndex) return;
       listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: true });
@@ -81,7 +92,7 @@ export default function MonthListWindow({
     onTopEntryChange(row && entries[row.index].id);
     const isPinned =
       nextProps?.monthKey === pinnedProps?.monthKey && nextProps?.caption === pinnedProps?.caption;
-    if (!isPinned) setPinnedProps(nextProps);
+    if (!isPinned) setTopRow(row);
   }
 
   function renderItem({ item: row }) {

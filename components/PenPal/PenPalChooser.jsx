@@ -52,7 +52,7 @@ export default function PenPalChooser({ letter, onDone }) {
       <View role="radiogroup" aria-label="Who writes to you" className="gap-3">
         {penPals.map(renderPenPal)}
       </View>
-      <Button label="New pal" onPress={() => openForm()} />
+      <Button label="New pal" onPress={() => openForm(letter ? { letterId: letter.id } : {})} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { MAX_PEN_PAL_CHARACTER_LENGTH, MAX_PEN_PAL_NAME_LENGTH } from "../../constants/limits";
 import { PRESET_PEN_PALS } from "../../constants/penPals";
 import { useRuntime } from "../../contexts/RuntimeContext";
+import { selectPenPal } from "../../features/letters/letterActions";
 import { deletePenPal, savePenPal, validatePenPalFields } from "../../features/letters/penPals";
 import { countCharacters } from "../../utils/text";
 import Button from "../common/Button";
@@ -15,8 +16,8 @@ import TonePicker from "./TonePicker";
 
 const BLANK_FIELDS = { name: "", character: "", tone: "warm" };
 
-/** Edits `penPal`, or creates one when it is null. */
-export default function PenPalForm({ penPal }) {
+/** Edits `penPal`, or creates one when it is null. A new pal takes over the letter `letterId`. */
+export default function PenPalForm({ penPal, letterId }) {
   const handleWriteError = useWriteErrorHandler("writePenPal");
   const { store, crypto } = useRuntime();
   const [fields, setFields] = useState(
@@ -31,10 +32,14 @@ export default function PenPalForm({ penPal }) {
   });
   const closeForm = () => guard.exitScreen(goBack);
 
+  async function storePenPal() {
+    await savePenPal(store, fields);
+    if (letterId) await selectPenPal(store, fields.id, letterId);
+  }
+
   function handleSave() {
     setHasSubmitted(true);
-    if (!errors.name && !errors.character)
-      savePenPal(store, fields).then(closeForm, handleWriteError);
+    if (!errors.name && !errors.character) storePenPal().then(closeForm, handleWriteError);
   }
 
   return (

@@ -54,6 +54,14 @@ test.describe("Cover", () => {
     await expect(app.getCurrentCover()).toContainText("Page 2");
   });
 
+  test("turns once for each of several swipes without a pause", async ({ app }) => {
+    for (let swipeCount = 0; swipeCount < 4; swipeCount += 1) {
+      await app.dragFingers([{ from: [90, 300], to: [330, 300] }]);
+    }
+
+    await expect(app.getText("25 of 30")).toBeVisible();
+  });
+
   test("mounts only the neighbors of the current entry", async ({ page }) => {
     await expect(page.getByTestId("book-cover")).toHaveCount(3);
   });

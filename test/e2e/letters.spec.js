@@ -62,6 +62,22 @@ test("a letter stays unread while only its edge is on screen @tablet", async ({ 
   await expect(getLetterHeading(app)).toBeVisible();
 });
 
+test("a letter that arrives on an open page in the background stays unread", async ({
+  app,
+  page
+}) => {
+  await app.writeEntry({ body: "Tea" });
+  await app.getCurrentCover().tap();
+  await app.setAppState("background");
+  await page.clock.install();
+
+  await app.callDev("skipTo", NEXT_MORNING);
+  await expect(app.getControl("Open the letter from Sunny")).toBeInViewport({ ratio: 1 });
+  await page.clock.runFor(5000);
+
+  expect((await app.callDev("records")).letters[0].readAt).toBeNull();
+});
+
 test("Index announces a letter until it has been read", async ({ app }) => {
   await receiveLetter(app);
   await app.openTab("Index");

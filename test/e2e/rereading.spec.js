@@ -109,6 +109,45 @@ test("the second pane shows the neighbor of a deleted page", async ({ app, page 
   await expect(app.getControl("Page 5", "heading")).toBeVisible();
 });
 
+test("the second pane stays on that neighbor when a newer page arrives", async ({ app, page }) => {
+  await page.setViewportSize(LANDSCAPE_TABLET);
+  await addDailyEntries(app, 6);
+  await app.tapButtons(/^Page 4,/, "More", "Delete", "Delete");
+  await expect(app.getControl("Page 5", "heading")).toBeVisible();
+
+  await app.callDev("addEntries", [{ entryDate: "2027-01-07", body: "Newer" }]);
+
+  await expect(app.getControl(/^Newer,/)).toBeVisible();
+  await expect(app.getControl("Page 5", "heading")).toBeVisible();
+});
+
+test("the list follows a page turn far from its rows", async ({ app, page }) => {
+  await page.setViewportSize(LANDSCAPE_TABLET);
+  await addDailyEntries(app, 700);
+  await app.tapButtons(/^Page 1,/, "Edit", /^Date:/);
+  await jumpToJuly2025(app, "Year");
+  await app.tapControl(/ 15 July 2025/, "radio");
+  await app.saveEntry();
+  await app.openTab("Index");
+
+  await app.tapControl(/^Earlier page/);
+
+  await expect(getEntryOf(app, "14 July 2025")).toBeInViewport();
+});
+
+test("the pinned month gives way when its only page is deleted", async ({ app }) => {
+  const dateKeys = ["2027-01-06", "2025-07-04", "2025-03-03"];
+  await app.callDev(
+    "addEntries",
+    dateKeys.map((entryDate) => ({ entryDate, body: entryDate }))
+  );
+  await jumpToJuly2025(app);
+
+  await app.tapButtons(/^2025-07-04/, "More", "Delete", "Delete");
+
+  await expect(app.getByTestId("pinned-month")).toContainText("March 2025");
+});
+
 test("a week of pages takes seven gestures", async ({ app }) => {
   await addDailyEntries(app, 7);
   await app.tapControl(/^Page 1,/);

@@ -5,9 +5,9 @@ import { useRuntime } from "../../../contexts/RuntimeContext";
 import { findPenPal } from "../../../features/letters/penPals";
 
 export default function PenPalFormScreen() {
-  const { penPalId } = useLocalSearchParams();
+  const { penPalId, letterId } = useLocalSearchParams();
   const { store } = useRuntime();
   // Read once, so neither sync nor the form's own delete changes the form under the user.
   const [penPal] = useState(() => findPenPal(store, penPalId));
-  return <PenPalForm penPal={penPal?.isPreset ? null : penPal} />;
+  return <PenPalForm penPal={penPal?.isPreset ? null : penPal} letterId={letterId} />;
 }
