@@ -53,10 +53,12 @@ async function expectTextOnRules(textBlocks, textScale) {
     [textBlocks.first(), "start"],
     [textBlocks.last(), "end"]
   ]) {
-    await locator.evaluate((element, options) => element.scrollIntoView(options), { block });
-    await expect
-      .poll(() => locator.evaluate(measureRuleGap, block === "end"))
-      .toBeLessThanOrEqual(4 * textScale);
+    // Until it is touched, the Editor returns to its caret after each layout.
+    await expect(async () => {
+      await locator.evaluate((element, options) => element.scrollIntoView(options), { block });
+      const ruleGap = await locator.evaluate(measureRuleGap, block === "end");
+      expect(ruleGap).toBeLessThanOrEqual(4 * textScale);
+    }).toPass();
   }
 }
 
