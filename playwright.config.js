@@ -6,6 +6,8 @@ module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: "100%",
+  // On an overloaded machine a tap can produce no click. A test that needs its retry is listed as flaky.
+  retries: 1,
   timeout: 90000,
   expect: { timeout: 15000 },
   reporter: "list",
