@@ -1,12 +1,13 @@
 import { useEditorSession, useEditorState } from "../../contexts/EditorContext";
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { isDraftChanged } from "../../features/editor/draft";
+import { isImportingPhotos } from "../../features/editor/photoActions";
 import { showSavedEntry } from "../common/navigation";
 import { useDiscardGuard } from "../common/useDiscardGuard";
 import { checkSavedEntry } from "../Support/supportNotes";
 
 function selectHasChanges(state) {
-  return state.photoProgress !== null || isDraftChanged(state.draft);
+  return isImportingPhotos(state) || isDraftChanged(state.draft);
 }
 
 /** The ways out of the Editor: `saveAndExit`, and the `dialog` that any other way leads to. */
@@ -15,7 +16,7 @@ export function useEditorExit() {
   const { saveEntry, discardDraft, postponeDraft } = useEditorSession();
   const { dialog, exitScreen } = useDiscardGuard({
     hasChanges: useEditorState(selectHasChanges),
-    isBusy: useEditorState((state) => state.photoProgress !== null),
+    isBusy: useEditorState(isImportingPhotos),
     onDiscard: discardDraft,
     onFinishLater: postponeDraft
   });

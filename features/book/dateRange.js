@@ -1,4 +1,4 @@
-import { shiftDateKey, shiftMonthKey, toMonthKey, toYearKey } from "../../utils/dates";
+import { getYear, shiftDateKey, shiftMonthKey, toMonthKey, toYearKey } from "../../utils/dates";
 
 // A range is `{ firstDateKey, lastDateKey }` and includes both days.
 
@@ -40,7 +40,7 @@ function formatEnds({ firstDateKey, lastDateKey }, formatDateKey, separator) {
 export function describeRange(range, dateFormatter) {
   const { formatYear, formatMonth, formatMonthAndYear, formatDayAndMonth, formatDateWithYear } =
     dateFormatter;
-  const years = formatEnds(range, (dateKey) => formatYear(Number(toYearKey(dateKey))), "–");
+  const years = formatEnds(range, (dateKey) => formatYear(getYear(dateKey)), "–");
   if (isSameRange(range, getMonthRange(range.firstDateKey))) {
     const monthKey = toMonthKey(range.firstDateKey);
     return { title: formatMonth(monthKey), subtitle: years, label: formatMonthAndYear(monthKey) };

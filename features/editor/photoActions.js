@@ -9,6 +9,10 @@ export const INITIAL_PHOTO_STATE = {
   photoProgress: null
 };
 
+export function isImportingPhotos(state) {
+  return state.photoProgress !== null;
+}
+
 /** The part of an editor session that imports, selects, moves and removes photos. */
 export function createPhotoActions(
   { photoStorage, photoCleaner, errorReporter },

@@ -2,6 +2,7 @@ import { SECRET_NAMES } from "../../constants/secrets";
 import { DIARY_KEY, SYNC_LOGIN } from "../../dev/testLogins.cjs";
 import { createSealedStore } from "../../features/sync/sealed/sealedStore";
 import { SyncError } from "../../features/sync/syncStore";
+import { waitForDelay } from "../../utils/async";
 
 const DELAY_MS = 4000;
 const ACCOUNT = { url: "https://cloud.example.com/My%20Diary/", userName: SYNC_LOGIN.userName };
@@ -16,7 +17,7 @@ const PRESET_KEY_STATE = { diaryKey: DIARY_KEY, generation: 1, isCreatedHere: tr
 function createFolderDriver(files, flags, prefix) {
   /** Resolves to false for the request during which the connection breaks. */
   async function startRequest(request) {
-    if (flags.cloudDelays) await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
+    if (flags.cloudDelays) await waitForDelay(DELAY_MS);
     await flags.onCloudRequest?.(request);
     if (!flags.usesFakeCloud) throw new SyncError("disconnected");
     if (flags.cloudFails || flags.requestsUntilOutage < 0) throw new SyncError("unreachable");
