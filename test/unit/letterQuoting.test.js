@@ -55,11 +55,16 @@ test("a question is still quoted after an unrelated entry is deleted", async () 
 });
 
 test("appended words that are removed again are not quoted beside words that stay", async () => {
-  const body = "Planted tulips";
+  // Long enough that the appended sentence is recalled without the first one.
+  const body = `Planted tulips with Anna.${" It was a slow morning and nothing got done.".repeat(6)}`;
+  runtime.letterWriter.write.mockResolvedValueOnce("Thanks.").mockResolvedValueOnce("Gardening.");
   const { entry } = await completeExchange(runtime, { body });
-  await receiveQuestion("Rain.", "How are the tulips?");
-  await writeEntry(runtime, { entryId: entry.id, body: `${body} and kissed Rupert.` });
-  const letterId = await receiveQuestion("Sun.", "How are the tulips, and Rupert?");
+  await receiveQuestion("Saw Anna.", "How are the tulips?");
+  await writeEntry(runtime, {
+    entryId: entry.id,
+    body: `${body} I told Mum that I kissed Rupert.`
+  });
+  const letterId = await receiveQuestion("Saw Mum.", "How are the tulips, and did Rupert ring?");
 
   await writeEntry(runtime, { entryId: entry.id, body });
 
