@@ -34,7 +34,8 @@ export function createLetterDelivery({
   const waitingIds = new Set();
   // These two hold back a retry until the next launch, resume or background task.
   const attemptedIds = new Set();
-  let isPostponed = false;
+  // Starts true, or a timer could spend an attempt just before the launch's own run spends another.
+  let isPostponed = true;
   let cancelTimer = null;
 
   async function refreshSupport() {

@@ -1,5 +1,6 @@
 import { retryLetter } from "../../features/letters/letterActions";
 import { WRITE_EXPIRY_MS, WRITE_TIMEOUT_MS } from "../../features/letters/serialWriter";
+import { createRuntime } from "../../features/runtime";
 import { MS_PER_DAY } from "../../utils/dates";
 import {
   createDeferred,
@@ -56,6 +57,20 @@ describe("a failed write", () => {
     await skipToNextMorning(runtime);
 
     expect(getLetter()).toMatchObject({ state: "delivered", note: "" });
+  });
+
+  test("costs one attempt at a launch whose timers run before its delivery", async () => {
+    runtime.flags.writerThrows = true;
+    await skipToNextMorning(runtime);
+    runtime = createRuntime(runtime);
+    await runtime.store.loadAllRecords();
+    await runtime.letterDelivery.refreshSupport();
+    await writeEntry(runtime, { body: "Saved during the launch" });
+
+    await runtime.clock.runDueTimers();
+    await runtime.completeLaunch();
+
+    expect(getLetter().attempts).toBe(2);
   });
 
   async function failOnLaunches(launchCount) {
